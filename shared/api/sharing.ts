@@ -1,0 +1,3 @@
+import { routeTable } from './route';
+
+export const sharingRoutes = routeTable({});
