@@ -1,0 +1,65 @@
+import { Children, Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, type Tone } from '@/constants/tokens';
+import { Card } from './card';
+import { Icon, type IconName } from './icon';
+import { IconTile } from './icon-tile';
+import { Divider, Inline, Stack } from './layout';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** In place of the icon tile, such as an Avatar. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function RowContent({ title, subtitle, icon, tone, leading, trailing }: RowContentProps): ReactNode {
+  return (
+    <Inline gap="md" style={styles.content}>
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      <Stack gap="none" grow>
+        <Text variant="cardTitle">{title}</Text>
+        {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+      </Stack>
+      {trailing}
+    </Inline>
+  );
+}
+
+/** A line of a RowGroup. With `onPress` it is a button, and ends in a chevron unless `trailing` is given. */
+export function Row({ onPress, ...content }: RowContentProps & { onPress?: () => void }): ReactNode {
+  if (!onPress) return <RowContent {...content} />;
+  return (
+    <Touchable onPress={onPress}>
+      <RowContent trailing={<Icon name="chevron-right" color="muted" />} {...content} />
+    </Touchable>
+  );
+}
+
+export function RowGroup({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Card style={styles.group}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={index}>
+          {index > 0 && (
+            <View style={styles.divider}>
+              <Divider />
+            </View>
+          )}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { minHeight: 56, paddingHorizontal: space.md, paddingVertical: 10 },
+  group: { padding: 0, gap: 0 },
+  divider: { paddingHorizontal: space.md },
+});

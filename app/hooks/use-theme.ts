@@ -1,0 +1,4 @@
+import { useColorScheme } from 'react-native';
+import { darkTheme, lightTheme, type Theme } from '@/constants/tokens';
+
+export const useTheme = (): Theme => (useColorScheme() === 'dark' ? darkTheme : lightTheme);

@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { languageOf, type Language } from '@shared/phrase';
+import { create } from 'zustand';
+
+const STORAGE_KEY = 'language';
+
+// Phones have a `navigator` without a language.
+const deviceLocale = navigator.language ?? Intl.DateTimeFormat().resolvedOptions().locale;
+
+/** The language on screen. Outside React, read it with `useLanguage.getState()`. */
+export const useLanguage = create<Language>(() => languageOf(deviceLocale));
+
+export async function chooseLanguage(language: Language): Promise<void> {
+  useLanguage.setState(language, true);
+  await AsyncStorage.setItem(STORAGE_KEY, language);
+}
+
+/** Until a choice is remembered, the app follows the phone. */
+export async function restoreLanguage(): Promise<void> {
+  const chosen = await AsyncStorage.getItem(STORAGE_KEY);
+  if (chosen) useLanguage.setState(languageOf(chosen), true);
+}

@@ -1,0 +1,31 @@
+import {
+  createNavigatorFactory,
+  StackActions,
+  StackRouter,
+  useNavigationBuilder,
+  type NavigatorTypeBagBase,
+  type TypedNavigator,
+} from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StackView } from './stack-view';
+
+// The spec's libraries hold no stack navigator, so this one joins React Navigation's router to a view.
+function StackNavigator({ children }: { children: ReactNode }): ReactNode {
+  const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(StackRouter, {
+    children,
+  });
+  const scenes = state.routes.map(({ key }) => ({
+    key,
+    content: descriptors[key]?.render(),
+    pop: (count: number) =>
+      navigation.dispatch({ ...StackActions.pop(count), source: key, target: state.key }),
+  }));
+  return (
+    <NavigationContent>
+      <StackView scenes={scenes} />
+    </NavigationContent>
+  );
+}
+
+export const RootStack: TypedNavigator<NavigatorTypeBagBase & { Navigator: typeof StackNavigator }> =
+  createNavigatorFactory(StackNavigator)();

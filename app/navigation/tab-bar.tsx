@@ -1,0 +1,99 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { radius, size, space } from '@/constants/tokens';
+import { useSay } from '@/hooks/use-say';
+import { useTheme } from '@/hooks/use-theme';
+import type { TabName } from '@/lib/navigation';
+import { tabTexts } from './tabs.texts';
+
+const icons: Record<TabName, IconName> = {
+  home: 'home',
+  history: 'history',
+  assistant: 'auto-awesome',
+  inbox: 'notifications',
+  account: 'person',
+  jobs: 'build',
+  queue: 'format-list-numbered',
+  active: 'near-me',
+  calls: 'call',
+  team: 'groups',
+};
+
+const MOST_SHOWN = 99;
+
+interface TabProps {
+  name: TabName;
+  selected: boolean;
+  unread: number;
+  onPress: () => void;
+}
+
+function Tab({ name, selected, unread, onPress }: TabProps): ReactNode {
+  const say = useSay();
+  const { colors } = useTheme();
+  const label = say(tabTexts[name]);
+  const ink = selected ? 'orange' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      aria-label={unread > 0 ? say(tabTexts.unread, { tab: label, count: unread }) : label}
+      // Five labels share one line and cannot grow far. iOS shows a held tab's name large.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon name={icons[name]} color={ink} size={24} />
+      <Text variant="caption" bold={selected} color={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        {label}
+      </Text>
+      {unread > 0 && (
+        <View style={[styles.badge, { backgroundColor: colors.brand }]}>
+          <Text variant="caption" bold center color="onBrand" allowFontScaling={false}>
+            {unread > MOST_SHOWN ? `${MOST_SHOWN}+` : unread}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { colors } = useTheme();
+  const unread = 0;
+  const bar = { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom: insets.bottom };
+  return (
+    <View role="navigation" style={[styles.bar, bar]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            name={name as TabName}
+            selected={index === state.index}
+            unread={name === 'inbox' ? unread : 0}
+            onPress={() => navigation.navigate(name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, alignItems: 'center' },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: size.readableWidth },
+  tab: { flex: 1, minHeight: size.tabBar, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  badge: {
+    position: 'absolute',
+    top: space.xs,
+    left: '54%',
+    minWidth: 18,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.pill,
+  },
+});

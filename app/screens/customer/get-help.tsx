@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export default function GetHelp(): ReactNode {
+  return null;
+}
