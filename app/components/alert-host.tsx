@@ -1,5 +1,72 @@
-import type { ReactNode } from 'react';
+import { SECOND_MS } from '@shared/rules/india-time';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, Vibration, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, size, space } from '@/constants/tokens';
+import { useSay } from '@/hooks/use-say';
+import { useTheme } from '@/hooks/use-theme';
+import { commonTexts } from '@/lib/common.texts';
+import { localPush } from '@/lib/push/local-push';
+import { openNotification } from '@/lib/push/open-notification';
+import type { PushMessage } from '@/lib/push/push-gateway';
+import { IconButton } from './ui/icon-button';
+import { Inline } from './ui/layout';
+import { RowContent } from './ui/row';
+import { Touchable } from './ui/touchable';
 
+const SHOWN_MS = 6 * SECOND_MS;
+const VIBRATION_MS = 200;
+
+/** Shows the newest notification over any screen. It replaces an older one, which stays in the inbox. */
 export function AlertHost(): ReactNode {
-  return null;
+  const say = useSay();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [message, setMessage] = useState<PushMessage>();
+  const dismiss = (): void => setMessage(undefined);
+
+  useEffect(() => localPush.onMessage(setMessage), []);
+  useEffect(() => {
+    if (!message) return;
+    Vibration.vibrate(VIBRATION_MS);
+    // Phones need the announcement; browsers ignore it and speak the alert role.
+    AccessibilityInfo.announceForAccessibility(`${message.title}. ${message.body}`);
+    const timer = setTimeout(dismiss, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+
+  if (!message) return null;
+  const look = {
+    backgroundColor: colors.card,
+    borderColor: colors.brand,
+    boxShadow: `0 6px 20px -6px ${colors.scrim}`,
+  };
+  return (
+    <View style={[styles.host, { top: insets.top + space.sm }]}>
+      <Inline key={message.id} role="alert" gap="none" style={[styles.alert, look]}>
+        <Touchable
+          style={styles.words}
+          onPress={() => {
+            dismiss();
+            openNotification(message);
+          }}
+        >
+          <RowContent icon="notifications-active" title={message.title} subtitle={message.body} />
+        </Touchable>
+        <IconButton icon="close" label={say(commonTexts.close)} onPress={dismiss} />
+      </Inline>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  alert: { width: '100%', maxWidth: size.readableWidth, borderRadius: radius.card, borderWidth: 1 },
+  words: { flex: 1 },
+});

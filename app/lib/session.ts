@@ -4,6 +4,7 @@ import { wipeAbandonedAccounts, wipeAccount } from './account-storage';
 import { api } from './api';
 import { useLanguage } from './language';
 import { followPositions } from './live-positions';
+import { restoreAlertSwitch } from './push/alert-switch';
 import { watchReachability } from './reachability';
 import { keepCacheWritten, restoreCache } from './resources/cache';
 import { forgetResources } from './resources/fetching';
@@ -81,7 +82,7 @@ export function startSession(): () => void {
   let running = true;
   async function restore(): Promise<void> {
     const { credentials = null, profile = null } = (await readStoredSignIn()) ?? {};
-    if (profile) await restoreCache(profile.id);
+    await Promise.all([restoreAlertSwitch(), profile && restoreCache(profile.id)]);
     if (!running) return;
     if (credentials) await updateSignIn({ credentials, profile });
     else useSession.setState({ status: 'signed_out', credentials, profile });

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Look } from '@/constants/request-looks';
+import { Icon, type IconName } from './ui/icon';
+import { IconTile } from './ui/icon-tile';
+import { Inline, Stack } from './ui/layout';
+import { Text } from './ui/text';
+
+interface CardHeadingProps extends Look {
+  title: string;
+  subtitle: string;
+  /** Badges, which drop below the title when it needs the room. */
+  children?: ReactNode;
+}
+
+export function CardHeading({ icon, tone, title, subtitle, children }: CardHeadingProps): ReactNode {
+  return (
+    <Inline gap="md" align="flex-start">
+      <IconTile icon={icon} tone={tone} size={44} />
+      <Stack gap="none" grow>
+        <Inline wrap gap="xs" justify="space-between">
+          <Text variant="cardTitle">{title}</Text>
+          <Inline wrap gap="xs" style={styles.yielding}>
+            {children}
+          </Inline>
+        </Inline>
+        <Text color="muted">{subtitle}</Text>
+      </Stack>
+    </Inline>
+  );
+}
+
+/** A small icon and a line of detail. */
+export function Fact({ icon, text, lines }: { icon: IconName; text: string; lines?: number }): ReactNode {
+  return (
+    <Inline style={styles.yielding}>
+      <Icon name={icon} size={16} color="muted" />
+      <Text color="muted" numberOfLines={lines}>
+        {text}
+      </Text>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ yielding: { flexShrink: 1 } });
