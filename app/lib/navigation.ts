@@ -1,4 +1,4 @@
-import { createNavigationContainerRef, StackActions, type ParamListBase } from '@react-navigation/native';
+import { CommonActions, createNavigationContainerRef, StackActions, type NavigatorScreenParams, type ParamListBase } from '@react-navigation/native';
 import type { Role } from '@shared/rules/profile';
 
 export const tabsOf = {
@@ -70,14 +70,16 @@ export interface ScreenProps<Name extends ScreenName> {
   route: { params: ParamsOf<Name> };
 }
 
-export const navigationRef = createNavigationContainerRef<ParamListBase>();
+export type RootParams = { tabs: NavigatorScreenParams<ParamListBase> };
+
+export const navigationRef = createNavigationContainerRef<RootParams>();
 
 const tabNames = new Set<ScreenName>(Object.values(tabsOf).flat());
 
 /** Opens a screen, from inside React or outside. Opening a tab closes the screens over the tabs. */
 export function navigate<Name extends ScreenName>(name: Name, ...[params]: ParamArgs<Name>): void {
-  if (tabNames.has(name)) navigationRef.navigate('tabs', { screen: name, params }, { pop: true });
-  else navigationRef.navigate<string>(name, params, { pop: true });
+  const target = tabNames.has(name) ? { name: 'tabs', params: { screen: name, params } } : { name, params };
+  navigationRef.dispatch(CommonActions.navigate(target.name, target.params, { pop: true }));
 }
 
 /** Opens a screen in place of this one, so that Back skips a form that is done. */

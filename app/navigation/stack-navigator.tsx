@@ -6,14 +6,17 @@ import {
   type NavigatorTypeBagBase,
   type TypedNavigator,
 } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StackView } from './stack-view';
 
+interface Options {
+  children: ReactNode;
+  screenLayout: (screen: { children: ReactElement }) => ReactElement;
+}
+
 // The spec's libraries hold no stack navigator, so this one joins React Navigation's router to a view.
-function StackNavigator({ children }: { children: ReactNode }): ReactNode {
-  const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(StackRouter, {
-    children,
-  });
+function StackNavigator(options: Options): ReactNode {
+  const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(StackRouter, options);
   const scenes = state.routes.map(({ key }) => ({
     key,
     content: descriptors[key]?.render(),
