@@ -38,7 +38,11 @@ export function VehicleInputs({ form, submit, error }: VehicleForm): ReactNode {
       <Segments
         field
         label={say(texts.type)}
-        options={vehicleTypes.map((value) => ({ value, label: say(vehicleTypeNames[value]), icon: vehicleIcons[value] }))}
+        options={vehicleTypes.map((value) => ({
+          value,
+          label: say(vehicleTypeNames[value]),
+          icon: vehicleIcons[value],
+        }))}
         value={type}
         onChange={(value) => setValue('type', value, { shouldDirty: true })}
       />
@@ -50,9 +54,27 @@ export function VehicleInputs({ form, submit, error }: VehicleForm): ReactNode {
         hint={unusual ? say(texts.unusualPlate) : undefined}
         autoCapitalize="characters"
       />
-      <FormField {...field(examples[type].make, 'model')} name="make" rule={checkMakeOrModel} label={say(texts.make)} autoCapitalize="words" />
-      <FormField {...field(examples[type].model, 'year')} name="model" rule={checkMakeOrModel} label={say(texts.model)} autoCapitalize="words" />
-      <FormField {...field('2021', null)} name="year" rule={checkYear} label={say(texts.year)} inputMode="numeric" />
+      <FormField
+        {...field(examples[type].make, 'model')}
+        name="make"
+        rule={checkMakeOrModel}
+        label={say(texts.make)}
+        autoCapitalize="words"
+      />
+      <FormField
+        {...field(examples[type].model, 'year')}
+        name="model"
+        rule={checkMakeOrModel}
+        label={say(texts.model)}
+        autoCapitalize="words"
+      />
+      <FormField
+        {...field('2021', null)}
+        name="year"
+        rule={checkYear}
+        label={say(texts.year)}
+        inputMode="numeric"
+      />
     </Stack>
   );
 }

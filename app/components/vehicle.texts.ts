@@ -18,7 +18,11 @@ export const vehicleTexts = phrases({
     mr: 'आत्ताच जोडा, म्हणजे मदत मागवताना काही लिहावे लागणार नाही.',
     hi: 'अभी जोड़ लें, फिर मदद बुलाते समय कुछ लिखना नहीं पड़ेगा।',
   },
-  gone: { en: 'This vehicle is not in your list', mr: 'हे वाहन तुमच्या यादीत नाही', hi: 'यह वाहन आपकी सूची में नहीं है' },
+  gone: {
+    en: 'This vehicle is not in your list',
+    mr: 'हे वाहन तुमच्या यादीत नाही',
+    hi: 'यह वाहन आपकी सूची में नहीं है',
+  },
   more: { en: 'Show more', mr: 'आणखी दाखवा', hi: 'और दिखाएँ' },
   type: { en: 'Vehicle type', mr: 'वाहनाचा प्रकार', hi: 'वाहन का प्रकार' },
   make: { en: 'Make', mr: 'कंपनी', hi: 'कंपनी' },

@@ -28,7 +28,12 @@ export function RootNavigator(): ReactNode {
   }, [theme]);
 
   return (
-    <NavigationContainer ref={navigationRef} linking={linking} theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
       <Navigator screenLayout={({ children }) => <Scene>{children}</Scene>}>
         {status === 'signed_out' && (
           <>
@@ -41,7 +46,12 @@ export function RootNavigator(): ReactNode {
           <Group navigationKey={role}>
             <Screen name="tabs">{() => <Tabs role={role} />}</Screen>
             {stackOf[role].map((name) => (
-              <Screen key={name} name={name} component={later(name)} getId={({ params }) => JSON.stringify(params)} />
+              <Screen
+                key={name}
+                name={name}
+                component={later(name)}
+                getId={({ params }) => JSON.stringify(params)}
+              />
             ))}
           </Group>
         )}

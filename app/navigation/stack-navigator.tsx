@@ -4,6 +4,7 @@ import {
   StackRouter,
   useNavigationBuilder,
   type NavigatorTypeBagBase,
+  type ParamListBase,
   type TypedNavigator,
 } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
@@ -30,5 +31,10 @@ function StackNavigator(options: Options): ReactNode {
   );
 }
 
-export const RootStack: TypedNavigator<NavigatorTypeBagBase & { Navigator: typeof StackNavigator }> =
-  createNavigatorFactory(StackNavigator)();
+interface StackTypes extends NavigatorTypeBagBase {
+  ParamList: ParamListBase;
+  NavigatorID: undefined;
+  Navigator: typeof StackNavigator;
+}
+
+export const RootStack: TypedNavigator<StackTypes> = createNavigatorFactory(StackNavigator)();

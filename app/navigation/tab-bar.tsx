@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { radius, size, space } from '@/constants/tokens';
 import { useSay } from '@/hooks/use-say';
 import { useTheme } from '@/hooks/use-theme';
+import { useUnreadCount } from '@/hooks/use-unread-count';
 import type { TabName } from '@/lib/navigation';
 import { tabTexts } from './tabs.texts';
 
@@ -65,7 +66,7 @@ function Tab({ name, selected, unread, onPress }: TabProps): ReactNode {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
-  const unread = 0;
+  const unread = useUnreadCount();
   const bar = { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom: insets.bottom };
   return (
     <View role="navigation" style={[styles.bar, bar]}>

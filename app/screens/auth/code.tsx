@@ -32,7 +32,9 @@ function CodeForm({ phone, resendAt }: { phone: string; resendAt: number }): Rea
   return (
     <Screen
       title={say(texts.codeTitle)}
-      footer={<AttemptFooter label={say(texts.verify)} attempt={verify} fields={['code']} onSubmit={submit} />}
+      footer={
+        <AttemptFooter label={say(texts.verify)} attempt={verify} fields={['code']} onSubmit={submit} />
+      }
     >
       <Text variant="large">{say(texts.sentTo, { phone: formatPhone(phone) })}</Text>
       <FormField

@@ -33,7 +33,9 @@ export default function Phone(): ReactNode {
     <Screen
       title={say(texts.appName)}
       action={<EmergencyButton />}
-      footer={<AttemptFooter label={say(texts.sendCode)} attempt={attempt} fields={['phone']} onSubmit={submit} />}
+      footer={
+        <AttemptFooter label={say(texts.sendCode)} attempt={attempt} fields={['phone']} onSubmit={submit} />
+      }
     >
       <Stack gap="lg" grow>
         {endedByServer ? <Banner tone="amber" message={say(texts.signedOut)} /> : <RescueScene />}

@@ -18,7 +18,12 @@ export default function ProfileSetup(): ReactNode {
   const { control, handleSubmit } = useForm({ defaultValues: { name: '', referralCode: '' } });
   const attempt = useAttempt(setUpProfile);
   const submit = handleSubmit((values) => attempt.run(values));
-  const field = { control, failure: attempt.error, enterKeyHint: 'done', onSubmitEditing: () => submit() } as const;
+  const field = {
+    control,
+    failure: attempt.error,
+    enterKeyHint: 'done',
+    onSubmitEditing: () => submit(),
+  } as const;
 
   return (
     <Screen
@@ -26,11 +31,24 @@ export default function ProfileSetup(): ReactNode {
       subtitle={say(texts.profileSubtitle)}
       action={<EmergencyButton />}
       footer={
-        <AttemptFooter label={say(commonTexts.continue)} attempt={attempt} fields={['name', 'referralCode']} onSubmit={submit} />
+        <AttemptFooter
+          label={say(commonTexts.continue)}
+          attempt={attempt}
+          fields={['name', 'referralCode']}
+          onSubmit={submit}
+        />
       }
     >
       <Stack gap="lg">
-        <FormField {...field} name="name" rule={checkName} label={say(texts.name)} autoFocus autoCapitalize="words" autoComplete="name" />
+        <FormField
+          {...field}
+          name="name"
+          rule={checkName}
+          label={say(texts.name)}
+          autoFocus
+          autoCapitalize="words"
+          autoComplete="name"
+        />
         <FormField
           {...field}
           name="referralCode"

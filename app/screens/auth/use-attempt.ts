@@ -11,7 +11,10 @@ interface Attempt<Args extends unknown[]> extends Action<Args> {
 }
 
 /** An action that counts down the wait which a 429 asks for, or the time to `notBefore`. */
-export function useAttempt<Args extends unknown[]>(perform: (...args: Args) => Promise<void>, notBefore = 0): Attempt<Args> {
+export function useAttempt<Args extends unknown[]>(
+  perform: (...args: Args) => Promise<void>,
+  notBefore = 0,
+): Attempt<Args> {
   const language = useLanguage();
   const [now, setNow] = useState(Date.now);
   const [retryAt, setRetryAt] = useState(0);

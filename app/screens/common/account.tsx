@@ -47,7 +47,12 @@ export default function Account(): ReactNode {
       {groupsOf[profile.role].map((group) => (
         <RowGroup key={group.join()}>
           {group.map((name) => (
-            <Row key={name} {...destinations[name]} title={say(destinations[name].title)} onPress={() => navigate(name)} />
+            <Row
+              key={name}
+              {...destinations[name]}
+              title={say(destinations[name].title)}
+              onPress={() => navigate(name)}
+            />
           ))}
         </RowGroup>
       ))}

@@ -6,14 +6,13 @@ import { Section } from '@/components/ui/layout';
 import { Row, RowGroup } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { vehicleTexts } from '@/components/vehicle.texts';
-import { useResource } from '@/hooks/use-resource';
+import { useOpenRequest } from '@/hooks/use-open-request';
 import { useSay } from '@/hooks/use-say';
 import { useService } from '@/hooks/use-service';
 import { useVehicles } from '@/hooks/use-vehicles';
 import { commonTexts } from '@/lib/common.texts';
 import { navigate } from '@/lib/navigation';
 import { useSession } from '@/lib/session';
-import { isOpen } from '@shared/rules/status';
 import { FeatureButton } from './home-parts/feature-button';
 import { texts } from './home-parts/home.texts';
 import { DemoClockBanner, HoursBanner } from './home-parts/hours-banner';
@@ -22,8 +21,7 @@ import { QuickTiles } from './home-parts/quick-tiles';
 /** Get Help waits for no reply: the server has the last word on the hours and on a second request. */
 function HelpOrOpenRequest({ closed }: { closed: boolean }): ReactNode {
   const say = useSay();
-  const { data } = useResource('GET /requests', { query: { status: 'open', limit: 1 } });
-  const request = data?.items.find(({ status }) => isOpen(status));
+  const request = useOpenRequest();
   if (request) {
     return (
       <Section title={say(texts.yourRequest)}>
@@ -49,7 +47,12 @@ function FirstVehiclePrompt(): ReactNode {
   if (!data || items.length > 0) return null;
   return (
     <RowGroup>
-      <Row icon="add" title={say(vehicleTexts.none)} subtitle={say(vehicleTexts.noneHint)} onPress={() => navigate('vehicle-form')} />
+      <Row
+        icon="add"
+        title={say(vehicleTexts.none)}
+        subtitle={say(vehicleTexts.noneHint)}
+        onPress={() => navigate('vehicle-form')}
+      />
     </RowGroup>
   );
 }

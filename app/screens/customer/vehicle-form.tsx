@@ -44,7 +44,11 @@ function Form({ vehicle }: { vehicle?: Vehicle }): ReactNode {
   return (
     <Screen
       title={say(vehicle ? texts.edit : texts.add)}
-      action={vehicle && <IconButton icon="delete-outline" label={say(texts.delete)} onPress={() => removal.run(vehicle)} />}
+      action={
+        vehicle && (
+          <IconButton icon="delete-outline" label={say(texts.delete)} onPress={() => removal.run(vehicle)} />
+        )
+      }
       footer={<SaveVehicle {...form} />}
     >
       <FailureBanner failure={removal.error} />
@@ -63,6 +67,10 @@ export default function VehicleForm({ route }: ScreenProps<'vehicle-form'>): Rea
   if (found && !vehicle) setVehicle(found);
 
   if (vehicle || !vehicleId) return <Form vehicle={vehicle} />;
-  const missing = error ? <ErrorState failure={error} onRetry={refresh} /> : <EmptyState icon="search-off" title={say(texts.gone)} />;
+  const missing = error ? (
+    <ErrorState failure={error} onRetry={refresh} />
+  ) : (
+    <EmptyState icon="search-off" title={say(texts.gone)} />
+  );
   return <Screen title={say(texts.edit)}>{loading ? <LoadingState /> : missing}</Screen>;
 }

@@ -14,7 +14,8 @@ function VehicleList(): ReactNode {
   const { data, items, error, loading, refresh, hasMore, loadingMore, loadMore } = useVehicles();
   if (loading) return <LoadingState />;
   if (error && !data) return <ErrorState failure={error} onRetry={refresh} />;
-  if (items.length === 0) return <EmptyState icon="two-wheeler" title={say(texts.none)} message={say(texts.noneHint)} />;
+  if (items.length === 0)
+    return <EmptyState icon="two-wheeler" title={say(texts.none)} message={say(texts.noneHint)} />;
   return (
     <>
       <RowGroup>
@@ -36,7 +37,10 @@ function VehicleList(): ReactNode {
 export default function Vehicles(): ReactNode {
   const say = useSay();
   return (
-    <Screen title={say(texts.vehicles)} footer={<Button icon="add" label={say(texts.add)} onPress={() => navigate('vehicle-form')} />}>
+    <Screen
+      title={say(texts.vehicles)}
+      footer={<Button icon="add" label={say(texts.add)} onPress={() => navigate('vehicle-form')} />}
+    >
       <VehicleList />
     </Screen>
   );

@@ -30,7 +30,11 @@ export function FeatureButton({ fill, icon, title, hint, disabled, onPress }: Fe
       accessibilityHint={hint}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.button, large && styles.large, { backgroundColor: disabled ? tints.neutral : colors[fill] }]}
+      style={[
+        styles.button,
+        large && styles.large,
+        { backgroundColor: disabled ? tints.neutral : colors[fill] },
+      ]}
     >
       <View style={[styles.tile, { width: tile, height: tile }]}>
         <View style={[StyleSheet.absoluteFill, { backgroundColor: colors[ink], opacity: 0.16 }]} />
@@ -50,7 +54,13 @@ export function FeatureButton({ fill, icon, title, hint, disabled, onPress }: Fe
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: 14, borderRadius: radius.card },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: 14,
+    borderRadius: radius.card,
+  },
   large: { paddingVertical: space.xl },
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.row, overflow: 'hidden' },
 });

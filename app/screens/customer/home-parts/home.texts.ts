@@ -8,7 +8,11 @@ export const texts = phrases({
     mr: 'मेकॅनिक सोमवार ते शनिवार, सकाळी 9 ते सायं. 6 काम करतात.',
     hi: 'मैकेनिक सोमवार से शनिवार, सुबह 9 से शाम 6 बजे तक काम करते हैं।',
   },
-  hoursInShort: { en: 'Mon–Sat, 9 AM to 6 PM', mr: 'सोम–शनि, सकाळी 9 ते सायं. 6', hi: 'सोम–शनि, सुबह 9 से शाम 6' },
+  hoursInShort: {
+    en: 'Mon–Sat, 9 AM to 6 PM',
+    mr: 'सोम–शनि, सकाळी 9 ते सायं. 6',
+    hi: 'सोम–शनि, सुबह 9 से शाम 6',
+  },
   closingSoon: { en: 'Closing at {time}', mr: '{time} वाजता बंद होईल', hi: '{time} बजे बंद होगा' },
   expiryWarning: {
     en: 'A request that has no mechanic by then expires.',

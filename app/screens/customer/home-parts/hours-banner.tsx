@@ -13,10 +13,24 @@ export function HoursBanner({ service }: { service: ServiceHours | undefined }):
   const { open, closingSoon, opensAt, closesAt, now } = service;
   const time = formatTime(language, closesAt);
   if (!open) {
-    return <Banner tone="amber" icon="schedule" title={formatOpening(language, opensAt, now)} message={say(texts.hours)} />;
+    return (
+      <Banner
+        tone="amber"
+        icon="schedule"
+        title={formatOpening(language, opensAt, now)}
+        message={say(texts.hours)}
+      />
+    );
   }
   if (closingSoon) {
-    return <Banner tone="amber" icon="schedule" title={say(texts.closingSoon, { time })} message={say(texts.expiryWarning)} />;
+    return (
+      <Banner
+        tone="amber"
+        icon="schedule"
+        title={say(texts.closingSoon, { time })}
+        message={say(texts.expiryWarning)}
+      />
+    );
   }
   return <Banner tone="green" icon="schedule" title={say(texts.open, { time })} />;
 }

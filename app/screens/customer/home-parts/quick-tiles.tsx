@@ -30,5 +30,13 @@ export function QuickTiles(): ReactNode {
 
 const styles = StyleSheet.create({
   // A tile is as wide as its label at least, so large text wraps the row and not the words.
-  tile: { flexGrow: 1, minWidth: '30%', alignItems: 'center', gap: space.sm, paddingHorizontal: space.xs, paddingVertical: space.md, padding: 0 },
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.md,
+    padding: 0,
+  },
 });
