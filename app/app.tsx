@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/error-boundary';
 import { DialogHost } from '@/components/ui/sheet';
+import { usePageLanguage } from '@/hooks/use-page-language';
 import { useTheme } from '@/hooks/use-theme';
 import { restoreLanguage } from '@/lib/language';
 import { startSession, useSession } from '@/lib/session';
@@ -13,6 +14,7 @@ export function App(): ReactNode {
   const { colors } = useTheme();
   const [languageKnown, setLanguageKnown] = useState(false);
   const sessionKnown = useSession(({ status }) => status !== 'restoring');
+  usePageLanguage();
   useEffect(() => {
     const proceed = (): void => setLanguageKnown(true);
     restoreLanguage().then(proceed, proceed);

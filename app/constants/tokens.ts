@@ -67,7 +67,7 @@ export const darkTheme: Theme = {
     purple: '#A582FF',
   },
   tints: {
-    neutral: '#303338',
+    neutral: '#2D3035',
     orange: '#3D2A1D',
     green: '#1D382B',
     amber: '#3A311F',
