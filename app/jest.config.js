@@ -5,7 +5,9 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/set-up.tsx'],
-  transformIgnorePatterns: ['/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify))'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify))',
+  ],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     '^@shared/(.*)$': '<rootDir>/../shared/$1',

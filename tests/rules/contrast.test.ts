@@ -16,7 +16,9 @@ function contrast(a: string, b: string): number {
 }
 
 const below = (least: number, inks: string[], grounds: string[]) =>
-  inks.flatMap((ink) => grounds.filter((ground) => contrast(ink, ground) < least).map((ground) => `${ink} on ${ground}`));
+  inks.flatMap((ink) =>
+    grounds.filter((ground) => contrast(ink, ground) < least).map((ground) => `${ink} on ${ground}`),
+  );
 
 test('the measure agrees with published ratios', () => {
   expect(contrast('#000000', '#FFFFFF')).toBeCloseTo(21);

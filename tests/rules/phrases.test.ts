@@ -25,7 +25,11 @@ function phrasesIn(file: string): Found[] {
   return found;
 }
 
-const sources = [...filesUnder('app', ['node_modules', 'tests']), ...filesUnder('server'), ...filesUnder('shared')];
+const sources = [
+  ...filesUnder('app', ['node_modules', 'tests']),
+  ...filesUnder('server'),
+  ...filesUnder('shared'),
+];
 const all = sources.filter((file) => /\.tsx?$/.test(file)).flatMap(phrasesIn);
 
 const blanksOf = (text: string) => [...new Set(text.match(/(?<=\{)\w+(?=\})/g))].sort();
@@ -35,8 +39,13 @@ test('every phrase says each of its values, and leaves no blank, in all three la
     const blanks = blanksOf(phrase.en);
     const values = Object.fromEntries(blanks.map((name) => [name, `«${name}»`]));
     return languages.flatMap((language) => {
-      const said = say(language, phrase as { en: '{any}'; mr: string; hi: string }, values as { any: string });
-      const right = said.trim() !== '' && !/[{}]/.test(said) && blanks.every((name) => said.includes(`«${name}»`));
+      const said = say(
+        language,
+        phrase as { en: '{any}'; mr: string; hi: string },
+        values as { any: string },
+      );
+      const right =
+        said.trim() !== '' && !/[{}]/.test(said) && blanks.every((name) => said.includes(`«${name}»`));
       return right ? [] : [`${file} (${language}): ${said}`];
     });
   });
@@ -47,7 +56,8 @@ test('every phrase says each of its values, and leaves no blank, in all three la
 test('no Marathi or Hindi sentence is left in English', () => {
   const untranslated = all.filter(
     ({ phrase }) =>
-      /[a-z]{3,} [a-z]{3,}/.test(phrase.en) && ![phrase.mr, phrase.hi].every((text) => /\p{Script=Devanagari}/u.test(text)),
+      /[a-z]{3,} [a-z]{3,}/.test(phrase.en) &&
+      ![phrase.mr, phrase.hi].every((text) => /\p{Script=Devanagari}/u.test(text)),
   );
   expect(untranslated).toEqual([]);
 });

@@ -3,8 +3,11 @@ import { phrases } from '@shared/phrase';
 export const texts = phrases({
   profile: { en: 'Profile', mr: 'प्रोफाइल', hi: 'प्रोफ़ाइल' },
   changeName: { en: 'Change name', mr: 'नाव बदला', hi: 'नाम बदलें' },
-  signInNumber: { en: 'You sign in with this number', mr: 'या नंबरने तुम्ही साइन इन करता', hi: 'आप इस नंबर से साइन इन करते हैं' },
-  notifications: { en: 'Notifications', mr: 'सूचना', hi: 'सूचनाएँ' },
+  signInNumber: {
+    en: 'You sign in with this number',
+    mr: 'या नंबरने तुम्ही साइन इन करता',
+    hi: 'आप इस नंबर से साइन इन करते हैं',
+  },
   signOut: { en: 'Sign out', mr: 'साइन आउट', hi: 'साइन आउट' },
   signOutQuestion: { en: 'Sign out?', mr: 'साइन आउट करायचे?', hi: 'साइन आउट करें?' },
   signOutNote: {

@@ -63,7 +63,11 @@ export default function Settings(): ReactNode {
   if (!profile) return null;
 
   async function askToSignOut(): Promise<void> {
-    const question = { title: say(texts.signOutQuestion), message: say(texts.signOutNote), confirmLabel: say(texts.signOut) };
+    const question = {
+      title: say(texts.signOutQuestion),
+      message: say(texts.signOutNote),
+      confirmLabel: say(texts.signOut),
+    };
     if (await confirm(question)) await signOut();
   }
 
@@ -72,18 +76,26 @@ export default function Settings(): ReactNode {
       <Section title={say(texts.profile)}>
         <RowGroup>
           <NameRow name={profile.name} />
-          <Row icon="smartphone" tone="blue" title={formatPhone(profile.phone)} subtitle={say(texts.signInNumber)} />
+          <Row
+            icon="smartphone"
+            tone="blue"
+            title={formatPhone(profile.phone)}
+            subtitle={say(texts.signInNumber)}
+          />
         </RowGroup>
       </Section>
       <Section title={say(languageTexts.language)}>
         <LanguageSwitch />
       </Section>
-      <Section title={say(texts.notifications)}>
-        <AlertSettings />
-      </Section>
+      <AlertSettings />
       <RowGroup>
         <Row icon="logout" tone="neutral" title={say(texts.signOut)} onPress={askToSignOut} />
-        <Row icon="delete-forever" tone="red" title={say(texts.deleteAccount)} onPress={() => navigate('delete-account')} />
+        <Row
+          icon="delete-forever"
+          tone="red"
+          title={say(texts.deleteAccount)}
+          onPress={() => navigate('delete-account')}
+        />
       </RowGroup>
     </Screen>
   );

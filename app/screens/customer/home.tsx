@@ -21,7 +21,7 @@ import { QuickTiles } from './home-parts/quick-tiles';
 /** Get Help waits for no reply: the server has the last word on the hours and on a second request. */
 function HelpOrOpenRequest({ closed }: { closed: boolean }): ReactNode {
   const say = useSay();
-  const request = useOpenRequest();
+  const request = useOpenRequest().data;
   if (request) {
     return (
       <Section title={say(texts.yourRequest)}>

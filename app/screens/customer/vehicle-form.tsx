@@ -1,9 +1,10 @@
 import type { Vehicle } from '@shared/api/vehicles';
 import { useState, type ReactNode } from 'react';
+import { Loaded } from '@/components/loaded';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
+import { EmptyState } from '@/components/ui/states';
 import { SaveVehicle, VehicleInputs } from '@/components/vehicle-fields';
 import { vehicleTexts as texts } from '@/components/vehicle.texts';
 import { useAction } from '@/hooks/use-action';
@@ -60,17 +61,16 @@ function Form({ vehicle }: { vehicle?: Vehicle }): ReactNode {
 export default function VehicleForm({ route }: ScreenProps<'vehicle-form'>): ReactNode {
   const say = useSay();
   const vehicleId = route.params?.vehicleId;
-  const { items, error, loading, refresh } = useVehicles();
+  const vehicles = useVehicles();
   // Kept once found, so that a refresh of the list never takes the form from under the user.
   const [vehicle, setVehicle] = useState<Vehicle>();
-  const found = items.find(({ id }) => id === vehicleId);
+  const found = vehicles.items.find(({ id }) => id === vehicleId);
   if (found && !vehicle) setVehicle(found);
 
   if (vehicle || !vehicleId) return <Form vehicle={vehicle} />;
-  const missing = error ? (
-    <ErrorState failure={error} onRetry={refresh} />
-  ) : (
-    <EmptyState icon="search-off" title={say(texts.gone)} />
+  return (
+    <Screen title={say(texts.edit)}>
+      <Loaded resource={vehicles}>{() => <EmptyState icon="search-off" title={say(texts.gone)} />}</Loaded>
+    </Screen>
   );
-  return <Screen title={say(texts.edit)}>{loading ? <LoadingState /> : missing}</Screen>;
 }

@@ -1,19 +1,19 @@
+import type { Vehicle } from '@shared/api/vehicles';
 import type { ReactNode } from 'react';
+import { Loaded } from '@/components/loaded';
 import { Button } from '@/components/ui/button';
 import { Row, RowGroup } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
-import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
+import { EmptyState } from '@/components/ui/states';
 import { vehicleTexts as texts } from '@/components/vehicle.texts';
+import type { PagedResource } from '@/hooks/use-resource';
 import { useSay } from '@/hooks/use-say';
 import { useVehicles } from '@/hooks/use-vehicles';
 import { navigate } from '@/lib/navigation';
 import { vehicleIcons, vehicleName } from '@/lib/vehicle';
 
-function VehicleList(): ReactNode {
+function VehicleList({ items, hasMore, loadingMore, loadMore }: PagedResource<Vehicle>): ReactNode {
   const say = useSay();
-  const { data, items, error, loading, refresh, hasMore, loadingMore, loadMore } = useVehicles();
-  if (loading) return <LoadingState />;
-  if (error && !data) return <ErrorState failure={error} onRetry={refresh} />;
   if (items.length === 0)
     return <EmptyState icon="two-wheeler" title={say(texts.none)} message={say(texts.noneHint)} />;
   return (
@@ -36,12 +36,13 @@ function VehicleList(): ReactNode {
 
 export default function Vehicles(): ReactNode {
   const say = useSay();
+  const vehicles = useVehicles();
   return (
     <Screen
       title={say(texts.vehicles)}
       footer={<Button icon="add" label={say(texts.add)} onPress={() => navigate('vehicle-form')} />}
     >
-      <VehicleList />
+      <Loaded resource={vehicles}>{() => <VehicleList {...vehicles} />}</Loaded>
     </Screen>
   );
 }

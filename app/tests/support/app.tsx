@@ -23,7 +23,9 @@ export async function reopenApp(): Promise<void> {
 export async function openApp(person?: Person): Promise<void> {
   if (navigationRef.isReady()) screen.unmount();
   await AsyncStorage.clear();
-  await (person ? updateSignIn({ credentials: toCredentials(person), profile: person.profile }) : endSignIn('user'));
+  await (person
+    ? updateSignIn({ credentials: toCredentials(person), profile: person.profile })
+    : endSignIn('user'));
   await reopenApp();
 }
 

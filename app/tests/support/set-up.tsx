@@ -25,15 +25,16 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-jest.mock('react-native-safe-area-context', () =>
-  jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
 // Each part becomes a host element of the same name, whose props a test can read.
 jest.mock('react-native-maps', () => {
   const { Component, createElement } = jest.requireActual<typeof import('react')>('react');
   const part = (name: string) =>
-    class extends Component {
+    class MapPart extends Component {
       animateCamera = jest.fn();
       animateMarkerToCoordinate = jest.fn();
       animateToRegion = jest.fn();

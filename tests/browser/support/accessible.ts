@@ -15,8 +15,11 @@ async function inBothThemes(page: Page, visit: (theme: 'light' | 'dark') => Prom
 export async function screenshot(page: Page, name: string): Promise<void> {
   const folder = process.env.SCREENSHOTS;
   if (!folder) return;
-  await page.waitForLoadState('networkidle');
-  await inBothThemes(page, async (theme) => void (await page.screenshot({ path: `${folder}/${name}-${theme}.png` })));
+  await page.evaluate('document.fonts.ready.then(() => {})');
+  await inBothThemes(
+    page,
+    async (theme) => void (await page.screenshot({ path: `${folder}/${name}-${theme}.png` })),
+  );
 }
 
 /** Fails on what axe-core finds serious or critical, in either theme. With a name, also takes a `screenshot`. */
@@ -29,10 +32,14 @@ export async function expectAccessible(page: Page, name?: string): Promise<void>
       resultTypes: ['violations'],
       ...(theme === 'dark' && { runOnly: ['color-contrast'] }),
     };
-    const violations = await page.evaluate<axe.Result[]>(`axe.run(${JSON.stringify(options)}).then((run) => run.violations)`);
+    const violations = await page.evaluate<axe.Result[]>(
+      `axe.run(${JSON.stringify(options)}).then((run) => run.violations)`,
+    );
     const faults = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`));
+      .flatMap(({ id, nodes }) =>
+        nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
+      );
     expect(faults, `axe-core in the ${theme} theme`).toEqual([]);
   });
 }

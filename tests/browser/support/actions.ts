@@ -8,11 +8,14 @@ export const shown = (page: Page, text: Name): Locator => page.getByText(text).f
 
 export const see = (page: Page, text: Name): Promise<void> => shown(page, text).first().waitFor();
 
-export const gone = (page: Page, text: Name): Promise<void> => shown(page, text).first().waitFor({ state: 'detached' });
+export const gone = (page: Page, text: Name): Promise<void> =>
+  shown(page, text).first().waitFor({ state: 'detached' });
 
 /** A string is the control's whole name. */
-export const control = (page: Page, name: Name, role: Role = 'button'): Locator => page.getByRole(role, { name, exact: true });
+export const control = (page: Page, name: Name, role: Role = 'button'): Locator =>
+  page.getByRole(role, { name, exact: true });
 
 export const tap = (page: Page, name: Name, role?: Role): Promise<void> => control(page, name, role).click();
 
-export const fill = (page: Page, label: Name, text: string): Promise<void> => control(page, label, 'textbox').fill(text);
+export const fill = (page: Page, label: Name, text: string): Promise<void> =>
+  control(page, label, 'textbox').fill(text);

@@ -1,0 +1,76 @@
+import type { Tokens } from '@shared/api/auth';
+import type { Profile } from '@shared/api/profiles';
+import type { Point } from '@shared/rules/geo';
+import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
+import { afterAll, expect, onTestFinished } from 'vitest';
+import { seal } from '../../../app/lib/sealed';
+import { chromium as systemChromium, locate } from '../../../scripts/lib/tools';
+import { screenshot } from './accessible';
+
+export const PHONE_SCREEN = { width: 360, height: 740 };
+
+const WAIT_MS = 20_000;
+const RENEW_AFTER_MS = 10 * 60_000;
+
+interface Visit extends BrowserContextOptions {
+  /** Starts signed in, without the sign-in screens. */
+  as?: Tokens & { profile: Profile };
+  /** What follows /app/ in the address, such as `history`. */
+  path?: string;
+  /** Where the device is. Without it, location is denied. */
+  at?: Point;
+  /** Runs before the page loads, for routes and listeners. */
+  prepare?: (page: Page) => unknown;
+}
+
+let launching: Promise<Browser> | undefined;
+afterAll(async () => (await launching)?.close());
+
+/** Opens the web app on a phone-sized device of its own, until the test ends. An uncaught error fails the test. */
+export async function openApp(
+  server: { url: string },
+  { as, path = '', at, prepare, ...device }: Visit = {},
+): Promise<Page> {
+  launching ??= chromium.launch({ executablePath: locate(systemChromium) });
+  const context = await (
+    await launching
+  ).newContext({
+    viewport: PHONE_SCREEN,
+    locale: 'en-IN',
+    timezoneId: 'Asia/Kolkata',
+    reducedMotion: 'reduce',
+    ...(at && {
+      permissions: ['geolocation'],
+      geolocation: { latitude: at.lat, longitude: at.lng, accuracy: 10 },
+    }),
+    ...device,
+  });
+  context.setDefaultTimeout(WAIT_MS);
+  const page = await context.newPage();
+  const errors: string[] = [];
+  page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+  onTestFinished(async ({ task }) => {
+    if (task.result?.state === 'fail' && !page.isClosed())
+      await screenshot(
+        page,
+        `failed-${task.name.replace(/\W+/g, '-').slice(0, 40)}-${as?.profile.role ?? 'visitor'}`,
+      );
+    await context.close();
+    expect(errors, 'uncaught errors in the page').toEqual([]);
+  });
+
+  if (as) {
+    const { accessToken, refreshToken, profile } = as;
+    const signIn = seal({
+      credentials: { accessToken, refreshToken, renewAt: Date.now() + RENEW_AFTER_MS },
+      profile,
+    });
+    // Only once, so that a reload keeps what the app has since stored or removed.
+    await page.addInitScript(`if (location.protocol === 'http:' && !sessionStorage.seeded) {
+      Object.assign(sessionStorage, { seeded: 'yes', 'sign-in': ${JSON.stringify(signIn)} });
+    }`);
+  }
+  await prepare?.(page);
+  await page.goto(`${server.url}/app/${path}`);
+  return page;
+}

@@ -1,0 +1,3 @@
+export * from './accessible';
+export * from './actions';
+export * from './browser';
