@@ -1,5 +1,6 @@
 import type { Point } from '@shared/rules/geo';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { MapViewState } from './use-map-view';
 
 export interface MapMarker {
   id: string;
@@ -9,11 +10,13 @@ export interface MapMarker {
   label: string;
   /** A few signs drawn on the marker, such as a count or initials. */
   badge?: string;
+  /** How many it counts as when crowded markers are drawn as one. 1 by default. */
+  weight?: number;
   selected?: boolean;
   /** Drawn faintly: a stale position, or an off-duty mechanic. */
   faded?: boolean;
   onPress?: () => void;
-  /** Makes the marker draggable. */
+  /** Makes the marker draggable. Called when it is dropped. */
   onMove?: (point: Point) => void;
 }
 
@@ -36,5 +39,11 @@ export interface MapProps {
   /** A pin that is moved by dragging it, by tapping the map, or by the arrow keys. */
   pin?: { point: Point; label: string; onMove: (point: Point) => void };
   onPress?: (point: Point) => void;
+  /** Give it a height, or `flex: 1`. */
   style?: StyleProp<ViewStyle>;
+}
+
+/** What either map is given by the box around it. */
+export interface SurfaceProps extends MapProps {
+  view: MapViewState;
 }

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { GestureAreaProps } from './gesture-types';
+
+/** Less than a scroll view's own slop, so a drag that starts on the map moves the map and not the screen. */
+const SLOP_PX = 4;
+
+export function GestureArea({ label, gestures, children }: GestureAreaProps): ReactNode {
+  const pan = Gesture.Pan()
+    .withTestId('map-pan')
+    .runOnJS(true)
+    .minDistance(SLOP_PX)
+    .averageTouches(true)
+    .onStart(({ x, y, translationX, translationY }) => gestures.onGrab({ x: x - translationX, y: y - translationY }))
+    .onChange(({ changeX, changeY }) => gestures.onDrag({ x: changeX, y: changeY }))
+    .onEnd((_, completed) => gestures.onRelease(!completed));
+
+  const pinch = Gesture.Pinch()
+    .withTestId('map-pinch')
+    .runOnJS(true)
+    .onStart(() => gestures.onRelease(true))
+    .onChange(({ scaleChange, focalX, focalY }) => gestures.onZoom(Math.log2(scaleChange), { x: focalX, y: focalY }));
+
+  return (
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
+        <View style={StyleSheet.absoluteFill} collapsable={false}>
+          <Pressable
+            role="img"
+            aria-label={label}
+            style={StyleSheet.absoluteFill}
+            // A screen reader's double tap has no place.
+            onPress={({ nativeEvent: { locationX: x, locationY: y } }) => x >= 0 && gestures.onTap({ x, y })}
+          />
+          {children}
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}
