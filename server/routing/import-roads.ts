@@ -27,7 +27,8 @@ export async function importRoads(
   try {
     await writeStreetTable(draft, table);
     if (routable) await buildGraph(file, draft, onProgress);
-    else onProgress('Valhalla is not installed here, so there is no road graph and ETAs stay rough estimates');
+    else
+      onProgress('Valhalla is not installed here, so there is no road graph and ETAs stay rough estimates');
     return { version: await publishDraft(roadsDir, draft), streets, routable };
   } finally {
     await remove(draft);

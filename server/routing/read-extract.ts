@@ -46,9 +46,13 @@ class Parser extends OSMTransform {
 
 async function scan(file: string, visit: (element: Element) => void): Promise<void> {
   const withTags = { node: false, relation: false, way: ['highway', 'name', ...ALIAS_TAGS] };
-  await pipeline(createReadStream(file), new Parser({ withTags }), async (blocks: AsyncIterable<Element[]>) => {
-    for await (const block of blocks) block.forEach(visit);
-  }).catch((cause: unknown) => {
+  await pipeline(
+    createReadStream(file),
+    new Parser({ withTags }),
+    async (blocks: AsyncIterable<Element[]>) => {
+      for await (const block of blocks) block.forEach(visit);
+    },
+  ).catch((cause: unknown) => {
     throw new RoadsImportError(`${file} is damaged or cut short. Download it again.`, { cause });
   });
 }
@@ -64,7 +68,7 @@ async function checkIsExtract(file: string): Promise<void> {
 
 function positionOf(sorted: Float64Array, value: number): number {
   let low = 0;
-  for (let high = sorted.length; low < high; ) {
+  for (let high = sorted.length; low < high;) {
     const middle = (low + high) >>> 1;
     if ((sorted[middle] ?? Infinity) < value) low = middle + 1;
     else high = middle;

@@ -12,7 +12,9 @@ export function GestureArea({ label, gestures, children }: GestureAreaProps): Re
     .runOnJS(true)
     .minDistance(SLOP_PX)
     .averageTouches(true)
-    .onStart(({ x, y, translationX, translationY }) => gestures.onGrab({ x: x - translationX, y: y - translationY }))
+    .onStart(({ x, y, translationX, translationY }) =>
+      gestures.onGrab({ x: x - translationX, y: y - translationY }),
+    )
     .onChange(({ changeX, changeY }) => gestures.onDrag({ x: changeX, y: changeY }))
     .onEnd((_, completed) => gestures.onRelease(!completed));
 
@@ -20,7 +22,9 @@ export function GestureArea({ label, gestures, children }: GestureAreaProps): Re
     .withTestId('map-pinch')
     .runOnJS(true)
     .onStart(() => gestures.onRelease(true))
-    .onChange(({ scaleChange, focalX, focalY }) => gestures.onZoom(Math.log2(scaleChange), { x: focalX, y: focalY }));
+    .onChange(({ scaleChange, focalX, focalY }) =>
+      gestures.onZoom(Math.log2(scaleChange), { x: focalX, y: focalY }),
+    );
 
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>

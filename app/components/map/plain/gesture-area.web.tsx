@@ -1,5 +1,12 @@
 import type { Pixel } from '@shared/map/projection';
-import { useEffect, useEffectEvent, useRef, type KeyboardEvent, type PointerEvent, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type KeyboardEvent,
+  type PointerEvent,
+  type ReactNode,
+} from 'react';
 import { MARKER_PREFIX, steps, type GestureAreaProps } from './gesture-types';
 
 const SLOP_PX = 5;

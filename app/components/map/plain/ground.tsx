@@ -19,7 +19,9 @@ type Drawn = Pick<MapProps, 'areas' | 'route'>;
 const keyOf = ({ zoom, x, y }: Tile): string => `${zoom}/${x}/${y}`;
 
 function Picture({ uri, ...props }: { uri: string } & ImageProps): ReactNode {
-  return uri !== '' && <Image source={uri} style={styles.tile} accessibilityLabel="" loading="eager" {...props} />;
+  return (
+    uri !== '' && <Image source={uri} style={styles.tile} accessibilityLabel="" loading="eager" {...props} />
+  );
 }
 
 /** A tile that failed is asked for again, ever less often. */
@@ -39,7 +41,10 @@ function ServerTile({ uri, onLoad }: { uri: string; onLoad: () => void }): React
 
 const Overlay = memo(function Overlay({ areas, route, zoom, x, y }: Tile & Drawn): ReactNode {
   const theme = useTheme();
-  const areasUri = useMemo(() => areasPicture(areas ?? [], { zoom, x, y }, theme), [areas, zoom, x, y, theme]);
+  const areasUri = useMemo(
+    () => areasPicture(areas ?? [], { zoom, x, y }, theme),
+    [areas, zoom, x, y, theme],
+  );
   return (
     <>
       <Picture uri={areasUri} cachePolicy="none" />
@@ -49,7 +54,15 @@ const Overlay = memo(function Overlay({ areas, route, zoom, x, y }: Tile & Drawn
 });
 
 /** Scaled rather than resized, since Android decodes a picture again when its size changes. */
-function Placed({ tile, view, children }: { tile: Tile; view: MapViewState; children: ReactNode }): ReactNode {
+function Placed({
+  tile,
+  view,
+  children,
+}: {
+  tile: Tile;
+  view: MapViewState;
+  children: ReactNode;
+}): ReactNode {
   const { camera, size } = view;
   const scale = 2 ** (camera.zoom - tile.zoom);
   const middle = toPixel(camera.centre, camera.zoom);
@@ -62,7 +75,11 @@ function Placed({ tile, view, children }: { tile: Tile; view: MapViewState; chil
 }
 
 /** The server's tiles, and over them the areas and the route, which need no server. */
-export function Ground({ view, version, ...drawn }: Drawn & { view: MapViewState; version?: string }): ReactNode {
+export function Ground({
+  view,
+  version,
+  ...drawn
+}: Drawn & { view: MapViewState; version?: string }): ReactNode {
   const { dark } = useTheme();
   const tiles = tilesInView(view.camera, view.size, nearestTileZoom(view.camera.zoom));
 
@@ -75,7 +92,9 @@ export function Ground({ view, version, ...drawn }: Drawn & { view: MapViewState
       ? loaded.filter(({ zoom }) => zoom === lastZoom)
       : [];
   const noteLoaded = (tile: Tile): void =>
-    setLoaded((before) => [tile, ...before.filter((other) => keyOf(other) !== keyOf(tile))].slice(0, REMEMBERED_TILES));
+    setLoaded((before) =>
+      [tile, ...before.filter((other) => keyOf(other) !== keyOf(tile))].slice(0, REMEMBERED_TILES),
+    );
 
   return (
     <View aria-hidden style={styles.ground}>

@@ -54,6 +54,12 @@ const styles = StyleSheet.create({
     gap: 2,
     pointerEvents: 'none',
   },
-  plate: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs, borderRadius: 6 },
+  plate: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: 6,
+  },
   bar: { height: 5, borderWidth: 1, borderTopWidth: 0 },
 });

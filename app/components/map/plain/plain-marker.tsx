@@ -29,7 +29,9 @@ interface PlacedProps {
 /** Puts the middle of a thumb-sized box on a point. Only this renders as the map pans or the point glides. */
 export function OnMap({ point, view, glides = false, children }: PlacedProps): ReactNode {
   const { x, y } = toScreen(useGlide(point, glides), view.camera, view.size);
-  return <View style={[styles.placed, { transform: [{ translateX: x }, { translateY: y }] }]}>{children}</View>;
+  return (
+    <View style={[styles.placed, { transform: [{ translateX: x }, { translateY: y }] }]}>{children}</View>
+  );
 }
 
 /** Lets a screen reader on a phone do what the arrow keys do. */
@@ -37,7 +39,10 @@ function useMoveActions(id: string, onArrow: MapGestures['onArrow'] | undefined)
   const say = useSay();
   if (!onArrow) return {};
   return {
-    accessibilityActions: (Object.keys(steps) as Direction[]).map((name) => ({ name, label: say(texts[name]) })),
+    accessibilityActions: (Object.keys(steps) as Direction[]).map((name) => ({
+      name,
+      label: say(texts[name]),
+    })),
     onAccessibilityAction: ({ nativeEvent }) => onArrow(steps[nativeEvent.actionName as Direction], id),
   };
 }
@@ -89,7 +94,11 @@ interface PinProps {
 /** A head on a needle, whose tip is on the point. */
 export function PlainPin({ label, lifted, onArrow }: PinProps): ReactNode {
   const { colors } = useTheme();
-  const head = { backgroundColor: colors.brand, borderColor: colors.surface, boxShadow: `0 1px 4px ${colors.scrim}` };
+  const head = {
+    backgroundColor: colors.brand,
+    borderColor: colors.surface,
+    boxShadow: `0 1px 4px ${colors.scrim}`,
+  };
   return (
     <Touchable
       testID={MARKER_PREFIX + PIN_ID}
@@ -116,7 +125,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  caption: { maxWidth: CAPTION_WIDTH, paddingHorizontal: space.sm, borderRadius: radius.pill, borderWidth: 1 },
+  caption: {
+    maxWidth: CAPTION_WIDTH,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+  },
   pin: { top: -half, alignItems: 'center' },
   needle: { position: 'absolute', bottom: 0, width: 3, height: half, borderRadius: radius.pill },
   head: {
