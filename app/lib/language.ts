@@ -4,8 +4,8 @@ import { create } from 'zustand';
 
 const STORAGE_KEY = 'language';
 
-// Phones have a `navigator` without a language.
-const deviceLocale = navigator.language ?? Intl.DateTimeFormat().resolvedOptions().locale;
+// A browser's `Intl` follows its menus and not its user's choice of language; a phone has only `Intl`.
+const deviceLocale = globalThis.navigator?.language ?? Intl.DateTimeFormat().resolvedOptions().locale;
 
 /** The language on screen. Outside React, read it with `useLanguage.getState()`. */
 export const useLanguage = create<Language>(() => languageOf(deviceLocale));

@@ -9,6 +9,7 @@ export const texts = phrases({
     hi: 'आप इस नंबर से साइन इन करते हैं',
   },
   signOut: { en: 'Sign out', mr: 'साइन आउट', hi: 'साइन आउट' },
+  signOutAnswer: { en: 'Yes, sign out', mr: 'हो, साइन आउट करा', hi: 'हाँ, साइन आउट करें' },
   signOutQuestion: { en: 'Sign out?', mr: 'साइन आउट करायचे?', hi: 'साइन आउट करें?' },
   signOutNote: {
     en: 'You will need a network and a new code to come back.',

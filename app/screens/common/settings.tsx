@@ -66,7 +66,7 @@ export default function Settings(): ReactNode {
     const question = {
       title: say(texts.signOutQuestion),
       message: say(texts.signOutNote),
-      confirmLabel: say(texts.signOut),
+      confirmLabel: say(texts.signOutAnswer),
     };
     if (await confirm(question)) await signOut();
   }
