@@ -9,11 +9,12 @@ import { Text } from './ui/text';
 interface CardHeadingProps extends Look {
   title: string;
   subtitle: string;
+  caption?: string;
   /** Badges, which drop below the title when it needs the room. */
   children?: ReactNode;
 }
 
-export function CardHeading({ icon, tone, title, subtitle, children }: CardHeadingProps): ReactNode {
+export function CardHeading({ icon, tone, title, subtitle, caption, children }: CardHeadingProps): ReactNode {
   return (
     <Inline gap="md" align="flex-start">
       <IconTile icon={icon} tone={tone} size={44} />
@@ -25,6 +26,11 @@ export function CardHeading({ icon, tone, title, subtitle, children }: CardHeadi
           </Inline>
         </Inline>
         <Text color="muted">{subtitle}</Text>
+        {caption ? (
+          <Text variant="caption" color="muted">
+            {caption}
+          </Text>
+        ) : null}
       </Stack>
     </Inline>
   );

@@ -19,6 +19,8 @@ interface CallOptions {
   signal?: AbortSignal;
   /** For uploads: the share sent so far, from 0 to 1. */
   onProgress?: (share: number) => void;
+  /** A large JSON body, which gets an upload's time-out. */
+  slow?: boolean;
   /** For a route that replies with a file. */
   responseType?: 'blob' | 'arraybuffer' | 'text';
 }
@@ -58,7 +60,7 @@ function toRequest(route: RouteKey, input: CallInput, accessToken?: string): Axi
     data: body,
     signal,
     responseType,
-    timeout: body instanceof FormData ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+    timeout: input.slow || body instanceof FormData ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true, silentJSONParsing: true, forcedJSONParsing: true },
     onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
     headers: {

@@ -19,4 +19,5 @@ export function openNotification({ id, requestId, callId }: PushMessage): void {
   else if (requestId && role === 'mechanic') navigate('job', { requestId });
   else if (requestId)
     navigate(isKnownOpen(requestId) && role === 'customer' ? 'tracking' : 'request-detail', { requestId });
+  else if (role === 'customer') navigate('home');
 }

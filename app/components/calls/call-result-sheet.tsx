@@ -1,0 +1,81 @@
+import type { QueuedCall } from '@shared/api/calls';
+import { callOutcomes, checkCallNote, type CallOutcome } from '@shared/rules/call';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '@/components/ui/button';
+import { FailureBanner } from '@/components/ui/failure-banner';
+import { FormField } from '@/components/ui/form-field';
+import { Stack } from '@/components/ui/layout';
+import { OptionRow } from '@/components/ui/option-row';
+import { Sheet } from '@/components/ui/sheet';
+import { useAction } from '@/hooks/use-action';
+import { useSay } from '@/hooks/use-say';
+import { api } from '@/lib/api';
+import { commonTexts } from '@/lib/common.texts';
+import { useOnline } from '@/lib/online';
+import { toast } from '@/lib/toast';
+import { callLooks } from './call-parts';
+import { queueTexts as texts } from './call-queue.texts';
+import { callStatusNames } from './calls.texts';
+
+interface CallResultSheetProps {
+  call: QueuedCall;
+  /** Closing hides the sheet and keeps what was typed. */
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function CallResultSheet({ call, visible, onClose }: CallResultSheetProps): ReactNode {
+  const say = useSay();
+  const online = useOnline();
+  const [status, setStatus] = useState<CallOutcome>('called');
+  const { control, handleSubmit } = useForm({ defaultValues: { note: '' } });
+  const save = useAction(async (note: string) => {
+    await api('PATCH /operator/calls/:id', { params: { id: call.id }, body: { status, note } });
+    onClose();
+    toast(say(commonTexts.saved));
+  });
+
+  const footer = (
+    <>
+      <FailureBanner failure={save.error} fields={['note']} />
+      <Button
+        label={say(commonTexts.save)}
+        disabled={!online}
+        loading={save.pending}
+        onPress={handleSubmit(({ note }) => save.run(note))}
+      />
+    </>
+  );
+
+  return (
+    <Sheet
+      visible={visible}
+      title={say(texts.resultOf, { name: call.name })}
+      onClose={onClose}
+      footer={footer}
+    >
+      <Stack gap="sm" role="radiogroup" aria-label={say(texts.result)}>
+        {callOutcomes.map((outcome) => (
+          <OptionRow
+            key={outcome}
+            {...callLooks[outcome]}
+            title={say(callStatusNames[outcome])}
+            subtitle={say(texts[outcome])}
+            selected={outcome === status}
+            onPress={() => setStatus(outcome)}
+          />
+        ))}
+      </Stack>
+      <FormField
+        control={control}
+        name="note"
+        rule={checkCallNote}
+        failure={save.error}
+        label={say(texts.note)}
+        hint={say(texts.noteHint)}
+        multiline
+      />
+    </Sheet>
+  );
+}
