@@ -70,7 +70,12 @@ export function BackHeader({
 }
 
 const styles = StyleSheet.create({
-  large: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  large: {
+    minHeight: size.target + space.lg,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
   bar: { minHeight: size.header, padding: space.xs, borderBottomWidth: 1 },
   action: { minWidth: size.target, flexDirection: 'row', justifyContent: 'flex-end' },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { size } from '@/constants/tokens';
+import { pressOnSpace } from './space-key';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress?: () => void;
@@ -8,12 +9,14 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 }
 
 /** The ground of all that can be tapped: big enough for a thumb, and dimmed while pressed. */
-export function Touchable({ onPress, style, ...rest }: TouchableProps): ReactNode {
+export function Touchable({ onPress, role = 'button', style, ...rest }: TouchableProps): ReactNode {
+  const press = (): void => onPress?.();
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...(role !== 'button' && !rest.disabled && pressOnSpace(press))}
       {...rest}
-      onPress={() => onPress?.()}
+      onPress={press}
       style={({ pressed }) => [
         { minHeight: size.target, minWidth: size.target },
         style,

@@ -26,8 +26,6 @@ export function FeatureButton({ fill, icon, title, hint, disabled, onPress }: Fe
   const tile = large ? 60 : 44;
   return (
     <Touchable
-      aria-label={title}
-      accessibilityHint={hint}
       disabled={disabled}
       onPress={onPress}
       style={[

@@ -37,7 +37,7 @@ export const texts = phrases({
   yourRequest: { en: 'Your open request', mr: 'तुमची चालू विनंती', hi: 'आपका चालू अनुरोध' },
   askAssistant: { en: 'Ask Assistant', mr: 'सहायकाला विचारा', hi: 'सहायक से पूछें' },
   askAssistantHint: {
-    en: 'Warning lights, trouble codes, odd noises',
+    en: 'Warning lights, codes and noises',
     mr: 'वॉर्निंग लाइट, ट्रबल कोड, विचित्र आवाज',
     hi: 'वॉर्निंग लाइट, ट्रबल कोड, अजीब आवाज़ें',
   },
