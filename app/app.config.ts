@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withPodfileProperties } from 'expo/config-plugins';
 import firebaseFiles from './firebase-files';
 
 const APP_ID = process.env.APP_ID ?? 'app.roadside.dispatch';
@@ -49,4 +50,10 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Firebase's Swift packages refuse static linkage, which is Expo's default.
+export default firebaseFiles.ios
+  ? withPodfileProperties(config, (podfile) => {
+      podfile.modResults['ios.useFrameworks'] = 'dynamic';
+      return podfile;
+    })
+  : config;

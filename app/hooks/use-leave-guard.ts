@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { phrases } from '@shared/phrase';
+import { phrases, say } from '@shared/phrase';
 import { useRef } from 'react';
 import { confirm } from '@/lib/confirm';
-import { useSay } from './use-say';
+import { useLanguage } from '@/lib/language';
 
 const texts = phrases({
   title: { en: 'Discard your changes?', mr: 'बदल टाकून द्यायचे?', hi: 'बदलाव छोड़ दें?' },
@@ -11,22 +11,23 @@ const texts = phrases({
   stay: { en: 'Keep editing', mr: 'बदल सुरू ठेवा', hi: 'बदलाव जारी रखें' },
 });
 
+export function confirmDiscard(): Promise<boolean> {
+  const language = useLanguage.getState();
+  return confirm({
+    title: say(language, texts.title),
+    message: say(language, texts.message),
+    confirmLabel: say(language, texts.discard),
+    cancelLabel: say(language, texts.stay),
+    destructive: true,
+  });
+}
+
 /** Asks before Back loses what was typed. Call the function that it returns before leaving after a save. */
 export function useLeaveGuard(unsaved: boolean): () => void {
-  const say = useSay();
   const navigation = useNavigation();
   const saved = useRef(false);
   usePreventRemove(unsaved, async ({ data }) => {
-    const leaves =
-      saved.current ||
-      (await confirm({
-        title: say(texts.title),
-        message: say(texts.message),
-        confirmLabel: say(texts.discard),
-        cancelLabel: say(texts.stay),
-        destructive: true,
-      }));
-    if (leaves) navigation.dispatch(data.action);
+    if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
   return () => {
     saved.current = true;
