@@ -1,6 +1,7 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -64,7 +65,13 @@ function Tab({ name, selected, unread, onPress }: TabProps): ReactNode {
   );
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface TabBarProps {
+  state: NavigationState;
+  navigation: { navigate: (name: string) => void };
+}
+
+export function TabBar({ state, navigation }: TabBarProps): ReactNode {
+  const insets = useSafeAreaInsets();
   const { colors } = useTheme();
   const unread = useUnreadCount();
   const bar = { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom: insets.bottom };

@@ -1,20 +1,17 @@
-import type { Tokens } from '@shared/api/auth';
-import type { Profile } from '@shared/api/profiles';
 import type { Point } from '@shared/rules/geo';
 import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
 import { afterAll, expect, onTestFinished } from 'vitest';
-import { seal } from '../../../app/lib/sealed';
 import { chromium as systemChromium, locate } from '../../../scripts/lib/tools';
 import { screenshot } from './accessible';
+import { startSignedIn, type SignedIn } from './signed-in';
 
 export const PHONE_SCREEN = { width: 360, height: 740 };
 
 const WAIT_MS = 20_000;
-const RENEW_AFTER_MS = 10 * 60_000;
 
 interface Visit extends BrowserContextOptions {
   /** Starts signed in, without the sign-in screens. */
-  as?: Tokens & { profile: Profile };
+  as?: SignedIn;
   /** What follows /app/ in the address, such as `history`. */
   path?: string;
   /** Where the device is. Without it, location is denied. */
@@ -59,17 +56,7 @@ export async function openApp(
     expect(errors, 'uncaught errors in the page').toEqual([]);
   });
 
-  if (as) {
-    const { accessToken, refreshToken, profile } = as;
-    const signIn = seal({
-      credentials: { accessToken, refreshToken, renewAt: Date.now() + RENEW_AFTER_MS },
-      profile,
-    });
-    // Only once, so that a reload keeps what the app has since stored or removed.
-    await page.addInitScript(`if (location.protocol === 'http:' && !sessionStorage.seeded) {
-      Object.assign(sessionStorage, { seeded: 'yes', 'sign-in': ${JSON.stringify(signIn)} });
-    }`);
-  }
+  if (as) await startSignedIn(page, as);
   await prepare?.(page);
   await page.goto(`${server.url}/app/${path}`);
   return page;
