@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/tokens';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
@@ -28,6 +28,8 @@ export function Overlay({ title, onClose, children, footer, above }: OverlayProp
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const wide = useWideScreen();
+  // On the web, a modal becomes a dialog and takes the focus only once its animation has ended.
+  const still = useReducedMotion() || Platform.OS === 'web';
   const panel = {
     backgroundColor: colors.surface,
     marginTop: insets.top + space.xl,
@@ -39,7 +41,7 @@ export function Overlay({ title, onClose, children, footer, above }: OverlayProp
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={still ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
