@@ -17,10 +17,13 @@ export function Segments<Value>({
   field,
 }: ChoiceProps<Value> & { field?: boolean }): ReactNode {
   const { colors, tints } = useTheme();
+  // Equal parts, until large text needs more; then they wrap, and no word is cut.
+  const share = { minWidth: `${90 / options.length}%` } as const;
   return (
     <Inline
       role={field ? 'radiogroup' : 'tablist'}
       aria-label={label}
+      wrap
       gap="none"
       align="stretch"
       style={[styles.track, { backgroundColor: tints.neutral, borderColor: colors.border }]}
@@ -37,6 +40,7 @@ export function Segments<Value>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              share,
               selected && { backgroundColor: colors.surface, borderColor: colors.brand },
             ]}
           >
@@ -54,7 +58,7 @@ export function Segments<Value>({
 const styles = StyleSheet.create({
   track: { padding: 2, borderRadius: radius.row, borderWidth: 1 },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

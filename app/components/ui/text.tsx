@@ -24,7 +24,7 @@ export function Text({
       {...rest}
       style={[
         typeScale[variant],
-        { color: colors[color], flexShrink: 1 },
+        { color: colors[color], flexShrink: 1, minWidth: 0 },
         bold && { fontWeight: '700' },
         center && { textAlign: 'center' },
         style,
