@@ -15,7 +15,7 @@ import {
 export interface Streets {
   /** The nearest street that has a name. */
   nearest(point: Point, withinM: number): { name: string; distanceM: number } | undefined;
-  /** Names that start with what was typed come before those that only hold it; then the nearest. */
+  /** Names that start with what was typed come before those that only hold its words; then the nearest. */
   search(typed: string, near: Point | undefined, limit: number): NamedStreet[];
   within(box: Box, classes: readonly StreetClass[]): Street[];
 }
@@ -43,9 +43,10 @@ export function openStreets(table: StreetTable): Streets {
 
     search(typed, near, limit) {
       const wanted = searchKey(typed);
+      const words = typed.split(/\s+/).map(searchKey);
       if (!wanted) return [];
       return table.places
-        .filter(({ keys }) => keys.some((key) => key.includes(wanted)))
+        .filter(({ keys }) => keys.some((key) => words.every((word) => key.includes(word))))
         .map(({ name, point, keys }) => ({
           street: { name, point },
           rank: keys.some((key) => key.startsWith(wanted)) ? 0 : 1,

@@ -3,9 +3,12 @@ import { TILE_PX } from './tiles';
 
 /** Wider than half of any stroke, so that lines run on across a tile's edge. */
 export const BLEED_PX = 16;
-const FINEST_PX = 1.5;
+const FINEST_PX = 3;
 
 export const tenths = (value: number): number => Math.round(value * 10) / 10;
+
+/** Steps of half a pixel look smooth and compress well. */
+const halves = (value: number): number => Math.round(value * 2) / 2;
 
 /** One bit for each edge of the tile that a pixel lies beyond. */
 const edgesPassed = ({ x, y }: Pixel): number =>
@@ -19,13 +22,14 @@ export function pathData(pixels: readonly Pixel[]): string {
   if (pixels.reduce((edges, pixel) => edges & edgesPassed(pixel), 15)) return '';
   let data = '';
   let last: Pixel | undefined;
-  pixels.forEach((pixel, index) => {
+  pixels.forEach(({ x, y }, index) => {
+    const pixel = { x: halves(x), y: halves(y) };
     const next = pixels[index + 1];
     if (last && next) {
       const tooNear = Math.abs(pixel.x - last.x) + Math.abs(pixel.y - last.y) < FINEST_PX;
       if (tooNear || edgesPassed(last) & edgesPassed(pixel) & edgesPassed(next)) return;
     }
-    data += `${last ? ' ' : 'M'}${tenths(pixel.x)} ${tenths(pixel.y)}`;
+    data += last ? `l${pixel.x - last.x} ${pixel.y - last.y}` : `M${pixel.x} ${pixel.y}`;
     last = pixel;
   });
   return data;
