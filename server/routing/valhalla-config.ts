@@ -23,9 +23,9 @@ function speeds(way: number[]): object {
 /** Valhalla chooses among the three by the density of roads around each edge. */
 export const citySpeeds = [
   {
-    urban: speeds([45, 28, 23, 21, 19, 16, 14, 10]),
-    suburban: speeds([50, 30, 25, 22, 20, 17, 15, 10]),
-    rural: speeds([65, 40, 32, 28, 24, 20, 16, 10]),
+    urban: speeds([40, 23, 19, 18, 16, 14, 12, 10]),
+    suburban: speeds([45, 25, 21, 19, 17, 15, 13, 10]),
+    rural: speeds([65, 34, 27, 24, 21, 18, 15, 10]),
   },
 ];
 

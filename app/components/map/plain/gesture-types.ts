@@ -6,8 +6,10 @@ export interface MapGestures {
   /** A drag begins where the finger came down. */
   onGrab: (at: Pixel) => void;
   onDrag: (by: Pixel) => void;
-  /** `cancelled` when a second finger or the system took over. */
-  onRelease: (cancelled: boolean) => void;
+  /** `cancelled` when a second finger or the system took over. Returns whether a marker was held. */
+  onRelease: (cancelled: boolean) => boolean;
+  /** Moves the map, whatever is held. It stays the same function from render to render. */
+  onSlide: (by: Pixel) => void;
   onZoom: (change: number, about: Pixel) => void;
   onTap: (at: Pixel) => void;
   /** An arrow key, while the map itself or the marker with this id has the focus. */

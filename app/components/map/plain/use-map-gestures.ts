@@ -1,6 +1,6 @@
 import { fromScreen, shifted, toScreen, zoomedBy, type Pixel } from '@shared/map/projection';
 import type { Point } from '@shared/rules/geo';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { size as sizes } from '@/constants/tokens';
 import type { SurfaceProps } from '../map-types';
 import type { ShownMarker } from '../use-shown-markers';
@@ -29,7 +29,11 @@ export function useMapGestures(
 
   const movable = [...(pin ? [{ ...pin, id: PIN_ID }] : []), ...markers.filter(({ onMove }) => onMove)];
   const find = (wanted?: string) => movable.find(({ id }) => id === wanted);
-  const pan = (by: Pixel): void => move(({ centre, zoom }) => ({ centre: shifted(centre, by, zoom), zoom }));
+  const onSlide = useCallback(
+    ({ x, y }: Pixel) =>
+      move(({ centre, zoom }) => ({ centre: shifted(centre, { x: -x, y: -y }, zoom), zoom })),
+    [move],
+  );
 
   const gestures: MapGestures = {
     onGrab(at) {
@@ -41,13 +45,16 @@ export function useMapGestures(
       hold(reaches.filter(({ awayPx }) => awayPx <= REACH_PX).sort((a, b) => a.awayPx - b.awayPx)[0]);
     },
     onDrag(by) {
-      if (!holding.current) return pan({ x: -by.x, y: -by.y });
+      if (!holding.current) return onSlide(by);
       hold({ id: holding.current.id, point: shifted(holding.current.point, by, camera.zoom) });
     },
     onRelease(cancelled) {
-      if (holding.current && !cancelled) find(holding.current.id)?.onMove?.(holding.current.point);
+      const dropped = holding.current;
       hold(undefined);
+      if (dropped && !cancelled) find(dropped.id)?.onMove?.(dropped.point);
+      return dropped !== undefined;
     },
+    onSlide,
     onZoom(change, { x, y }) {
       move((now) => zoomedBy(now, change, { x: x - size.width / 2, y: y - size.height / 2 }));
     },
@@ -55,7 +62,7 @@ export function useMapGestures(
     onArrow(by, markerId = PIN_ID) {
       const marker = find(markerId);
       if (marker) marker.onMove?.(shifted(marker.point, by, camera.zoom));
-      else pan({ x: by.x * ARROW_PAN_FACTOR, y: by.y * ARROW_PAN_FACTOR });
+      else onSlide({ x: -by.x * ARROW_PAN_FACTOR, y: -by.y * ARROW_PAN_FACTOR });
     },
   };
   return { gestures, held };
