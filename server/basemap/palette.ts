@@ -13,15 +13,15 @@ export interface Palette {
 // No street is orange or blue: those belong to the route and the markers.
 export const palettes: Record<MapTheme, Palette> = {
   light: {
-    town: '#E4DFD5',
-    grid: '#E2DFD8',
+    town: '#E3E6EA',
+    grid: '#DFE2E6',
     placeName: '#3F4652',
     streetName: '#565D69',
     streets: {
       highway: { fill: '#FBEBBF', casing: '#DFC98F' },
-      main: { fill: '#FFFFFF', casing: '#CDC8BD' },
-      through: { fill: '#FFFFFF', casing: '#D9D5CC' },
-      lane: { fill: '#FFFFFF', casing: '#E1DED6' },
+      main: { fill: '#FFFFFF', casing: '#C5CAD2' },
+      through: { fill: '#FFFFFF', casing: '#D1D5DC' },
+      lane: { fill: '#FFFFFF', casing: '#DCDFE4' },
     },
   },
   dark: {

@@ -7,7 +7,7 @@ export const mapThemes = ['light', 'dark'] as const;
 export type MapTheme = (typeof mapThemes)[number];
 
 /** The ground's colour, which also shows where a tile has yet to load. */
-export const landColors: Record<MapTheme, string> = { light: '#EFEDE8', dark: '#1A1D21' };
+export const landColors: Record<MapTheme, string> = { light: '#EEF0F2', dark: '#1A1D21' };
 
 export const STREETS_CREDIT = '© OpenStreetMap contributors';
 

@@ -6,7 +6,7 @@ export const areaColors: Record<MapArea['kind'], ColorName> = {
   inactive: 'outline',
   draft: 'brand',
 };
-export const AREA_OPACITY = 0.08;
+export const AREA_OPACITY = 0.06;
 export const OUTLINE_WIDTH = 2;
 
 export const ROUTE_COLOR: ColorName = 'brand';
