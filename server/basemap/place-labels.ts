@@ -31,7 +31,10 @@ export function layOutPlaces(places: readonly Place[], zoom: number): Label[] {
 
 export const labelsOnTile = (labels: readonly Label[], tile: Tile): Label[] =>
   labels
-    .map((label) => ({ ...label, at: { x: label.at.x - tile.x * TILE_PX, y: label.at.y - tile.y * TILE_PX } }))
+    .map((label) => ({
+      ...label,
+      at: { x: label.at.x - tile.x * TILE_PX, y: label.at.y - tile.y * TILE_PX },
+    }))
     .filter(
       (label) =>
         Math.abs(label.at.y - TILE_PX / 2) < TILE_PX / 2 + label.fontPx &&

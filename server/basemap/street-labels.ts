@@ -49,9 +49,13 @@ export function layOutStreets(
       const at = { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
       const angle = Math.atan((to.y - from.y) / (to.x - from.x));
       const [dx, dy] = [(Math.cos(angle) * width) / 2, (Math.sin(angle) * width) / 2];
-      const inside = [1, -1].every((end) => isWithin({ x: at.x + end * dx, y: at.y + end * dy }, TILE, -FONT_PX));
+      const inside = [1, -1].every((end) =>
+        isWithin({ x: at.x + end * dx, y: at.y + end * dy }, TILE, -FONT_PX),
+      );
       const lengthPx = apart(from, to);
-      return inside && lengthPx >= width * LEAST_SHARE ? { ...look, at, angle, score: lengthPx * weight } : [];
+      return inside && lengthPx >= width * LEAST_SHARE
+        ? { ...look, at, angle, score: lengthPx * weight }
+        : [];
     });
   });
 

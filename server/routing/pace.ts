@@ -35,7 +35,8 @@ function typicalRatio(ratios: readonly number[]): number {
 
 export function learnPace(samples: readonly PaceSample[]): Pace {
   const byRegion = new Map<string, PaceSample[]>();
-  for (const sample of samples) byRegion.set(sample.regionId, [...(byRegion.get(sample.regionId) ?? []), sample]);
+  for (const sample of samples)
+    byRegion.set(sample.regionId, [...(byRegion.get(sample.regionId) ?? []), sample]);
 
   const learnt = new Map<string, { overall: number; parts: Map<number, number> }>();
   for (const [regionId, ofRegion] of byRegion) {
@@ -45,7 +46,8 @@ export function learnPace(samples: readonly PaceSample[]): Pace {
     const parts = new Map<number, number>();
     for (const { dayPart, ratios } of ofRegion) {
       const trust = ratios.length / (ratios.length + EVEN_TRUST_TRIPS);
-      if (ratios.length >= EVEN_TRUST_TRIPS) parts.set(dayPart, overall + trust * (typicalRatio(ratios) - overall));
+      if (ratios.length >= EVEN_TRUST_TRIPS)
+        parts.set(dayPart, overall + trust * (typicalRatio(ratios) - overall));
     }
     learnt.set(regionId, { overall, parts });
   }

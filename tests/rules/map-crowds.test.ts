@@ -30,15 +30,20 @@ test('crowded vertices are thinned, never merged', () => {
 test('every marker is in exactly one crowd, and no two crowds overlap', () => {
   const offset = fc.integer({ min: 0, max: 2000 }).map((steps) => steps / 10_000);
   fc.assert(
-    fc.property(fc.array(fc.tuple(offset, offset), { minLength: 13, maxLength: 200, size: 'max' }), (offsets) => {
-      const markers = offsets.map(([north, east], index) =>
-        marker(index, { point: { lat: 18.4 + north, lng: 73.7 + east } }),
-      );
-      const crowds = gatherCrowds(markers, 12);
-      expect(crowds.flat().toSorted((a, b) => Number(a.id) - Number(b.id))).toEqual(markers);
-      const spots = crowds.map(([first]) => toPixel(first.point, 12));
-      return spots.every((a) => spots.every((b) => a === b || Math.abs(a.x - b.x) >= 44 || Math.abs(a.y - b.y) >= 44));
-    }),
+    fc.property(
+      fc.array(fc.tuple(offset, offset), { minLength: 13, maxLength: 200, size: 'max' }),
+      (offsets) => {
+        const markers = offsets.map(([north, east], index) =>
+          marker(index, { point: { lat: 18.4 + north, lng: 73.7 + east } }),
+        );
+        const crowds = gatherCrowds(markers, 12);
+        expect(crowds.flat().toSorted((a, b) => Number(a.id) - Number(b.id))).toEqual(markers);
+        const spots = crowds.map(([first]) => toPixel(first.point, 12));
+        return spots.every((a) =>
+          spots.every((b) => a === b || Math.abs(a.x - b.x) >= 44 || Math.abs(a.y - b.y) >= 44),
+        );
+      },
+    ),
     { seed: 3, numRuns: 40 },
   );
 });

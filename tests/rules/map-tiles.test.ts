@@ -22,11 +22,19 @@ const streets = openStreets(
   ),
 );
 const middle = junction(10, 10);
-const tileAt = (zoom: number): Tile => tilesInView({ centre: middle, zoom }, { width: 0, height: 0 }, zoom)[0]!;
+const tileAt = (zoom: number): Tile =>
+  tilesInView({ centre: middle, zoom }, { width: 0, height: 0 }, zoom)[0]!;
 const draw = (tile: Tile, places: Place[] = []): string =>
-  drawTile(tile, 'dark', { streets, placesIn: () => places, placeLabels: (zoom) => layOutPlaces(places, zoom) });
-const parse = (svg: string) => new DOMParser({ onError: onErrorStopParsing }).parseFromString(svg, 'image/svg+xml');
-const namesOn = (svg: string) => [...new Set([...parse(svg).getElementsByTagName('text')].map((t) => t.textContent))];
+  drawTile(tile, 'dark', {
+    streets,
+    placesIn: () => places,
+    placeLabels: (zoom) => layOutPlaces(places, zoom),
+  });
+const parse = (svg: string) =>
+  new DOMParser({ onError: onErrorStopParsing }).parseFromString(svg, 'image/svg+xml');
+const namesOn = (svg: string) => [
+  ...new Set([...parse(svg).getElementsByTagName('text')].map((t) => t.textContent)),
+];
 
 test('main roads show from afar, lanes closer, and their names closer still', () => {
   const { main, lane } = palettes.dark.streets;
@@ -47,7 +55,11 @@ test('a name is text, whatever it holds', () => {
 
 test('a name on a tile’s edge is drawn by the tiles on both sides', () => {
   const tile = tileAt(13);
-  const place = { ...toPoint({ x: tile.x * TILE_PX, y: (tile.y + 0.5) * TILE_PX }, 13), name: 'कोथरूड', rank: 1 };
+  const place = {
+    ...toPoint({ x: tile.x * TILE_PX, y: (tile.y + 0.5) * TILE_PX }, 13),
+    name: 'कोथरूड',
+    rank: 1,
+  };
   expect(namesOn(draw(tile, [place]))).toEqual(['कोथरूड']);
   expect(namesOn(draw({ ...tile, x: tile.x - 1 }, [place]))).toEqual(['कोथरूड']);
 });
@@ -66,17 +78,21 @@ test('no two place names overlap', () => {
     .tuple(step, step, fc.stringMatching(/^[A-Za-z]{3,20}$/), fc.integer({ min: 0, max: 2 }))
     .map(([row, column, name, rank]) => ({ ...junction(row, column), name, rank }));
   fc.assert(
-    fc.property(fc.array(place, { maxLength: 80, size: 'max' }), fc.constantFrom(12, 13, 14.5), (places, zoom) => {
-      const labels = layOutPlaces(places, zoom);
-      return labels.every((a) =>
-        labels.every(
-          (b) =>
-            a === b ||
-            Math.abs(a.at.x - b.at.x) >= (widthOf(a) + widthOf(b)) / 2 ||
-            Math.abs(a.at.y - b.at.y) >= (a.fontPx + b.fontPx) / 2,
-        ),
-      );
-    }),
+    fc.property(
+      fc.array(place, { maxLength: 80, size: 'max' }),
+      fc.constantFrom(12, 13, 14.5),
+      (places, zoom) => {
+        const labels = layOutPlaces(places, zoom);
+        return labels.every((a) =>
+          labels.every(
+            (b) =>
+              a === b ||
+              Math.abs(a.at.x - b.at.x) >= (widthOf(a) + widthOf(b)) / 2 ||
+              Math.abs(a.at.y - b.at.y) >= (a.fontPx + b.fontPx) / 2,
+          ),
+        );
+      },
+    ),
     { seed: 3, numRuns: 60 },
   );
 });

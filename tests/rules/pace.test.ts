@@ -9,7 +9,11 @@ const [MORNING, NOON, EVENING] = ['10:30', '12:30', '17:30'].map((time) =>
 /** Ratios spread evenly within a tenth of `middle`. */
 const around = (middle: number, count: number): number[] =>
   Array.from({ length: count }, (_, index) => middle * (0.9 + (0.2 * index) / (count - 1)));
-const sample = (at: number, ratios: number[], regionId = 'pune') => ({ regionId, dayPart: dayPartOf(at), ratios });
+const sample = (at: number, ratios: number[], regionId = 'pune') => ({
+  regionId,
+  dayPart: dayPartOf(at),
+  ratios,
+});
 
 test('nothing is corrected until a region has enough trips of its own', () => {
   const pace = learnPace([

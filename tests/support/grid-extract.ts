@@ -14,7 +14,8 @@ function nested(field: number, ...parts: (Buffer | string)[]): Buffer {
   const body = Buffer.concat(parts.map((part) => Buffer.from(part)));
   return Buffer.concat([Buffer.from([field * 8 + 2, ...varint(body.length)]), body]);
 }
-const packed = (field: number, values: number[]): Buffer => nested(field, Buffer.from(values.flatMap(varint)));
+const packed = (field: number, values: number[]): Buffer =>
+  nested(field, Buffer.from(values.flatMap(varint)));
 const deltas = (values: number[]): number[] =>
   values.map((value, index) => value - (values[index - 1] ?? 0)).map((n) => (n < 0 ? -2 * n - 1 : 2 * n));
 

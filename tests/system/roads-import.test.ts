@@ -53,13 +53,16 @@ describe('an imported grid', () => {
     expect(roads.streets()?.nearest(junction(28, 20), 300)).toBeUndefined();
   });
 
-  test.each(['tilak', ' TILAK  rd. ', 'road tilak', 'टिळक'])('finds %j once per neighbourhood, nearest first', (typed) => {
-    const found = roads.streets()!.search(typed, junction(70, 0), 10);
-    expect(found.map(({ name, point }) => [name, point.lat > 18.6])).toEqual([
-      ['Tilak Marg', true],
-      ['Tilak Marg', false],
-    ]);
-  });
+  test.each(['tilak', ' TILAK  rd. ', 'road tilak', 'टिळक'])(
+    'finds %j once per neighbourhood, nearest first',
+    (typed) => {
+      const found = roads.streets()!.search(typed, junction(70, 0), 10);
+      expect(found.map(({ name, point }) => [name, point.lat > 18.6])).toEqual([
+        ['Tilak Marg', true],
+        ['Tilak Marg', false],
+      ]);
+    },
+  );
 
   test('searches within its limit, and finds nothing for a footpath or mere signs', () => {
     const search = (typed: string) => roads.streets()!.search(typed, undefined, 3);
@@ -116,7 +119,11 @@ describe('a new import', () => {
     ['an empty file', '', /not an OpenStreetMap extract/],
     ['half a download', gridExtract().subarray(0, 600), /damaged or cut short/],
     ['a damaged block', damaged as Buffer, /damaged or cut short/],
-    ['footpaths', extractOf([{ path: [junction(0, 0), junction(0, 1)], tags: { highway: 'path' } }]), /no drivable roads/],
+    [
+      'footpaths',
+      extractOf([{ path: [junction(0, 0), junction(0, 1)], tags: { highway: 'path' } }]),
+      /no drivable roads/,
+    ],
   ])('of %s names the cause and changes nothing', async (_, bytes, cause) => {
     const before = await readdir(join(scratch, 'grid'));
     const failure = await importBytes(bytes, 'grid').catch((error: unknown) => error);
@@ -126,7 +133,9 @@ describe('a new import', () => {
   });
 
   test('of a missing file or a folder says so', async () => {
-    await expect(importRoads(join(scratch, 'absent'), scratch, () => {})).rejects.toThrow(/Cannot read .*ENOENT/);
+    await expect(importRoads(join(scratch, 'absent'), scratch, () => {})).rejects.toThrow(
+      /Cannot read .*ENOENT/,
+    );
     await expect(importRoads(scratch, scratch, () => {})).rejects.toThrow(/Cannot read .*EISDIR/);
   });
 
@@ -152,10 +161,15 @@ describe.runIf(process.env.REAL_DATA_DIR)('the Pimpri-Chinchwad extract', () => 
 
   test('routes nearly everywhere, at a city’s speed', async () => {
     const points = roadPoints(100);
-    const routes = await Promise.all(points.map((from, index) => roads.graph()!.route(from, points.at(index - 23)!)));
+    const routes = await Promise.all(
+      points.map((from, index) => roads.graph()!.route(from, points.at(index - 23)!)),
+    );
     const speeds = routes
       .flatMap((route) => route ?? [])
-      .map(({ path, seconds }) => (path.reduce((sum, to, at) => sum + distanceM(path[at - 1] ?? to, to), 0) / seconds) * 3.6)
+      .map(
+        ({ path, seconds }) =>
+          (path.reduce((sum, to, at) => sum + distanceM(path[at - 1] ?? to, to), 0) / seconds) * 3.6,
+      )
       .sort((a, b) => a - b);
     expect(speeds.length / points.length).toBeGreaterThan(0.9);
     expect(speeds[speeds.length >> 1]).toBeGreaterThan(16);
@@ -168,6 +182,8 @@ describe.runIf(process.env.REAL_DATA_DIR)('the Pimpri-Chinchwad extract', () => 
 
   test('has a named street within 300 m of nine road points in ten', () => {
     const points = roadPoints(20);
-    expect(points.filter((point) => roads.streets()!.nearest(point, 300)).length / points.length).toBeGreaterThan(0.9);
+    expect(
+      points.filter((point) => roads.streets()!.nearest(point, 300)).length / points.length,
+    ).toBeGreaterThan(0.9);
   });
 });

@@ -13,7 +13,9 @@ import { useShownMarkers, type ShownMarker } from './use-shown-markers';
 
 const MOVE_MS = 300;
 const CENTRED = { x: 0.5, y: 0.5 };
-const AREA_ALPHA = Math.round(AREA_OPACITY * 255).toString(16).padStart(2, '0');
+const AREA_ALPHA = Math.round(AREA_OPACITY * 255)
+  .toString(16)
+  .padStart(2, '0');
 
 const toLatLng = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
 
