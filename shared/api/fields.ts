@@ -21,7 +21,12 @@ export const ruled = <Value>(rule: FieldRule<Value>): z.ZodType<Value, string> =
   });
 
 /** Text that may be left out, null or blank, all of which mean null. */
-export const optionalText = (rule: FieldRule<string>): z.ZodType<string | null, string | null | undefined> =>
+export const optionalText = (
+  rule: FieldRule<string>,
+): z.ZodPipe<
+  z.ZodOptional<z.ZodNullable<z.ZodType<string, string>>>,
+  z.ZodTransform<string | null, string | null | undefined>
+> =>
   ruled(rule)
     .nullish()
     .transform((text) => text || null);

@@ -22,13 +22,12 @@ const UNPRINTABLE = /(?![\n\t\u200c\u200d])[\p{Cc}\p{Cf}\p{Cs}]/gu;
 const BLANK = /[\s\p{Default_Ignorable_Code_Point}\u2800]/u;
 const PUNCTUATION_AND_BLANKS = /[\s\p{Default_Ignorable_Code_Point}\p{Pd}\u2212.,()/]/gu;
 
+export const latinDigits = (typed: string): string =>
+  typed.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
+
 /** Reduces a typed number, plate or code to its signs: Latin digits, upper case, no separators. */
 export const compact = (typed: string): string =>
-  typed
-    .normalize('NFKC')
-    .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
-    .replace(PUNCTUATION_AND_BLANKS, '')
-    .toUpperCase();
+  latinDigits(typed.normalize('NFKC')).replace(PUNCTUATION_AND_BLANKS, '').toUpperCase();
 
 /** Free text as it is stored: composed, without control marks, and trimmed of all that cannot be seen. */
 export function tidy(typed: string): string {

@@ -1,0 +1,194 @@
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"phone" text NOT NULL,
+	"generation" integer DEFAULT 0 NOT NULL,
+	"nonce" text,
+	"refreshed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"phone_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "plans" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"period" text NOT NULL,
+	"benefits" text[] NOT NULL,
+	"priority" boolean DEFAULT true NOT NULL,
+	"store_product_id" text NOT NULL,
+	CONSTRAINT "plans_storeProductId_unique" UNIQUE("store_product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"plan_id" text NOT NULL,
+	"renews_at" timestamp (3) with time zone NOT NULL,
+	"first_paid_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "installation" (
+	"id" integer PRIMARY KEY DEFAULT 1 NOT NULL,
+	"mode" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "regions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "regions_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"name" text NOT NULL,
+	"polygon" jsonb NOT NULL,
+	"active" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "mechanics" (
+	"profile_id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "mechanics_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"verified" boolean DEFAULT false NOT NULL,
+	"region_id" uuid NOT NULL,
+	"vehicle_types" text[] NOT NULL,
+	"duty_ends_at" timestamp (3) with time zone,
+	"rating_sum" integer DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"last_lat" double precision,
+	"last_lng" double precision,
+	"last_accuracy_m" double precision,
+	"last_seen" timestamp (3) with time zone,
+	"last_heading" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notifications_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"params" jsonb NOT NULL,
+	"subject_id" uuid,
+	"request_id" uuid,
+	"call_id" uuid,
+	"read" boolean DEFAULT false NOT NULL,
+	"text_due_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"phone" text NOT NULL,
+	"name" text NOT NULL,
+	"role" text NOT NULL,
+	"referral_code" text NOT NULL,
+	"referred_by" uuid,
+	"language" text DEFAULT 'en' NOT NULL,
+	"text_alerts" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_profile_per_phone" UNIQUE("phone"),
+	CONSTRAINT "one_profile_per_code" UNIQUE("referral_code")
+);
+--> statement-breakpoint
+CREATE TABLE "referrals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"referrer_id" uuid NOT NULL,
+	"referee_id" uuid,
+	"rewarded" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "referrals_refereeId_unique" UNIQUE("referee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "service_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "service_requests_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"ref" text GENERATED ALWAYS AS (substr('0123456789ABCDEFGHJKMNPQRSTVWXYZ', (((seq * 663608943) >> 25) & 31)::int + 1, 1) || substr('0123456789ABCDEFGHJKMNPQRSTVWXYZ', (((seq * 663608943) >> 20) & 31)::int + 1, 1) || substr('0123456789ABCDEFGHJKMNPQRSTVWXYZ', (((seq * 663608943) >> 15) & 31)::int + 1, 1) || substr('0123456789ABCDEFGHJKMNPQRSTVWXYZ', (((seq * 663608943) >> 10) & 31)::int + 1, 1) || substr('0123456789ABCDEFGHJKMNPQRSTVWXYZ', (((seq * 663608943) >> 5) & 31)::int + 1, 1) || substr('0123456789ABCDEFGHJKMNPQRSTVWXYZ', (((seq * 663608943) >> 0) & 31)::int + 1, 1)) STORED NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"status" text NOT NULL,
+	"customer_id" uuid,
+	"vehicle_id" uuid,
+	"mechanic_id" uuid,
+	"region_id" uuid NOT NULL,
+	"vehicle" jsonb NOT NULL,
+	"category" text NOT NULL,
+	"description" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"address" text NOT NULL,
+	"landmark" text,
+	"priority" boolean NOT NULL,
+	"eta_min" integer,
+	"outcome" text,
+	"rating" integer,
+	"idempotency_key" text,
+	"body_fingerprint" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	"assigned_at" timestamp (3) with time zone,
+	"acknowledged_at" timestamp (3) with time zone,
+	CONSTRAINT "open_request_keeps_customer" CHECK (not status in ('requested', 'assigned', 'en_route', 'arrived', 'in_progress') or (customer_id is not null and vehicle_id is not null)),
+	CONSTRAINT "open_job_keeps_mechanic" CHECK (not status in ('requested', 'assigned', 'en_route', 'arrived', 'in_progress') or (mechanic_id is null) = (status = 'requested'))
+);
+--> statement-breakpoint
+CREATE TABLE "status_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"request_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"status" text NOT NULL,
+	"actor_id" uuid,
+	"released_mechanic_id" uuid,
+	"reason" text,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "vehicles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "vehicles_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"owner_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"make" text NOT NULL,
+	"model" text NOT NULL,
+	"year" integer NOT NULL,
+	"reg_no" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_plate_per_owner" UNIQUE("owner_id","reg_no")
+);
+--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mechanics" ADD CONSTRAINT "mechanics_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mechanics" ADD CONSTRAINT "mechanics_region_id_regions_id_fk" FOREIGN KEY ("region_id") REFERENCES "public"."regions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_referred_by_profiles_id_fk" FOREIGN KEY ("referred_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_profiles_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referee_id_profiles_id_fk" FOREIGN KEY ("referee_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_customer_id_profiles_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_mechanic_id_profiles_id_fk" FOREIGN KEY ("mechanic_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_region_id_regions_id_fk" FOREIGN KEY ("region_id") REFERENCES "public"."regions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "status_events" ADD CONSTRAINT "status_events_request_id_service_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."service_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_phone_index" ON "sessions" USING btree ("phone");--> statement-breakpoint
+CREATE INDEX "sessions_refreshed_at_index" ON "sessions" USING btree ("refreshed_at");--> statement-breakpoint
+CREATE INDEX "mechanics_region_id_index" ON "mechanics" USING btree ("region_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_seq_index" ON "notifications" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "notifications_text_due_at_index" ON "notifications" USING btree ("text_due_at") WHERE text_due_at is not null;--> statement-breakpoint
+CREATE INDEX "profiles_referred_by_index" ON "profiles" USING btree ("referred_by");--> statement-breakpoint
+CREATE INDEX "profiles_role_index" ON "profiles" USING btree ("role");--> statement-breakpoint
+CREATE INDEX "referrals_referrer_id_index" ON "referrals" USING btree ("referrer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_request" ON "service_requests" USING btree ("customer_id") WHERE status in ('requested', 'assigned', 'en_route', 'arrived', 'in_progress');--> statement-breakpoint
+CREATE UNIQUE INDEX "one_job_under_way" ON "service_requests" USING btree ("mechanic_id") WHERE status in ('en_route', 'arrived', 'in_progress');--> statement-breakpoint
+CREATE UNIQUE INDEX "one_request_per_key" ON "service_requests" USING btree ("customer_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
+CREATE INDEX "requests_in_order" ON "service_requests" USING btree ("seq");--> statement-breakpoint
+CREATE INDEX "requests_by_time" ON "service_requests" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "requests_by_ref" ON "service_requests" USING btree ("ref");--> statement-breakpoint
+CREATE INDEX "requests_by_plate" ON "service_requests" USING btree ((vehicle ->> 'regNo'));--> statement-breakpoint
+CREATE INDEX "requests_by_vehicle" ON "service_requests" USING btree ("vehicle_id");--> statement-breakpoint
+CREATE INDEX "requests_by_customer" ON "service_requests" USING btree ("customer_id","seq");--> statement-breakpoint
+CREATE INDEX "requests_by_mechanic" ON "service_requests" USING btree ("mechanic_id","seq") WHERE mechanic_id is not null;--> statement-breakpoint
+CREATE INDEX "open_jobs" ON "service_requests" USING btree ("mechanic_id") WHERE status in ('requested', 'assigned', 'en_route', 'arrived', 'in_progress') and mechanic_id is not null;--> statement-breakpoint
+CREATE INDEX "queue" ON "service_requests" USING btree ("region_id","priority","created_at","seq") WHERE status = 'requested';--> statement-breakpoint
+CREATE UNIQUE INDEX "one_event_per_version" ON "status_events" USING btree ("request_id","version");

@@ -1,0 +1,69 @@
+import { sql } from 'drizzle-orm';
+import type { Profile } from '@shared/api/profiles';
+import type { RequestDetail, ServiceRequest, StatusEvent } from '@shared/api/requests';
+import type { Core } from '../core/core';
+import { isoText } from '../core/database/columns';
+import { prepare } from '../core/database/statement';
+import { notFound } from '../core/errors';
+import { positionOf, type Sightings } from '../mechanics/sightings';
+import { queuePlace, requestFields, withContactsFor } from './projection';
+
+/** A request as the database holds it, before anything is hidden from its reader. */
+export interface StoredRequest extends ServiceRequest {
+  events: StatusEvent[];
+  queuePlace: number | null;
+}
+
+export interface RequestReader {
+  load: (id: string) => Promise<StoredRequest | undefined>;
+  /** Adds the live position, and hides what this reader may not see. */
+  present: (request: StoredRequest, reader: Profile) => RequestDetail;
+  /** Throws 404 unless the reader is its customer, its mechanic or an operator. */
+  read: (id: string, reader: Profile) => Promise<RequestDetail>;
+}
+
+export const isPartyTo = ({ customerId, mechanicId }: ServiceRequest, { id, role }: Profile): boolean =>
+  role === 'operator' || id === customerId || (id === mechanicId && role === 'mechanic');
+
+export function createReader({ driver, sightings }: Core & { sightings: Sightings }): RequestReader {
+  const select = prepare<{ id: string }, { request: StoredRequest }>(
+    driver,
+    'load_request',
+    sql`select to_json(stored) as request from (
+      select ${requestFields}, ${queuePlace} as "queuePlace", (
+        select json_agg(event) from (
+          select status, ${isoText(sql`at`)} as at, reason,
+            case when reason is not null or status in ('requested', 'assigned', 'cancelled')
+              then (select name from profiles where id = actor_id) end as "actorName"
+          from status_events where request_id = r.id order by version
+        ) event
+      ) as events
+      from service_requests r where r.id = ${sql.placeholder('id')}
+    ) stored`,
+  );
+  const load = async (id: string): Promise<StoredRequest | undefined> => (await select({ id }))[0]?.request;
+
+  function present(request: StoredRequest, reader: Profile): RequestDetail {
+    const { id, status, mechanicId, events } = request;
+    const seen = status === 'en_route' && mechanicId ? sightings.latest(mechanicId) : undefined;
+    const heading = seen?.heading?.requestId === id ? seen.heading : undefined;
+    return withContactsFor(reader, {
+      ...request,
+      events:
+        reader.role === 'operator' ? events : events.map((event) => ({ status: event.status, at: event.at })),
+      position: seen && heading ? positionOf(seen) : null,
+      etaMin: heading?.etaMin ?? request.etaMin,
+      etaSource: heading?.etaSource ?? null,
+    });
+  }
+
+  return {
+    load,
+    present,
+    async read(id, reader) {
+      const request = await load(id);
+      if (!request || !isPartyTo(request, reader)) throw notFound();
+      return present(request, reader);
+    },
+  };
+}
