@@ -1,4 +1,5 @@
 import type { LevelWithSilent } from 'pino';
+import { inPackage } from './package-root';
 
 export type Mode = 'demo' | 'live';
 
@@ -28,5 +29,17 @@ export interface Config {
   tls?: { cert: string; key: string };
   /** A self-hosted model that speaks the chat-completions protocol. */
   assistant?: { url: string; model?: string };
+  /** Without one, /metrics does not exist. */
+  metricsToken?: string;
   logLevel: LevelWithSilent;
 }
+
+export const defaults = {
+  host: '127.0.0.1',
+  port: 4600,
+  webFolder: inPackage('dist/web'),
+  rateLimits: true,
+  accessTokenSeconds: 900,
+  dailyTexts: { codes: 20_000, alerts: 20_000 },
+  proxyHops: 0,
+} satisfies Partial<Config>;

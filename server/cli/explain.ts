@@ -1,0 +1,10 @@
+/** What to print for a failed command: the cause in one line, without a stack. */
+export function explain(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  if (error instanceof AggregateError) return explain(error.errors[0]);
+  if (error.cause instanceof Error) return explain(error.cause);
+  const { code, address, port } = error as { code?: string; address?: string; port?: number };
+  if (code === 'EADDRINUSE') return `Port ${port} is in use. Stop what uses it, or choose another port.`;
+  if (code === 'ECONNREFUSED') return `No database answers at ${address}:${port}. Is PostgreSQL running?`;
+  return error.message;
+}

@@ -1,0 +1,15 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { version } from '../../package.json';
+import { demoCommand } from './demo';
+import { explain } from './explain';
+
+await new Command('roadside')
+  .description('Roadside mechanic dispatch')
+  .version(version)
+  .addCommand(demoCommand)
+  .parseAsync()
+  .catch((error: unknown) => {
+    console.error(explain(error));
+    process.exit(1);
+  });
