@@ -4,17 +4,10 @@ import { landColors, onTile, TILE_PX, type MapTheme, type Tile } from '@shared/m
 import { boxAround, type Box } from '@shared/rules/box';
 import { streetClasses, type StreetClass } from '../routing/street-table';
 import type { Streets } from '../routing/streets';
-import { drawLabels, type Label } from './label';
+import type { Atlas } from './atlas';
+import { drawLabels } from './label';
 import { palettes, type Palette } from './palette';
-import { labelsOnTile, type Place } from './place-labels';
 import { layOutStreets } from './street-labels';
-
-export interface MapContent {
-  streets: Streets | undefined;
-  placesIn(box: Box): readonly Place[];
-  /** From `layOutPlaces`. */
-  placeLabels(zoom: number): readonly Label[];
-}
 
 /** When each class appears and is named, and its width at zoom 15. */
 const STREET_STYLES: Record<StreetClass, { fromZoom: number; namedFromZoom: number; widthPx: number }> = {
@@ -34,9 +27,9 @@ function boxOf({ zoom, x, y }: Tile, marginM = 0): Box {
   return boxAround([corner(-BLEED_PX), corner(TILE_PX + BLEED_PX)], marginM);
 }
 
-function drawTowns(tile: Tile, content: MapContent, { town }: Palette): string {
+function drawTowns(tile: Tile, atlas: Atlas, { town }: Palette): string {
   if (tile.zoom < TOWNS_FROM_ZOOM) return '';
-  const washes = content.placesIn(boxOf(tile, TOWN_RADIUS_M)).map((place) => {
+  const washes = atlas.placesIn(boxOf(tile, TOWN_RADIUS_M)).map((place) => {
     const { x, y } = onTile(place, tile);
     const radius = TOWN_RADIUS_M / metresPerPixel({ centre: place, zoom: tile.zoom });
     return `<circle cx="${tenths(x)}" cy="${tenths(y)}" r="${tenths(radius)}"/>`;
@@ -51,14 +44,14 @@ function drawGrid({ grid }: Palette): string {
   return stroke(lines.map((at) => `M${at} 0V${TILE_PX}M0 ${at}H${TILE_PX}`).join(''), grid, 1);
 }
 
-export function drawTile(tile: Tile, theme: MapTheme, content: MapContent): string {
+export function drawTile(tile: Tile, theme: MapTheme, atlas: Atlas, roads: Streets | undefined): string {
   const [palette, land] = [palettes[theme], landColors[theme]];
   const layers = streetClasses
     .filter((streetClass) => tile.zoom >= STREET_STYLES[streetClass].fromZoom)
     .reverse()
     .map((streetClass) => {
       const { widthPx, namedFromZoom } = STREET_STYLES[streetClass];
-      const streets = (content.streets?.within(boxOf(tile), [streetClass]) ?? []).map(({ name, path }) => ({
+      const streets = (roads?.within(boxOf(tile), [streetClass]) ?? []).map(({ name, path }) => ({
         name,
         pixels: path.map((point) => onTile(point, tile)),
         weight: widthPx,
@@ -71,7 +64,7 @@ export function drawTile(tile: Tile, theme: MapTheme, content: MapContent): stri
       };
     });
 
-  const placeLabels = labelsOnTile(content.placeLabels(tile.zoom), tile);
+  const placeLabels = atlas.labelsOn(tile);
   const streetLabels = layOutStreets(
     layers.flatMap(({ named }) => named),
     placeLabels,
@@ -79,7 +72,7 @@ export function drawTile(tile: Tile, theme: MapTheme, content: MapContent): stri
   return tileSvg(
     [
       `<rect width="${TILE_PX}" height="${TILE_PX}" fill="${land}"/>`,
-      drawTowns(tile, content, palette),
+      drawTowns(tile, atlas, palette),
       layers.some(({ data }) => data) ? '' : drawGrid(palette),
       // All casings go beneath all fills, so that streets join at junctions.
       ...layers.map(({ data, casing, width }) => (width < 2 ? '' : stroke(data, casing, width + CASING_PX))),

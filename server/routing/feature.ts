@@ -1,6 +1,39 @@
 import type { routingRoutes } from '@shared/api/routing';
-import type { Core } from '../core/core';
+import { toSteps } from '@shared/map/path-steps';
+import { basemapFeature } from '../basemap/feature';
 import type { Handlers } from '../core/http/handlers';
+import type { Coverage } from '../coverage/coverage';
+import type { Roads } from './roads';
+import type { Journey, Travel } from './travel';
 
-export const routingFeature = (_needs: Core): Handlers<typeof routingRoutes> =>
-  ({}) as Handlers<typeof routingRoutes>;
+type Trip = Record<'fromLat' | 'fromLng' | 'toLat' | 'toLng', number>;
+
+export function routingFeature({
+  travel,
+  coverage,
+  roads,
+}: {
+  travel: Travel;
+  roads: Roads;
+  coverage: Coverage;
+}): Handlers<typeof routingRoutes> {
+  function journey({ fromLat, fromLng, toLat, toLng }: Trip): Promise<Journey> {
+    const to = { lat: toLat, lng: toLng };
+    return travel.journey({ lat: fromLat, lng: fromLng }, to, coverage.regionAt(to)?.id);
+  }
+
+  const places: never[] = [];
+  return {
+    ...basemapFeature({ roads, coverage: { localities: () => places } }),
+
+    async 'GET /eta'({ query }) {
+      const { etaMin, source } = await journey(query);
+      return { etaMin, source };
+    },
+
+    async 'GET /route'({ query }) {
+      const { etaMin, source, path } = await journey(query);
+      return { etaMin, source, path: toSteps(path) };
+    },
+  };
+}

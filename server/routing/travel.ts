@@ -1,5 +1,11 @@
 import { fallbackEtaMin, type EtaSource, type Point } from '@shared/rules/geo';
+import { MINUTE_MS, SECOND_MS } from '@shared/rules/india-time';
 import type { Core } from '../core/core';
+import { createLane } from './lane';
+import type { Pace } from './pace';
+import type { Roads } from './roads';
+import { createTripLog, relearnPace, type TripLog } from './trip-log';
+import { MATRIX_SIDE } from './valhalla-config';
 
 export interface Estimate {
   etaMin: number;
@@ -24,26 +30,76 @@ export interface Travel {
     destinations: readonly Point[],
     regionId?: string,
   ) => Promise<Estimate[][]>;
-  /** What ETAs learn from. `begin` keeps a request's first prediction; `drop` forgets an unfinished one. */
-  trips: {
-    begin: (trip: { requestId: string; regionId: string; journey: Journey; at: number }) => Promise<void>;
-    finish: (requestId: string, at: number) => Promise<void>;
-    drop: (requestId: string) => Promise<void>;
-  };
+  /** What ETAs learn from. */
+  trips: TripLog;
 }
+
+const ROUTE_WAIT_MS = SECOND_MS;
+const MATRIX_WAIT_MS = 4 * SECOND_MS;
+const NEW_ROADS_EVERY_MS = 5 * SECOND_MS;
+const RELEARN_EVERY_MS = 10 * MINUTE_MS;
 
 const fallback = (from: Point, to: Point): Estimate => ({
   etaMin: fallbackEtaMin(from, to),
   source: 'fallback',
 });
+const byRoad = (seconds: number): Estimate => ({ etaMin: Math.ceil(seconds / 60), source: 'road' });
 
-export async function openTravel(_core: Core): Promise<Travel> {
-  const ignore = (): Promise<void> => Promise.resolve();
+export async function openTravel({
+  db,
+  clock,
+  chores,
+  log,
+  roads,
+}: Core & { roads: Roads }): Promise<Travel> {
+  // Valhalla works on Node's pool of four threads. Matrices get one, routes two, and one stays free.
+  const [routeLane, matrixLane] = [createLane(2), createLane(1)];
+  let pace: Pace = () => 1;
+
+  chores.every('take up new roads', NEW_ROADS_EVERY_MS, roads.refresh);
+  chores.every('learn from trips', RELEARN_EVERY_MS, async () => {
+    if (roads.graph()) pace = await relearnPace(db, clock.now());
+  });
+
+  const correction = (regionId?: string): number => (regionId ? pace(regionId, clock.now()) : 1);
+
+  // Only the code is logged, since the router's message may quote coordinates.
+  const failed = ({ code }: { code?: unknown }): undefined => void log.warn({ code }, 'The router failed');
+
   return {
-    hasRoads: () => false,
-    journey: async (from, to) => ({ ...fallback(from, to), seconds: 0, uncorrectedSeconds: 0, path: [] }),
-    matrix: async (origins, destinations) =>
-      origins.map((from) => destinations.map((to) => fallback(from, to))),
-    trips: { begin: ignore, finish: ignore, drop: ignore },
+    hasRoads: () => roads.graph() !== undefined,
+    trips: createTripLog(db),
+
+    async journey(from, to, regionId) {
+      const graph = roads.graph();
+      const deadline = performance.now() + ROUTE_WAIT_MS;
+      const route = graph && (await routeLane(deadline, () => graph.route(from, to)).catch(failed));
+      if (!route) return { ...fallback(from, to), seconds: 0, uncorrectedSeconds: 0, path: [] };
+      const seconds = route.seconds * correction(regionId);
+      return { ...byRoad(seconds), seconds, uncorrectedSeconds: route.seconds, path: route.path };
+    },
+
+    // Asked for in blocks, so that a small matrix takes its turn between those of a large one.
+    async matrix(origins, destinations, regionId) {
+      const estimates = origins.map((from) => destinations.map((to) => fallback(from, to)));
+      const graph = roads.graph();
+      if (!graph) return estimates;
+      const deadline = performance.now() + MATRIX_WAIT_MS;
+      const factor = correction(regionId);
+      for (let top = 0; top < origins.length; top += MATRIX_SIDE) {
+        for (let left = 0; left < destinations.length && performance.now() < deadline; left += MATRIX_SIDE) {
+          const froms = origins.slice(top, top + MATRIX_SIDE);
+          const tos = destinations.slice(left, left + MATRIX_SIDE);
+          const block = await matrixLane(deadline, () => graph.matrix(froms, tos)).catch(failed);
+          block?.forEach((row, down) =>
+            row.forEach((seconds, across) => {
+              if (seconds !== undefined)
+                estimates[top + down]?.splice(left + across, 1, byRoad(seconds * factor));
+            }),
+          );
+        }
+      }
+      return estimates;
+    },
   };
 }

@@ -17,7 +17,7 @@ const eta = z.object({ etaMin: z.int(), source: z.enum(etaSources) });
 
 const tileIndex = queryNumber.pipe(z.int().min(0).max(tilesAcross(MAX_ZOOM)));
 
-export const routingRoutes = routeTable({
+export const travelRoutes = routeTable({
   'GET /eta': {
     summary: 'Travel time by road, or else the straight-line fallback',
     access: 'signed_in',
@@ -36,6 +36,9 @@ export const routingRoutes = routeTable({
         ),
     }),
   },
+});
+
+export const basemapRoutes = routeTable({
   'GET /map': {
     summary: 'The version of the plain map’s tiles, and whether they show OpenStreetMap’s streets',
     access: 'public',
@@ -54,3 +57,5 @@ export const routingRoutes = routeTable({
     download: 'image/svg+xml',
   },
 });
+
+export const routingRoutes = { ...travelRoutes, ...basemapRoutes };

@@ -1,0 +1,68 @@
+import { setImmediate } from 'node:timers/promises';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
+import type { basemapRoutes } from '@shared/api/routing';
+import type { MapTheme, Tile } from '@shared/map/tiles';
+import type { Handlers } from '../core/http/handlers';
+import type { Roads } from '../routing/roads';
+import { openAtlas, type Atlas, type Place } from './atlas';
+import { drawTile } from './draw-tile';
+
+/** Raise this when the drawing changes, since phones keep a version's tiles for good. */
+const STYLE = 1;
+const CACHE_BYTES = 16 * 1024 * 1024;
+
+export function basemapFeature({
+  roads,
+  coverage,
+}: {
+  roads: Roads;
+  coverage: { localities: () => readonly Place[] };
+}): Handlers<typeof basemapRoutes> {
+  const zipped = new LRUCache<string, Buffer>({
+    maxSize: CACHE_BYTES,
+    sizeCalculation: (tile) => tile.length,
+  });
+  const oneAtATime = pLimit(1);
+
+  let atlas = openAtlas(coverage.localities());
+  function currentAtlas(): Atlas {
+    if (atlas.places !== coverage.localities()) atlas = openAtlas(coverage.localities());
+    return atlas;
+  }
+
+  const currentVersion = (): string => `${STYLE}-${roads.version() ?? 'bare'}-${currentAtlas().version}`;
+
+  const keyOf = ({ zoom, x, y }: Tile, theme: MapTheme): string =>
+    `${currentVersion()} ${theme} ${zoom} ${x} ${y}`;
+
+  /** One tile to a turn of the event loop, so that a burst of them cannot hold up live tracking. */
+  const draw = (tile: Tile, theme: MapTheme): Promise<Buffer> =>
+    oneAtATime(async () => {
+      await setImmediate();
+      const key = keyOf(tile, theme);
+      const body = zipped.get(key) ?? gzipSync(drawTile(tile, theme, currentAtlas(), roads.streets()));
+      zipped.set(key, body);
+      return body;
+    });
+
+  return {
+    'GET /map': () => ({ version: currentVersion(), streets: roads.streets() !== undefined }),
+
+    async 'GET /map/tile'({ query: { theme, version, ...tile }, headers }) {
+      const body = zipped.get(keyOf(tile, theme)) ?? (await draw(tile, theme));
+      const takesGzip = headers['accept-encoding']?.includes('gzip');
+      return {
+        type: 'image/svg+xml; charset=utf-8',
+        body: takesGzip ? body : gunzipSync(body),
+        headers: {
+          'Cache-Control': `public, max-age=${version === currentVersion() ? '31536000, immutable' : '60'}`,
+          'Content-Security-Policy': "default-src 'none'",
+          Vary: 'Accept-Encoding',
+          ...(takesGzip && { 'Content-Encoding': 'gzip' }),
+        },
+      };
+    },
+  };
+}
