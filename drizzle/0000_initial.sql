@@ -144,6 +144,15 @@ CREATE TABLE "status_events" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "trips" (
+	"request_id" uuid PRIMARY KEY NOT NULL,
+	"region_id" uuid NOT NULL,
+	"day_part" smallint NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"predicted_seconds" integer NOT NULL,
+	"actual_seconds" integer
+);
+--> statement-breakpoint
 CREATE TABLE "vehicles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "vehicles_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
