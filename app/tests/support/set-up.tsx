@@ -1,8 +1,10 @@
+import { runInThisContext } from 'node:vm';
 import { jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
 import WebSocket from 'ws';
 
-Object.assign(globalThis, { WebSocket });
+// The presets have no network, so Node's own is put in its place.
+Object.assign(globalThis, { WebSocket, fetch: runInThisContext('fetch') });
 
 configure({ asyncUtilTimeout: 20_000 });
 
