@@ -1,0 +1,85 @@
+import sharp, { type Sharp } from 'sharp';
+import { extractText, getDocumentProxy, getResolvedPDFJS } from 'unpdf';
+import { findCodes } from '../guide/find-codes';
+import { MAX_PAGES, MAX_PIXELS, MAX_SCANS, refusals, UnreadableFile } from './limits';
+import { readPicture } from './read-picture';
+
+type Pdf = Awaited<ReturnType<typeof getDocumentProxy>>;
+
+/** A page with no code and less text than this, such as a scanner's stamp, may be a scan. */
+const TEXT_OF_A_SCAN = 300;
+/** Anything smaller is a logo. */
+const PIXELS_OF_A_SCAN = 200_000;
+
+interface PdfImage {
+  width: number;
+  height: number;
+  data: Uint8Array;
+}
+
+/** PDF.js gives RGBA, RGB or, for the black-and-white scans of office copiers, eight pixels to a byte. */
+function toPicture({ width, height, data }: PdfImage): Sharp {
+  const channels = data.length / (width * height);
+  if (channels === 3 || channels === 4) return sharp(data, { raw: { width, height, channels } });
+  const rowBytes = Math.ceil(width / 8);
+  const grey = new Uint8Array(width * height);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      grey[y * width + x] = (data[y * rowBytes + (x >> 3)] ?? 0) & (0x80 >> (x & 7)) ? 255 : 0;
+    }
+  }
+  return sharp(grey, { raw: { width, height, channels: 1 } });
+}
+
+/** unpdf's own `extractImages` drops black-and-white scans. */
+async function scansOn(pdf: Pdf, pageNumber: number): Promise<PdfImage[]> {
+  const { OPS } = await getResolvedPDFJS();
+  const page = await pdf.getPage(pageNumber);
+  const { fnArray, argsArray } = await page.getOperatorList();
+  const names = fnArray.flatMap((operation, index): string[] => {
+    if (operation === OPS.paintImageXObject) return [argsArray[index][0]];
+    return operation === OPS.paintImageMaskXObject ? [argsArray[index][0].data] : [];
+  });
+  const images = await Promise.all(
+    [...new Set(names)].map(
+      (name) =>
+        new Promise<PdfImage | null>((resolve) =>
+          (name.startsWith('g_') ? page.commonObjs : page.objs).get(name, resolve),
+        ),
+    ),
+  );
+  return images.filter((image): image is PdfImage => !!image && image.width * image.height >= PIXELS_OF_A_SCAN);
+}
+
+async function takeApart(pdf: Pdf): Promise<{ codes: string[]; scans: PdfImage[] }> {
+  if (pdf.numPages > MAX_PAGES) throw new UnreadableFile(refusals.tooManyPages);
+  const codes: string[] = [];
+  const scans: PdfImage[] = [];
+  for (const [index, text] of (await extractText(pdf)).text.entries()) {
+    const found = findCodes(text);
+    codes.push(...found);
+    if (found.length === 0 && text.length < TEXT_OF_A_SCAN) scans.push(...(await scansOn(pdf, index + 1)));
+    if (scans.length > MAX_SCANS) throw new UnreadableFile(refusals.tooManyPages);
+  }
+  return { codes, scans };
+}
+
+function toRefusal(error: Error): never {
+  if (error instanceof UnreadableFile) throw error;
+  if (error.name === 'PasswordException') throw new UnreadableFile(refusals.locked);
+  throw new UnreadableFile(/maximum allowed size/.test(error.message) ? refusals.tooManyPixels : refusals.damaged);
+}
+
+/** The trouble codes in a PDF's text and on its scanned pages. */
+export async function readPdf(bytes: Uint8Array): Promise<string[]> {
+  // PDF.js takes the buffer for its own, so it gets a copy.
+  const options = { maxImageSize: MAX_PIXELS, verbosity: 0 };
+  const pdf = await getDocumentProxy(new Uint8Array(bytes), options).catch(toRefusal);
+  try {
+    const { codes, scans } = await takeApart(pdf).catch(toRefusal);
+    for (const scan of scans) codes.push(...(await readPicture(toPicture(scan))));
+    return [...new Set(codes)];
+  } finally {
+    await pdf.destroy();
+  }
+}
