@@ -20,7 +20,7 @@ async function startReader(): Promise<Worker> {
     // A failed job rejects anyway; with no handler it would also end the thread.
     errorHandler: () => undefined,
   });
-  await reader.setParameters({ tessedit_pageseg_mode: PSM.SPARSE_TEXT, debug_file: '/dev/null' });
+  await reader.setParameters({ tessedit_pageseg_mode: PSM.AUTO, debug_file: '/dev/null' });
   return reader;
 }
 
