@@ -1,5 +1,65 @@
+import { REFERRAL_REWARD_PAISE } from '@shared/rules/plan';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Loaded } from '@/components/loaded';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Inline, Stack } from '@/components/ui/layout';
+import { Row, RowGroup } from '@/components/ui/row';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useResource } from '@/hooks/use-resource';
+import { useSay } from '@/hooks/use-say';
+import { destinations } from '@/lib/destinations';
+import { formatRupees } from '@/lib/format';
+import { useSession } from '@/lib/session';
+import { copy, shareOrCopy } from '@/lib/share';
+import { rewardTexts as texts } from './rewards.texts';
+
+const figure = (value: string | number): ReactNode => <Text variant="header">{value}</Text>;
 
 export default function Refer(): ReactNode {
-  return null;
+  const say = useSay();
+  const code = useSession(({ profile }) => profile?.referralCode ?? '');
+  const referrals = useResource('GET /referrals');
+  const { title, ...tile } = destinations.refer;
+  return (
+    <Screen title={say(title)}>
+      <Stack gap="sm" align="center">
+        <IconTile {...tile} size={68} />
+        <Text variant="header" center>
+          {say(texts.offer, { amount: formatRupees(REFERRAL_REWARD_PAISE) })}
+        </Text>
+        <Text color="muted" center>
+          {say(texts.how)}
+        </Text>
+      </Stack>
+      <Card>
+        <Stack gap="none">
+          <Text color="muted" center>
+            {say(texts.yourCode)}
+          </Text>
+          <Text variant="title" center selectable maxFontSizeMultiplier={1.3} style={styles.code}>
+            {code}
+          </Text>
+        </Stack>
+        <Inline wrap>
+          <Button label={say(texts.share)} icon="share" compact style={styles.button} onPress={() => shareOrCopy(say(texts.invitation, { code }))} />
+          <Button label={say(texts.copy)} icon="content-copy" variant="secondary" compact style={styles.button} onPress={() => copy(code)} />
+        </Inline>
+      </Card>
+      <Loaded resource={referrals}>
+        {({ count, rewardedCount, earnedPaise }) => (
+          <RowGroup>
+            <Row icon="group" tone="blue" title={say(texts.joined)} trailing={figure(count)} />
+            <Row icon="redeem" tone="amber" title={say(texts.rewarded)} trailing={figure(rewardedCount)} />
+            <Row icon="savings" tone="green" title={say(texts.earned)} trailing={figure(formatRupees(earnedPaise))} />
+          </RowGroup>
+        )}
+      </Loaded>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ code: { letterSpacing: 3 }, button: { flexGrow: 1 } });

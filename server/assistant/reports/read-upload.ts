@@ -1,5 +1,5 @@
 import { fileTypeFromBuffer } from 'file-type';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import type { Attachment } from '@shared/api/assistant';
 import { PHOTO_LONG_EDGE, type AttachmentType } from '@shared/rules/assistant';
 import { MAX_PIXELS, refusals, UnreadableFile } from './limits';
@@ -7,8 +7,6 @@ import { readPdf } from './read-pdf';
 import { readPicture } from './read-picture';
 
 const PICTURE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
-/** Small print needs more pixels than a photo of a fault. */
-const REPORT_LONG_EDGE = 2400;
 
 export interface Upload {
   bytes: Uint8Array;
@@ -22,10 +20,10 @@ export interface Reading {
   codes: string[];
 }
 
-async function redraw(bytes: Uint8Array, edge: number): Promise<Buffer> {
+async function redraw(picture: Sharp): Promise<Buffer> {
   try {
-    return await sharp(bytes, { limitInputPixels: MAX_PIXELS, failOn: 'error', autoOrient: true })
-      .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+    return await picture
+      .resize(PHOTO_LONG_EDGE, PHOTO_LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .jpeg({ quality: 85 })
       .toBuffer();
@@ -41,6 +39,6 @@ export async function readUpload({ bytes, type }: Upload): Promise<Reading> {
   if (!PICTURE_TYPES.includes(mediaType)) {
     throw new UnreadableFile(type === 'photo' ? refusals.notPhoto : refusals.notReport);
   }
-  const content = await redraw(bytes, type === 'photo' ? PHOTO_LONG_EDGE : REPORT_LONG_EDGE);
-  return { content, mediaType: 'image/jpeg', codes: await readPicture(sharp(content)) };
+  const open = (): Sharp => sharp(bytes, { limitInputPixels: MAX_PIXELS, failOn: 'error', autoOrient: true });
+  return { content: await redraw(open()), mediaType: 'image/jpeg', codes: await readPicture(open()) };
 }

@@ -1,0 +1,25 @@
+import { phrases } from '@shared/phrase';
+
+export const plansTexts = phrases({
+  subscribe: { en: 'Subscribe', mr: 'सदस्य व्हा', hi: 'सदस्यता लें' },
+  renew: { en: 'Renew', mr: 'नूतनीकरण करा', hi: 'रिन्यू करें' },
+  subscribed: { en: 'Your plan is active', mr: 'तुमचा प्लॅन सुरू झाला', hi: 'आपका प्लान चालू हो गया' },
+  cancelled: { en: 'Purchase cancelled', mr: 'खरेदी रद्द केली', hi: 'खरीद रद्द की गई' },
+  restore: { en: 'Restore purchase', mr: 'आधीची खरेदी परत मिळवा', hi: 'पिछली खरीद बहाल करें' },
+  restored: { en: 'Purchase restored', mr: 'खरेदी परत मिळाली', hi: 'खरीद बहाल हो गई' },
+  nothingToRestore: { en: 'No purchase to restore', mr: 'आधीची खरेदी सापडली नाही', hi: 'कोई पिछली खरीद नहीं मिली' },
+  notOnSale: {
+    en: 'Subscriptions are not on sale yet.',
+    mr: 'सदस्यत्व अजून विक्रीसाठी उपलब्ध नाही.',
+    hi: 'सदस्यता अभी बिक्री के लिए उपलब्ध नहीं है।',
+  },
+  noPlanNeeded: {
+    en: 'You can ask for a mechanic without a plan.',
+    mr: 'प्लॅनशिवायही तुम्ही मेकॅनिक मागवू शकता.',
+    hi: 'आप बिना प्लान के भी मैकेनिक बुला सकते हैं।',
+  },
+  demoStore: { en: 'Demo: the next purchase will', mr: 'डेमो: पुढची खरेदी', hi: 'डेमो: अगली खरीद' },
+  succeed: { en: 'Succeed', mr: 'यशस्वी', hi: 'सफल' },
+  fail: { en: 'Fail', mr: 'अयशस्वी', hi: 'विफल' },
+  cancel: { en: 'Cancel', mr: 'रद्द', hi: 'रद्द' },
+});
