@@ -17,7 +17,11 @@ const labels = phrases({
 
 const details = phrases({
   active: { en: 'Renews on {date}', mr: '{date} रोजी नूतनीकरण', hi: '{date} को रिन्यू होगा' },
-  grace: { en: 'Priority lasts until {date}', mr: '{date} पर्यंत प्राधान्य राहील', hi: '{date} तक प्राथमिकता रहेगी' },
+  grace: {
+    en: 'Priority lasts until {date}',
+    mr: '{date} पर्यंत प्राधान्य राहील',
+    hi: '{date} तक प्राथमिकता रहेगी',
+  },
   expired: { en: 'Ended on {date}', mr: '{date} रोजी संपला', hi: '{date} को समाप्त हुआ' },
 });
 
@@ -28,5 +32,9 @@ export function describeSubscription(
   { status, renewsAt }: Subscription,
 ): { label: string; tone: Tone; detail: string } {
   const date = formatDate(language, Date.parse(renewsAt) + (status === 'active' ? 0 : GRACE_MS));
-  return { label: labels[status][language], tone: tones[status], detail: say(language, details[status], { date }) };
+  return {
+    label: labels[status][language],
+    tone: tones[status],
+    detail: say(language, details[status], { date }),
+  };
 }

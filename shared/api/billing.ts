@@ -42,7 +42,9 @@ export const billingRoutes = routeTable({
     summary: 'The plans, oldest first',
     access: roles,
     query: pageQuery,
-    reply: page(plan).extend({ onSale: z.boolean().describe('False while the server can verify no receipt') }),
+    reply: page(plan).extend({
+      onSale: z.boolean().describe('False while the server can verify no receipt'),
+    }),
   },
   'GET /subscription': {
     summary: 'The caller’s subscription, null if there has never been one',

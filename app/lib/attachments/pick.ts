@@ -52,14 +52,16 @@ async function shrink(uri: string): Promise<LocalFile> {
 }
 
 async function pickPhoto(source: 'camera' | 'gallery'): Promise<PickedFile | undefined> {
-  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) throw refusal(problems.noCamera);
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted)
+    throw refusal(problems.noCamera);
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const photo = (await launch({ mediaTypes: ['images'] })).assets?.[0];
   return photo && { ...(await shrink(photo.uri)), type: 'photo' };
 }
 
 async function pickReport(): Promise<PickedFile | undefined> {
-  const report = (await getDocumentAsync({ type: ['application/pdf', 'image/*'], base64: false })).assets?.[0];
+  const report = (await getDocumentAsync({ type: ['application/pdf', 'image/*'], base64: false }))
+    .assets?.[0];
   if (!report) return undefined;
   const { uri, name, mimeType = 'application/pdf' } = report;
   if ((await sizeOf(uri)) > MAX_UPLOAD_BYTES) throw refusal(uploadProblems.tooLarge);

@@ -36,7 +36,14 @@ export default function DeleteAccount(): ReactNode {
   const footer = (
     <>
       <FailureBanner failure={deletion.error} />
-      <Button label={say(texts.start)} variant="danger" icon="delete-forever" loading={deletion.pending} disabled={!online} onPress={ask} />
+      <Button
+        label={say(texts.start)}
+        variant="danger"
+        icon="delete-forever"
+        loading={deletion.pending}
+        disabled={!online}
+        onPress={ask}
+      />
     </>
   );
   return (

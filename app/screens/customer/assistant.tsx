@@ -20,12 +20,24 @@ export default function Assistant(): ReactNode {
       scroll={false}
       padded={false}
       footer={
-        <Button label={say(texts.newConversation)} icon="add" variant="assistant" onPress={() => navigate('chat')} />
+        <Button
+          label={say(texts.newConversation)}
+          icon="add"
+          variant="assistant"
+          onPress={() => navigate('chat')}
+        />
       }
     >
       <PagedList
         list={threads}
-        empty={<EmptyState icon="auto-awesome" tone="purple" title={say(texts.none)} message={say(texts.welcome)} />}
+        empty={
+          <EmptyState
+            icon="auto-awesome"
+            tone="purple"
+            title={say(texts.none)}
+            message={say(texts.welcome)}
+          />
+        }
         renderItem={({ id, title, updatedAt }) => (
           <RowGroup>
             <Row

@@ -28,7 +28,10 @@ export default function Chat({ route }: ScreenProps<'chat'>): ReactNode {
   const online = useOnline();
   const navigation = useNavigation();
   const threadId = route.params?.threadId;
-  const stored = usePagedResource('GET /assistant/threads/:id/messages', threadId ? { params: { id: threadId } } : null);
+  const stored = usePagedResource(
+    'GET /assistant/threads/:id/messages',
+    threadId ? { params: { id: threadId } } : null,
+  );
   const [text, setText] = useState('');
   const [file, setFile] = useState<PickedFile>();
   const [last, setLast] = useState<Exchange>();

@@ -71,7 +71,13 @@ export default function Plans(): ReactNode {
             })}
             <FailureBanner failure={restore.error} />
             {onSale && (
-              <Button label={say(texts.restore)} variant="plain" compact disabled={waiting} onPress={restore.run} />
+              <Button
+                label={say(texts.restore)}
+                variant="plain"
+                compact
+                disabled={waiting}
+                onPress={restore.run}
+              />
             )}
             {isDemo && <DemoStore />}
           </>

@@ -45,8 +45,21 @@ export default function Refer(): ReactNode {
           </Text>
         </Stack>
         <Inline wrap>
-          <Button label={say(texts.share)} icon="share" compact style={styles.button} onPress={() => shareOrCopy(say(texts.invitation, { code }))} />
-          <Button label={say(texts.copy)} icon="content-copy" variant="secondary" compact style={styles.button} onPress={() => copy(code)} />
+          <Button
+            label={say(texts.share)}
+            icon="share"
+            compact
+            style={styles.button}
+            onPress={() => shareOrCopy(say(texts.invitation, { code }))}
+          />
+          <Button
+            label={say(texts.copy)}
+            icon="content-copy"
+            variant="secondary"
+            compact
+            style={styles.button}
+            onPress={() => copy(code)}
+          />
         </Inline>
       </Card>
       <Loaded resource={referrals}>
@@ -54,7 +67,12 @@ export default function Refer(): ReactNode {
           <RowGroup>
             <Row icon="group" tone="blue" title={say(texts.joined)} trailing={figure(count)} />
             <Row icon="redeem" tone="amber" title={say(texts.rewarded)} trailing={figure(rewardedCount)} />
-            <Row icon="savings" tone="green" title={say(texts.earned)} trailing={figure(formatRupees(earnedPaise))} />
+            <Row
+              icon="savings"
+              tone="green"
+              title={say(texts.earned)}
+              trailing={figure(formatRupees(earnedPaise))}
+            />
           </RowGroup>
         )}
       </Loaded>

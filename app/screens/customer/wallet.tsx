@@ -60,7 +60,12 @@ export default function Wallet(): ReactNode {
   );
   return (
     <Screen title={say(title)} scroll={false} padded={false}>
-      <PagedList list={wallet} header={balance} empty={empty} renderItem={(item) => <Transaction {...item} />} />
+      <PagedList
+        list={wallet}
+        header={balance}
+        empty={empty}
+        renderItem={(item) => <Transaction {...item} />}
+      />
     </Screen>
   );
 }

@@ -43,7 +43,7 @@ const FOLLOW_UP = cue(
 function subjectOf({ text, files, subject: last }: Question, words: string, urgent: boolean): Subject {
   const codes = [...new Set([...findCodes(text), ...files.flatMap((file) => file.codes)])];
   const named = symptoms.filter(({ sign }) => sign.test(words)).map(({ name }) => name);
-  // In an emergency the guide neither asks about colours nor says that it is fine to drive on.
+  // An emergency is no time for tips, or for questions about colour.
   if (urgent) return { codes };
 
   const clues = leakCluesIn(words);
@@ -84,7 +84,7 @@ export function consult(question: Question): Guidance {
     verdict ? `${advice}\n${verdictTexts[verdict][language]}` : advice;
   const finding = subject.leak && judgeLeak(subject.leak);
   const facts = [
-    ...explainCodes(subject.codes ?? [], language),
+    ...explainCodes(subject.codes ?? [], language, urgent.length > 0),
     ...symptoms
       .filter(({ name }) => subject.symptoms?.includes(name))
       .toSorted((one, other) => Number(other.verdict === 'stop') - Number(one.verdict === 'stop'))
@@ -101,6 +101,7 @@ export function consult(question: Question): Guidance {
     facts,
     paragraphs: [...remarksOn(question), ...facts, ...(closing ? [closing[language]] : [])],
     suggestions: asked?.answers.map((answer) => answer[language]) ?? [],
-    subject: understood ? subject : question.subject,
+    // After an emergency, a follow-up must not bring back a milder verdict.
+    subject: urgent.length > 0 ? {} : understood ? subject : question.subject,
   };
 }

@@ -10,11 +10,15 @@ export const simplify = (text: string): string =>
 
 /** A pattern for any of some words or phrases, parted by commas. A `*` stands for any ending. */
 export const anyOf = (list: string): string =>
-  `(?:${list.trim().split(/\s*,\s*/).join('|').replaceAll('*', '\\S*')})`;
+  `(?:${list
+    .trim()
+    .split(/\s*,\s*/)
+    .join('|')
+    .replaceAll('*', '\\S*')})`;
 
-const GAP = '(?: \\S+){0,3} ';
+const GAP = '(?: \\S+){0,4} ';
 
-/** Both, in either order, with at most three words between. */
+/** Both, in either order, with at most four words between. */
 export const near = (one: string, other: string): string => `(?:${one}${GAP}${other}|${other}${GAP}${one})`;
 
 /** Matches simplified text that holds any of the patterns as whole words. */
@@ -25,9 +29,15 @@ export const not = anyOf(
   'not, no, wont, doesnt, dont, isnt, arent, cant, didnt, nahi*, nhi, nai, नहीं, नही, नाही*',
 );
 export const brake = anyOf('brake*, braking, breaks, break(?! ?down), brek*, ब्रेक*');
-export const fuel = anyOf('petrol*, diesel*, fuel, cng, lpg, gas, पेट्रोल*, डीजल, डिझेल*, सीएनजी, गैस, गॅस*, इंधन*');
-export const leak = anyOf(`leak*, drip*, puddle*, seep*, tapak*, galat, galti, लीक*, लिक, लिकेज, टपक*, रिस*, गळ*, ठिबक*`);
-export const smell = anyOf(`smel*, odour, odor, stink*, fumes, badbu, badboo, gandh, mahak, vaas, vas, गंध, बदबू, महक, बू, वास`);
+export const fuel = anyOf(
+  'petrol*, diesel*, fuel, cng, lpg, gas, पेट्रोल*, डीजल, डिझेल*, सीएनजी, गैस, गॅस*, इंधन*',
+);
+export const leak = anyOf(
+  `leak*, drip*, puddle*, seep*, tapak*, galat, galti, लीक*, लिक, लिकेज, टपक*, रिस*, गळ*, ठिबक*`,
+);
+export const smell = anyOf(
+  `smel*, odour, odor, stink*, fumes, badbu, badboo, gandh, mahak, vaas, vas, गंध, बदबू, महक, बू, वास`,
+);
 export const noise = anyOf('nois*, sound*, awaz, awaaz, aawaz, awaj, aawaj, avaj, आवाज*');
 export const engine = anyOf('engine*, injan, इंजन, इंजिन*');
 export const smoke = anyOf('smok*, dhua*, dhuwa*, dhur, धुआं, धुंआ, धुआ, धुएं, धूर, धुर');

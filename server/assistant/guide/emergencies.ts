@@ -9,7 +9,9 @@ const bonnet = anyOf('bonnet*, hood, dashboard, battery, wir*, seat, बोन�
 const emergencies: readonly (readonly [RegExp, Phrase])[] = [
   [
     cue(
-      anyOf(`fire, flame*, ablaze, aag, aagh, आग, आगी*, पेटल*, पेट घेत*, लपटें, ज्वाला*, ज्वाळा*, jal rah*, जल रह*, जळत*`),
+      anyOf(
+        `fire, flame*, ablaze, aag, aagh, आग, आगी*, पेटल*, पेट घेत*, लपटें, ज्वाला*, ज्वाळा*, jal rah*, जल रह*, जळत*`,
+      ),
       near(anyOf('car, bike, scoot*, vehicle, engine, battery'), anyOf('is burning(?! oil)')),
       near(smoke, bonnet),
       `${smoke}(?: \\S+){0,2} from(?: \\S+)? ${engine}`,

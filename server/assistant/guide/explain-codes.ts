@@ -8,10 +8,12 @@ const MOST_EXPLAINED = 5;
 const gravity = (code: string): number =>
   ['stop', 'gently', undefined, 'soon'].indexOf(knownCodes.get(code)?.verdict);
 
-function explain(code: string, language: Language): string {
+function explain(code: string, language: Language, urgent: boolean): string {
   const known = knownCodes.get(code);
   if (known) {
-    const verdict = [verdictTexts[known.verdict][language], known.caution].filter(Boolean).join(' ');
+    const verdict = [verdictTexts[urgent ? 'stop' : known.verdict][language], known.caution]
+      .filter(Boolean)
+      .join(' ');
     return `${code}: ${known.meaning}.\nLikely causes: ${known.causes}.\n${verdict}`;
   }
   const { system, makersOwn } = decode(code);
@@ -19,12 +21,12 @@ function explain(code: string, language: Language): string {
   return `${code}: a code for ${system}. ${reason}, so I cannot say what has failed or whether it is safe to drive on. The maker’s workshop can look it up.`;
 }
 
-/** A paragraph for each code, the gravest first. */
-export function explainCodes(codes: readonly string[], language: Language): string[] {
+/** A paragraph for each code, the gravest first. In an emergency, none is safe to drive with. */
+export function explainCodes(codes: readonly string[], language: Language, urgent: boolean): string[] {
   const sorted = codes.toSorted((one, other) => gravity(one) - gravity(other));
   const rest = sorted.slice(MOST_EXPLAINED);
   return [
-    ...sorted.slice(0, MOST_EXPLAINED).map((code) => explain(code, language)),
+    ...sorted.slice(0, MOST_EXPLAINED).map((code) => explain(code, language, urgent)),
     ...(rest.length > 0 ? [say(language, guideTexts.moreCodes, { codes: rest.join(', ') })] : []),
   ];
 }

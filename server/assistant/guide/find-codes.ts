@@ -10,7 +10,11 @@ const PLATE = /\b(MH|KA|GJ|GA|MP|CG|TS|TG|DL)[ -]?\d{1,2}[ -]?[A-Z]{1,3}[ -]?\d{
 
 /** The trouble codes in typed or scanned text, in order, each once. O is read as 0, and I or l as 1. */
 export function findCodes(text: string): string[] {
-  const plain = text.normalize('NFKC').replace(/\p{Cf}/gu, '').toUpperCase().replace(PLATE, ' ');
+  const plain = text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .toUpperCase()
+    .replace(PLATE, ' ');
   const codes = [...plain.matchAll(CANDIDATE)].flatMap(([, system = '', gap, signs = '', failureType]) => {
     const code = system + compact(signs).replaceAll('O', '0').replace(/[IL]/g, '1');
     // "Flat B-1203", "cooed" and part numbers have such shapes, so they must spell a code that the guide knows.

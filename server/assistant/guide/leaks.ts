@@ -2,11 +2,15 @@ import type { Verdict } from './codes/family';
 import { anyOf, cue } from './cues';
 
 const colourSigns = {
-  coolant: cue(anyOf('green*, pink*, blue, orange, coolant, hara, hirva, हरा, हरे, हिरव*, गुलाबी, नीला, निळ*, कूलंट, कूलेंट')),
+  coolant: cue(
+    anyOf('green*, pink*, blue, orange, coolant, hara, hirva, हरा, हरे, हिरव*, गुलाबी, नीला, निळ*, कूलंट, कूलेंट'),
+  ),
   red: cue(anyOf('red, reddish, lal, laal, लाल*')),
   amber: cue(anyOf('yellow*, amber, golden, light brown, peela, pila, पीला, पीले, पिवळ*')),
   dark: cue(anyOf('black*, brown*, dark, oil, kala, kaala, काला, काले, भूरा, काळ*, तपकिरी, ऑइल, ऑईल, ऑयल, तेल')),
-  clear: cue(anyOf('clear, colourless, colorless, transparent, water*, pani, paani, पानी, पाणी, पाण्या*, साफ')),
+  clear: cue(
+    anyOf('clear, colourless, colorless, transparent, water*, pani, paani, पानी, पाणी, पाण्या*, साफ'),
+  ),
 };
 
 const placeSigns = {

@@ -11,6 +11,8 @@ const TEXT_OF_A_SCAN = 300;
 /** Anything smaller is a logo. */
 const PIXELS_OF_A_SCAN = 200_000;
 
+const IMAGE_SIDES = /\/(?:Width|Height)\s(\d{1,9})[^>]{0,200}?\/(?:Width|Height)\s(\d{1,9})/g;
+
 interface PdfImage {
   width: number;
   height: number;
@@ -48,7 +50,9 @@ async function scansOn(pdf: Pdf, pageNumber: number): Promise<PdfImage[]> {
         ),
     ),
   );
-  return images.filter((image): image is PdfImage => !!image && image.width * image.height >= PIXELS_OF_A_SCAN);
+  return images.filter(
+    (image): image is PdfImage => !!image && image.width * image.height >= PIXELS_OF_A_SCAN,
+  );
 }
 
 async function takeApart(pdf: Pdf): Promise<{ codes: string[]; scans: PdfImage[] }> {
@@ -67,13 +71,20 @@ async function takeApart(pdf: Pdf): Promise<{ codes: string[]; scans: PdfImage[]
 function toRefusal(error: Error): never {
   if (error instanceof UnreadableFile) throw error;
   if (error.name === 'PasswordException') throw new UnreadableFile(refusals.locked);
-  throw new UnreadableFile(/maximum allowed size/.test(error.message) ? refusals.tooManyPixels : refusals.damaged);
+  throw new UnreadableFile(refusals.damaged);
 }
+
+/** PDF.js drops an image over its limit without a word, so the sizes are looked up to tell the sender. */
+const holdsVastImage = (bytes: Uint8Array): boolean =>
+  [...Buffer.from(bytes).toString('latin1').matchAll(IMAGE_SIDES)].some(
+    ([, one, other]) => Number(one) * Number(other) > MAX_PIXELS,
+  );
 
 /** The trouble codes in a PDF's text and on its scanned pages. */
 export async function readPdf(bytes: Uint8Array): Promise<string[]> {
-  // PDF.js takes the buffer for its own, so it gets a copy.
+  if (holdsVastImage(bytes)) throw new UnreadableFile(refusals.tooManyPixels);
   const options = { maxImageSize: MAX_PIXELS, verbosity: 0 };
+  // PDF.js takes the buffer for its own, so it gets a copy.
   const pdf = await getDocumentProxy(new Uint8Array(bytes), options).catch(toRefusal);
   try {
     const { codes, scans } = await takeApart(pdf).catch(toRefusal);

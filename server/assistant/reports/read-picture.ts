@@ -44,7 +44,11 @@ export async function readPicture(picture: Sharp): Promise<string[]> {
     .raw()
     .toBuffer({ resolveWithObject: true });
   for (const turn of TURNS) {
-    const turned = await sharp(data, { raw: info }).rotate(turn).toColourspace('b-w').png({ compressionLevel: 0 }).toBuffer();
+    const turned = await sharp(data, { raw: info })
+      .rotate(turn)
+      .toColourspace('b-w')
+      .png({ compressionLevel: 0 })
+      .toBuffer();
     const words = await readWords(turned);
     const codes = findCodes(
       words

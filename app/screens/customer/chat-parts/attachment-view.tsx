@@ -17,7 +17,11 @@ export function AttachmentView({ path, type, mediaType }: Attachment): ReactNode
   const { tints } = useTheme();
   const token = useSession(({ credentials }) => credentials?.accessToken);
   const source = useMemo(
-    () => ({ uri: `${serverAddress()}${path}`, cacheKey: path, headers: { Authorization: `Bearer ${token}` } }),
+    () => ({
+      uri: `${serverAddress()}${path}`,
+      cacheKey: path,
+      headers: { Authorization: `Bearer ${token}` },
+    }),
     [path, token],
   );
   // A new token or a returning network is worth another try.

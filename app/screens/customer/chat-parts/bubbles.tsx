@@ -33,7 +33,8 @@ function Reply({ text, urgent }: ChatMessage): ReactNode {
   const request = useOpenRequest().data;
   const paragraphs = text.split('\n\n');
   const safetyNote = paragraphs.pop();
-  const getHelp = (): void => (request ? navigate('tracking', { requestId: request.id }) : navigate('get-help'));
+  const getHelp = (): void =>
+    request ? navigate('tracking', { requestId: request.id }) : navigate('get-help');
   return (
     <AssistantBubble urgent={urgent}>
       {paragraphs.map((paragraph, index) => (

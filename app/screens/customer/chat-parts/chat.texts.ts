@@ -26,7 +26,11 @@ export const chatTexts = phrases({
   photo: { en: 'Your photo', mr: 'तुमचा फोटो', hi: 'आपकी फ़ोटो' },
   yourReport: { en: 'Your report', mr: 'तुमचा रिपोर्ट', hi: 'आपकी रिपोर्ट' },
   preparing: { en: 'Getting the file ready…', mr: 'फाइल तयार होत आहे…', hi: 'फ़ाइल तैयार हो रही है…' },
-  uploading: { en: 'Uploading… {percent}%', mr: 'अपलोड होत आहे… {percent}%', hi: 'अपलोड हो रहा है… {percent}%' },
+  uploading: {
+    en: 'Uploading… {percent}%',
+    mr: 'अपलोड होत आहे… {percent}%',
+    hi: 'अपलोड हो रहा है… {percent}%',
+  },
   reading: { en: 'Reading the file…', mr: 'फाइल वाचत आहे…', hi: 'फ़ाइल पढ़ी जा रही है…' },
   thinking: { en: 'Finding an answer…', mr: 'उत्तर शोधत आहे…', hi: 'जवाब ढूँढा जा रहा है…' },
   callEmergency: { en: 'Call 112', mr: '112 वर कॉल करा', hi: '112 पर कॉल करें' },

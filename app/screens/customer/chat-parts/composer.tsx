@@ -40,14 +40,27 @@ export function Composer(props: ComposerProps): ReactNode {
       <Inline gap={file ? 'sm' : 'none'}>
         {file?.mediaType === 'image/jpeg' && <Image source={file.uri} alt="" style={styles.thumbnail} />}
         {file?.mediaType === 'application/pdf' && <IconTile icon="picture-as-pdf" tone="purple" />}
-        <Text role="status" aria-live="polite" variant="caption" color="muted" numberOfLines={2} style={styles.note}>
+        <Text
+          role="status"
+          aria-live="polite"
+          variant="caption"
+          color="muted"
+          numberOfLines={2}
+          style={styles.note}
+        >
           {activity ?? fileName ?? say(texts.attachHint)}
         </Text>
         {file ? (
           <IconButton icon="close" label={say(texts.remove)} disabled={busy} onPress={onRemoveFile} />
         ) : (
           sources.map(([source, icon]) => (
-            <IconButton key={source} icon={icon} label={say(texts[source])} disabled={busy} onPress={() => onPick(source)} />
+            <IconButton
+              key={source}
+              icon={icon}
+              label={say(texts[source])}
+              disabled={busy}
+              onPress={() => onPick(source)}
+            />
           ))
         )}
       </Inline>
@@ -64,7 +77,13 @@ export function Composer(props: ComposerProps): ReactNode {
             style={styles.input}
           />
         </Stack>
-        <IconButton icon="send" tone="purple" label={say(texts.send)} disabled={busy || !canSend} onPress={onSend} />
+        <IconButton
+          icon="send"
+          tone="purple"
+          label={say(texts.send)}
+          disabled={busy || !canSend}
+          onPress={onSend}
+        />
       </Inline>
     </Stack>
   );

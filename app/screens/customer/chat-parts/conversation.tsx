@@ -31,21 +31,36 @@ export function Conversation({ stored, justSent, onSuggestion }: ConversationPro
   const known = [...(stored?.items ?? [])].reverse();
   const messages = [...known, ...justSent.filter(({ id }) => !known.some((message) => message.id === id))];
   const last = messages.at(-1);
-  const suggestions = stored ? (last?.suggestions ?? []) : Object.values(starters).map((starter) => say(starter));
+  const suggestions = stored
+    ? (last?.suggestions ?? [])
+    : Object.values(starters).map((starter) => say(starter));
 
   // A long reply is shown from its start, where any urgent advice is.
   function reveal(id: string, y: number): void {
     if (id !== last?.id || id === scrolledTo.current) return;
     scrolledTo.current = id;
-    requestAnimationFrame(() => scroller.current?.scrollTo({ y: Math.max(0, y - ABOVE_REPLY), animated: false }));
+    requestAnimationFrame(() =>
+      scroller.current?.scrollTo({ y: Math.max(0, y - ABOVE_REPLY), animated: false }),
+    );
   }
 
   return (
-    <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       {stored && !last && <NotLoaded resource={stored} />}
       {stored && <LastUpdated resource={stored} />}
       {stored?.hasMore ? (
-        <Button label={say(texts.earlier)} variant="plain" compact loading={stored.loadingMore} onPress={stored.loadMore} />
+        <Button
+          label={say(texts.earlier)}
+          variant="plain"
+          compact
+          loading={stored.loadingMore}
+          onPress={stored.loadMore}
+        />
       ) : null}
       {!stored && (
         <AssistantBubble>

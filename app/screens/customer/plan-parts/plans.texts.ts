@@ -7,7 +7,11 @@ export const plansTexts = phrases({
   cancelled: { en: 'Purchase cancelled', mr: 'खरेदी रद्द केली', hi: 'खरीद रद्द की गई' },
   restore: { en: 'Restore purchase', mr: 'आधीची खरेदी परत मिळवा', hi: 'पिछली खरीद बहाल करें' },
   restored: { en: 'Purchase restored', mr: 'खरेदी परत मिळाली', hi: 'खरीद बहाल हो गई' },
-  nothingToRestore: { en: 'No purchase to restore', mr: 'आधीची खरेदी सापडली नाही', hi: 'कोई पिछली खरीद नहीं मिली' },
+  nothingToRestore: {
+    en: 'No purchase to restore',
+    mr: 'आधीची खरेदी सापडली नाही',
+    hi: 'कोई पिछली खरीद नहीं मिली',
+  },
   notOnSale: {
     en: 'Subscriptions are not on sale yet.',
     mr: 'सदस्यत्व अजून विक्रीसाठी उपलब्ध नाही.',

@@ -32,7 +32,8 @@ export function useStore(billing: BillingService): Store {
   const subscribe = useAction(async (storeProductId: string) => {
     setBuying(storeProductId);
     // What was paid for but did not reach the server is sent again, never bought again.
-    const purchase = unverified?.storeProductId === storeProductId ? unverified : await billing.purchase(storeProductId);
+    const purchase =
+      unverified?.storeProductId === storeProductId ? unverified : await billing.purchase(storeProductId);
     if (!purchase) return toast(say(texts.cancelled));
     setUnverified(undefined);
     await verify(purchase).catch((error: unknown) => {

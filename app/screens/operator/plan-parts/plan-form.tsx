@@ -28,8 +28,8 @@ export function PlanForm({ plan, onClose }: { plan?: Plan; onClose: () => void }
   const { field: period } = useController({ control, name: 'period' });
   const { isDirty } = formState;
   async function close(): Promise<void> {
- if (!isDirty || (await confirmDiscard())) onClose();
-}
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
   const saving = useAction(async (values: Values) => {
     const body = { ...values, benefits: values.benefits.split('\n') };
     await (plan
@@ -43,7 +43,11 @@ export function PlanForm({ plan, onClose }: { plan?: Plan; onClose: () => void }
   const footer = (
     <>
       <FailureBanner failure={saving.error} fields={['name', 'benefits', 'storeProductId']} />
-      <Button label={say(commonTexts.save)} loading={saving.pending} onPress={handleSubmit((values) => saving.run(values))} />
+      <Button
+        label={say(commonTexts.save)}
+        loading={saving.pending}
+        onPress={handleSubmit((values) => saving.run(values))}
+      />
     </>
   );
   return (
@@ -56,7 +60,14 @@ export function PlanForm({ plan, onClose }: { plan?: Plan; onClose: () => void }
         value={period.value}
         onChange={period.onChange}
       />
-      <FormField {...field} name="benefits" rule={checkBenefits} label={say(texts.benefits)} hint={say(texts.benefitsHint)} multiline />
+      <FormField
+        {...field}
+        name="benefits"
+        rule={checkBenefits}
+        label={say(texts.benefits)}
+        hint={say(texts.benefitsHint)}
+        multiline
+      />
       <FormField
         {...field}
         name="storeProductId"
