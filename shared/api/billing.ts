@@ -34,7 +34,7 @@ const subscription = z.object({
 });
 export type Subscription = z.output<typeof subscription>;
 
-const purchase = z.object({ storeProductId: ruled(checkProductId), receipt: z.string().min(1).max(50_000) });
+const purchase = z.object({ storeProductId: ruled(checkProductId), receipt: z.string().min(1).max(30_000) });
 export type Purchase = z.output<typeof purchase>;
 
 export const billingRoutes = routeTable({

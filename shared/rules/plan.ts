@@ -1,6 +1,6 @@
 import { fill, phrases } from '../phrase';
 import { accept, reject, type FieldRule } from './checked';
-import { DAY_MS } from './india-time';
+import { DAY_MS, wallTime } from './india-time';
 import { textRule, tidy } from './typed-text';
 
 export const periods = ['month', 'year'] as const;
@@ -29,6 +29,14 @@ const problems = phrases({
 export function subscriptionStatus(renewsAt: number, now: number): SubscriptionStatus {
   if (now < renewsAt) return 'active';
   return now < renewsAt + GRACE_MS ? 'grace' : 'expired';
+}
+
+/** The same time and date in India a month or a year on, or that month's last day if it is shorter. */
+export function periodEnd(start: number, period: Period): number {
+  const { year, month, day } = wallTime(start);
+  const endMonth = month + (period === 'year' ? 12 : 1);
+  const endDate = Math.min(Date.UTC(year, endMonth, day), Date.UTC(year, endMonth + 1, 0));
+  return start + endDate - Date.UTC(year, month, day);
 }
 
 export const checkPlanName = textRule({ max: 40 });
