@@ -21,7 +21,6 @@ export interface ModelSettings {
   url: string;
   /** Ollama needs it; llama.cpp ignores it. */
   model?: string;
-  key?: string;
   timeoutMs?: number;
 }
 
@@ -66,14 +65,13 @@ const completion = z.object({ choices: z.tuple([choice], z.unknown()) });
 export function chatCompletionsModel({
   url,
   model,
-  key,
   timeoutMs = TIMEOUT_MS,
 }: ModelSettings): AssistantModel {
   const endpoint = url.replace(/(\/v1)?(\/chat\/completions)?\/?$/, '/v1/chat/completions');
   return async (prompt) => {
     const response = await fetch(endpoint, {
       method: 'POST',
-      headers: { 'Content-Type': 'application/json', ...(key && { Authorization: `Bearer ${key}` }) },
+      headers: { 'Content-Type': 'application/json' },
       redirect: 'error',
       signal: AbortSignal.timeout(timeoutMs),
       body: JSON.stringify({

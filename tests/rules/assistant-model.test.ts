@@ -21,12 +21,11 @@ test.each(['', '/', '/v1', '/v1/', '/v1/chat/completions'])(
   'sends facts, history and photo to the address + "%s"',
   async (path) => {
     standIn.answer = completionOf('<think>Hmm.</think>\n A misfire. ');
-    const model = chatCompletionsModel({ url: standIn.url + path, model: 'small', key: 'sample-key' });
+    const model = chatCompletionsModel({ url: standIn.url + path, model: 'small' });
     expect(await model(prompt)).toBe('A misfire.');
     expect(standIn.calls.at(-1)).toMatchObject({
       path: '/v1/chat/completions',
-      authorization: 'Bearer sample-key',
-      body: {
+        body: {
         model: 'small',
         messages: [
           { role: 'system', content: expect.stringMatching(/Marathi.*P0301: Cylinder 1 misfire/s) },

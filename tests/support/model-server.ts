@@ -15,7 +15,6 @@ export async function startModelServer() {
   const server = createServer(async (request, response) => {
     standIn.calls.push({
       path: request.url,
-      authorization: request.headers.authorization,
       body: await json(request),
     });
     standIn.answer(response);
@@ -23,7 +22,7 @@ export async function startModelServer() {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const standIn = {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    calls: [] as { path?: string; authorization?: string; body: any }[],
+    calls: [] as { path?: string; body: any }[],
     answer: completionOf('That looks like coolant.') as (response: ServerResponse) => unknown,
     close: () => server.close().closeAllConnections(),
   };

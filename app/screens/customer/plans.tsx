@@ -1,3 +1,4 @@
+import { notOnSale } from '@shared/texts/plan';
 import type { ReactNode } from 'react';
 import { Loaded } from '@/components/loaded';
 import { PlanCard } from '@/components/plan-card';
@@ -46,7 +47,7 @@ export default function Plans(): ReactNode {
       <Loaded resource={standing.data ? plans : { ...standing, data: undefined }}>
         {({ items, onSale }) => (
           <>
-            {!onSale && <Banner title={say(texts.notOnSale)} message={say(texts.noPlanNeeded)} />}
+            {!onSale && <Banner title={say(notOnSale)} message={say(texts.noPlanNeeded)} />}
             {items.map((plan) => {
               const { id, name, storeProductId } = plan;
               const held = subscription?.planId === id ? subscription : undefined;

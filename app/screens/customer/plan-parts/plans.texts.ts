@@ -12,11 +12,6 @@ export const plansTexts = phrases({
     mr: 'आधीची खरेदी सापडली नाही',
     hi: 'कोई पिछली खरीद नहीं मिली',
   },
-  notOnSale: {
-    en: 'Subscriptions are not on sale yet.',
-    mr: 'सदस्यत्व अजून विक्रीसाठी उपलब्ध नाही.',
-    hi: 'सदस्यता अभी बिक्री के लिए उपलब्ध नहीं है।',
-  },
   noPlanNeeded: {
     en: 'You can ask for a mechanic without a plan.',
     mr: 'प्लॅनशिवायही तुम्ही मेकॅनिक मागवू शकता.',
