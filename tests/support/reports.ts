@@ -38,3 +38,9 @@ export async function pdfOf(...pages: (string[] | Uint8Array)[]): Promise<Uint8A
   }
   return pdf.save();
 }
+
+export function formWith(bytes: Uint8Array, name = 'upload'): FormData {
+  const form = new FormData();
+  form.append('file', new Blob([bytes]), name);
+  return form;
+}
