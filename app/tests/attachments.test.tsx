@@ -36,7 +36,9 @@ jest.mock('expo-image-manipulator', () => ({
           width,
           height,
           release,
-          saveAsync: async ({ format }: { format: string }) => ({ uri: `file:///${width}x${height}.${format}` }),
+          saveAsync: async ({ format }: { format: string }) => ({
+            uri: `file:///${width}x${height}.${format}`,
+          }),
         }),
       };
     },
@@ -46,8 +48,12 @@ jest.mock('expo-image-manipulator', () => ({
 withServer();
 
 const picks = (picker: unknown, asset: object | null) =>
-  (picker as jest.Mock<() => Promise<unknown>>).mockResolvedValue({ canceled: !asset, assets: asset && [asset] });
-const allowCamera = (granted: boolean) => jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted } as any);
+  (picker as jest.Mock<() => Promise<unknown>>).mockResolvedValue({
+    canceled: !asset,
+    assets: asset && [asset],
+  });
+const allowCamera = (granted: boolean) =>
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted } as any);
 
 beforeEach(() => void allowCamera(true));
 
@@ -57,7 +63,11 @@ test.each([
   ['800x600.png', '800x600.jpeg'],
 ])('a photo of %s is sent as %s', async (picked, sent) => {
   picks(launchImageLibraryAsync, { uri: `file:///${picked}` });
-  expect(await pickFile('gallery')).toMatchObject({ uri: `file:///${sent}`, type: 'photo', mediaType: 'image/jpeg' });
+  expect(await pickFile('gallery')).toMatchObject({
+    uri: `file:///${sent}`,
+    type: 'photo',
+    mediaType: 'image/jpeg',
+  });
 });
 
 test('a report may be exactly 10 MB, and a picture of one is resized too', async () => {
@@ -103,5 +113,9 @@ test('a refused camera is explained; once allowed, its photo is uploaded and ans
 
   await screen.findByText(/What colour is the fluid/);
   expect(screen.getByLabelText('Your photo')).toBeTruthy();
-  expect(append).toHaveBeenCalledWith('file', { uri: 'file:///1600x1200.jpeg', name: 'photo.jpg', type: 'image/jpeg' });
+  expect(append).toHaveBeenCalledWith('file', {
+    uri: 'file:///1600x1200.jpeg',
+    name: 'photo.jpg',
+    type: 'image/jpeg',
+  });
 });

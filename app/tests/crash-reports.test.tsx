@@ -5,7 +5,9 @@ import { ErrorBoundary } from '@/components/error-boundary';
 import { reportCrash, startCrashReports } from '@/lib/crash-reports';
 
 // Firebase's own JavaScript runs here. Only its native modules are stood in for.
-const recordErrorPromise = jest.fn(async (_report: { message: string; frames: { fn: string }[] }) => undefined);
+const recordErrorPromise = jest.fn(
+  async (_report: { message: string; frames: { fn: string }[] }) => undefined,
+);
 const nativeModules: Record<string, object> = {
   NativeRNFBTurboApp: {
     NATIVE_FIREBASE_APPS: [{ appConfig: { name: '[DEFAULT]' }, options: {} }],
@@ -44,7 +46,9 @@ beforeAll(() => {
   reportCrash(new Error('Before Crashlytics'));
 
   const { get } = TurboModuleRegistry;
-  jest.spyOn(TurboModuleRegistry, 'get').mockImplementation((name) => (nativeModules[name] as any) ?? get(name));
+  jest
+    .spyOn(TurboModuleRegistry, 'get')
+    .mockImplementation((name) => (nativeModules[name] as any) ?? get(name));
   ErrorUtils.setGlobalHandler(phoneHandler);
   startCrashReports();
 });
@@ -70,5 +74,7 @@ test('an uncaught error reaches Crashlytics and the phone’s own handler withou
   const failInTimer = () => new TypeError(PERSONAL);
   ErrorUtils.getGlobalHandler()(failInTimer(), true);
   await expectCleanReport('failInTimer');
-  await waitFor(() => expect(phoneHandler).toHaveBeenCalledWith(expect.objectContaining({ message: 'TypeError' }), true));
+  await waitFor(() =>
+    expect(phoneHandler).toHaveBeenCalledWith(expect.objectContaining({ message: 'TypeError' }), true),
+  );
 });

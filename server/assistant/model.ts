@@ -62,11 +62,7 @@ const choice = z.object({
 const completion = z.object({ choices: z.tuple([choice], z.unknown()) });
 
 /** A self-hosted model behind the chat-completions protocol of llama.cpp and Ollama. */
-export function chatCompletionsModel({
-  url,
-  model,
-  timeoutMs = TIMEOUT_MS,
-}: ModelSettings): AssistantModel {
+export function chatCompletionsModel({ url, model, timeoutMs = TIMEOUT_MS }: ModelSettings): AssistantModel {
   const endpoint = url.replace(/(\/v1)?(\/chat\/completions)?\/?$/, '/v1/chat/completions');
   return async (prompt) => {
     const response = await fetch(endpoint, {

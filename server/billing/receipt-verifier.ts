@@ -1,4 +1,11 @@
+export interface Payment {
+  /** The store's own, new for each renewal. */
+  transactionId: string;
+  /** The end of the paid time, where the store gives it. Otherwise the payment adds one period. */
+  paidUntil?: number;
+}
+
 export interface ReceiptVerifier {
-  /** Gives undefined for a receipt that the store does not vouch for. */
-  verify: (storeProductId: string, receipt: string) => Promise<{ transactionId: string } | undefined>;
+  /** Gives undefined unless the store vouches for a payment for this very product. */
+  verify: (storeProductId: string, receipt: string) => Promise<Payment | undefined>;
 }

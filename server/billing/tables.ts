@@ -1,17 +1,18 @@
-import { boolean, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { Period } from '@shared/rules/plan';
 import { column } from '../core/database/columns';
 import { profiles } from '../profiles/tables';
 
 export const plans = pgTable('plans', {
   id: text().primaryKey(),
+  seq: column.seq(),
   name: text().notNull(),
-  period: text().$type<'month' | 'year'>().notNull(),
+  period: text().$type<Period>().notNull(),
   benefits: text().array().notNull(),
-  priority: boolean().notNull().default(true),
-  storeProductId: text().notNull().unique(),
+  storeProductId: text().notNull().unique('plans_one_per_product'),
 });
 
-/** Active, grace or expired follows from `renewsAt` and the clock. */
+/** The status is never stored: it follows from `renewsAt` and the clock. */
 export const subscriptions = pgTable('subscriptions', {
   userId: uuid()
     .primaryKey()
@@ -20,5 +21,15 @@ export const subscriptions = pgTable('subscriptions', {
     .notNull()
     .references(() => plans.id),
   renewsAt: column.time().notNull(),
-  firstPaidAt: column.time(),
+  firstPaidAt: column.time().notNull(),
 });
+
+/** Outlives its account, so that a payment never counts twice. */
+export const receipts = pgTable(
+  'receipts',
+  {
+    transactionHash: text().primaryKey(),
+    userId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
+  },
+  (receipt) => [index('receipts_by_user').on(receipt.userId)],
+);

@@ -9,7 +9,8 @@ beforeEach(() => server.setClock(TUESDAY_10));
 let payments = 0;
 const buy = (person: Person, receipt = `local:${++payments}`, storeProductId = 'roadside.monthly') =>
   person.attempt('POST /subscriptions/verify', { body: { storeProductId, receipt } });
-const friendOf = (referrer: Person, phone = newPhone()) => server.signIn(phone, 'Test Friend', referrer.profile.referralCode);
+const friendOf = (referrer: Person, phone = newPhone()) =>
+  server.signIn(phone, 'Test Friend', referrer.profile.referralCode);
 
 test.each([
   ['2027-01-31T00:30:00+05:30', 'month', '2027-02-28T00:30:00+05:30'],
@@ -42,7 +43,10 @@ test('a new receipt renews, a replay extends nothing, and no other account can u
   const first = await buy(person, 'local:shared');
   expect((await buy(person, 'local:shared', 'roadside.yearly')).body).toEqual(first.body);
   expect((await buy(other, 'local:shared')).body.error.code).toBe('receipt_used');
-  expect((await buy(person)).body).toMatchObject({ renewsAt: expect.stringMatching(/^2027-03-05/), firstPaidAt: first.body.firstPaidAt });
+  expect((await buy(person)).body).toMatchObject({
+    renewsAt: expect.stringMatching(/^2027-03-05/),
+    firstPaidAt: first.body.firstPaidAt,
+  });
 
   await person.call('DELETE /me');
   expect((await buy(other, 'local:shared')).status).toBe(409);
@@ -55,10 +59,15 @@ test('twenty activations at once credit ₹50 once, and each payment counts once
   const referrer = await server.signIn(newPhone());
   const friend = await friendOf(referrer);
   expect(await referrer.call('GET /referrals')).toEqual({ count: 1, rewardedCount: 0, earnedPaise: 0 });
-  const replies = await Promise.all(Array.from({ length: 20 }, (_, index) => buy(friend, `local:race-${index % 10}`)));
+  const replies = await Promise.all(
+    Array.from({ length: 20 }, (_, index) => buy(friend, `local:race-${index % 10}`)),
+  );
   expect(replies.map(({ status }) => status)).toEqual(Array(20).fill(200));
 
-  expect(await referrer.call('GET /wallet')).toMatchObject({ balancePaise: 5000, items: [{ amountPaise: 5000, kind: 'referral_reward' }] });
+  expect(await referrer.call('GET /wallet')).toMatchObject({
+    balancePaise: 5000,
+    items: [{ amountPaise: 5000, kind: 'referral_reward' }],
+  });
   expect(await referrer.call('GET /referrals')).toEqual({ count: 1, rewardedCount: 1, earnedPaise: 5000 });
   expect((await friend.call('GET /subscription')).subscription?.renewsAt).toMatch(/^2027-11-05/);
   expect((await friend.call('GET /wallet')).balancePaise).toBe(0);
@@ -71,22 +80,34 @@ test('a number that deletes and rejoins earns nothing more, and the referrer kee
   await friend.call('DELETE /me');
   expect((await buy(await friendOf(referrer, friend.phone))).status).toBe(200);
   await buy(await friendOf(referrer));
-  expect(await referrer.call('GET /wallet', { query: { limit: 1 } })).toMatchObject({ balancePaise: 10_000, items: [{}] });
+  expect(await referrer.call('GET /wallet', { query: { limit: 1 } })).toMatchObject({
+    balancePaise: 10_000,
+    items: [{}],
+  });
 });
 
 test('a friend can subscribe while the referrer deletes their account', async () => {
   const referrer = await server.signIn(newPhone());
   const friends = await Promise.all([1, 2, 3, 4].map(() => friendOf(referrer)));
-  const replies = await Promise.all([...friends.map((friend) => buy(friend)), referrer.attempt('DELETE /me')]);
+  const replies = await Promise.all([
+    ...friends.map((friend) => buy(friend)),
+    referrer.attempt('DELETE /me'),
+  ]);
   expect(replies.map(({ status }) => status)).toEqual([200, 200, 200, 200, 204]);
 });
 
 test('operators add and edit plans', async () => {
   const operator = await server.operator();
-  const body = { name: ' Fleet ', period: 'year' as const, benefits: ['Priority', ' '], storeProductId: 'roadside.fleet' };
+  const body = {
+    name: ' Fleet ',
+    period: 'year' as const,
+    benefits: ['Priority', ' '],
+    storeProductId: 'roadside.fleet',
+  };
   const plan = await operator.call('POST /operator/plans', { body });
   expect(plan).toMatchObject({ name: 'Fleet', benefits: ['Priority'], priority: true });
-  const edit = (change: object) => operator.attempt('PATCH /operator/plans/:planId', { params: { planId: plan.id }, body: change });
+  const edit = (change: object) =>
+    operator.attempt('PATCH /operator/plans/:planId', { params: { planId: plan.id }, body: change });
   expect((await edit({ storeProductId: 'roadside.monthly' })).body.error.code).toBe('duplicate_product');
   await edit({ name: 'Fleet Yearly' });
   expect((await operator.call('GET /plans')).items.at(-1)).toEqual({ ...plan, name: 'Fleet Yearly' });

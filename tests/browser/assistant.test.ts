@@ -21,7 +21,13 @@ test('acceptance 11: a photo shows in the thread, and a reply follows', async ()
   await see(page, 'Something is leaking');
   await expectAccessible(page, 'chat-empty');
 
-  await attach(page, 'Choose a photo', 'leak.jpg', 'image/jpeg', await leakPhoto(2400, 1800).jpeg().toBuffer());
+  await attach(
+    page,
+    'Choose a photo',
+    'leak.jpg',
+    'image/jpeg',
+    await leakPhoto(2400, 1800).jpeg().toBuffer(),
+  );
   await control(page, 'Remove attachment').waitFor();
   await fill(page, 'Message', 'what is this leak?');
   await expectAccessible(page, 'chat-attached');

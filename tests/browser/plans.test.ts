@@ -7,7 +7,11 @@ const server = await serverForFile({ parts: { demo: { clockMoved: false } } });
 test('acceptance 9: a friend subscribes and renews, and the wallet shows +₹50 once', async () => {
   const referrer = await server.signIn(newPhone());
   const friend = await server.signIn(newPhone(), 'Test Friend', referrer.profile.referralCode);
-  const wallet = await openApp(server, { as: referrer, path: 'wallet', permissions: ['clipboard-read', 'clipboard-write'] });
+  const wallet = await openApp(server, {
+    as: referrer,
+    path: 'wallet',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
   await see(wallet, 'No transactions yet');
   await expectAccessible(wallet, 'wallet-empty');
 
@@ -39,7 +43,10 @@ test('acceptance 9: a friend subscribes and renews, and the wallet shows +₹50 
   await wallet.reload();
   await see(wallet, 'Referral reward');
   expect(await shown(wallet, '+₹50').count()).toBe(1);
-  expect(await referrer.call('GET /wallet')).toMatchObject({ balancePaise: 5000, items: [{ amountPaise: 5000 }] });
+  expect(await referrer.call('GET /wallet')).toMatchObject({
+    balancePaise: 5000,
+    items: [{ amountPaise: 5000 }],
+  });
   await expectAccessible(wallet, 'wallet');
 
   await tap(wallet, 'Back');
@@ -76,5 +83,7 @@ test('an account is deleted from the web app, after a warning and a question', a
   await tap(page, 'Delete for good');
   await see(page, 'Your account has been deleted');
   expect((await person.attempt('GET /me')).status).toBe(401);
-  await expect.poll(() => page.evaluate('JSON.stringify([localStorage, sessionStorage])')).not.toContain(person.id);
+  await expect
+    .poll(() => page.evaluate('JSON.stringify([localStorage, sessionStorage])'))
+    .not.toContain(person.id);
 });

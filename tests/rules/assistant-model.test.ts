@@ -25,7 +25,7 @@ test.each(['', '/', '/v1', '/v1/', '/v1/chat/completions'])(
     expect(await model(prompt)).toBe('A misfire.');
     expect(standIn.calls.at(-1)).toMatchObject({
       path: '/v1/chat/completions',
-        body: {
+      body: {
         model: 'small',
         messages: [
           { role: 'system', content: expect.stringMatching(/Marathi.*P0301: Cylinder 1 misfire/s) },
