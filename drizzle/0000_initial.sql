@@ -1,3 +1,39 @@
+CREATE TABLE "attachments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"media_type" text NOT NULL,
+	"content" "bytea" NOT NULL,
+	"codes" jsonb NOT NULL,
+	"sent" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "chat_messages_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"thread_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"text" text NOT NULL,
+	"attachments" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"urgent" boolean DEFAULT false NOT NULL,
+	"suggestions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"idempotency_key" text,
+	"fingerprint" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "chat_threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"subject" jsonb NOT NULL,
+	"seq" bigint DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"phone" text NOT NULL,
@@ -14,19 +50,24 @@ CREATE TABLE "sign_in_codes" (
 --> statement-breakpoint
 CREATE TABLE "plans" (
 	"id" text PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "plans_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"name" text NOT NULL,
 	"period" text NOT NULL,
 	"benefits" text[] NOT NULL,
-	"priority" boolean DEFAULT true NOT NULL,
 	"store_product_id" text NOT NULL,
-	CONSTRAINT "plans_storeProductId_unique" UNIQUE("store_product_id")
+	CONSTRAINT "plans_one_per_product" UNIQUE("store_product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"transaction_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "subscriptions" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"plan_id" text NOT NULL,
 	"renews_at" timestamp (3) with time zone NOT NULL,
-	"first_paid_at" timestamp (3) with time zone
+	"first_paid_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "installation" (
@@ -166,6 +207,26 @@ CREATE TABLE "vehicles" (
 	CONSTRAINT "one_plate_per_owner" UNIQUE("owner_id","reg_no")
 );
 --> statement-breakpoint
+CREATE TABLE "rewarded_phones" (
+	"phone_hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "wallet_transactions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "wallet_transactions_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"amount_paise" integer NOT NULL,
+	"kind" text NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "wallet_transactions_refId_unique" UNIQUE("ref_id")
+);
+--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_thread_id_chat_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."chat_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mechanics" ADD CONSTRAINT "mechanics_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -180,8 +241,16 @@ ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_mechanic_id_prof
 ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_region_id_regions_id_fk" FOREIGN KEY ("region_id") REFERENCES "public"."regions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "status_events" ADD CONSTRAINT "status_events_request_id_service_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."service_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_transactions" ADD CONSTRAINT "wallet_transactions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "attachments_by_user" ON "attachments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "attachments_unsent" ON "attachments" USING btree ("created_at") WHERE not "attachments"."sent";--> statement-breakpoint
+CREATE INDEX "chat_messages_by_thread" ON "chat_messages" USING btree ("thread_id","seq");--> statement-breakpoint
+CREATE INDEX "chat_messages_by_user" ON "chat_messages" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "chat_messages_idempotency" ON "chat_messages" USING btree ("user_id","idempotency_key","role") WHERE "chat_messages"."idempotency_key" is not null;--> statement-breakpoint
+CREATE INDEX "chat_threads_by_user" ON "chat_threads" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "sessions_phone_index" ON "sessions" USING btree ("phone");--> statement-breakpoint
 CREATE INDEX "sessions_refreshed_at_index" ON "sessions" USING btree ("refreshed_at");--> statement-breakpoint
+CREATE INDEX "receipts_by_user" ON "receipts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "mechanics_region_id_index" ON "mechanics" USING btree ("region_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_seq_index" ON "notifications" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "notifications_text_due_at_index" ON "notifications" USING btree ("text_due_at") WHERE text_due_at is not null;--> statement-breakpoint
@@ -200,4 +269,5 @@ CREATE INDEX "requests_by_customer" ON "service_requests" USING btree ("customer
 CREATE INDEX "requests_by_mechanic" ON "service_requests" USING btree ("mechanic_id","seq") WHERE mechanic_id is not null;--> statement-breakpoint
 CREATE INDEX "open_jobs" ON "service_requests" USING btree ("mechanic_id") WHERE status in ('requested', 'assigned', 'en_route', 'arrived', 'in_progress') and mechanic_id is not null;--> statement-breakpoint
 CREATE INDEX "queue" ON "service_requests" USING btree ("region_id","priority","created_at","seq") WHERE status = 'requested';--> statement-breakpoint
-CREATE UNIQUE INDEX "one_event_per_version" ON "status_events" USING btree ("request_id","version");
+CREATE UNIQUE INDEX "one_event_per_version" ON "status_events" USING btree ("request_id","version");--> statement-breakpoint
+CREATE INDEX "wallet_by_user" ON "wallet_transactions" USING btree ("user_id","seq");
