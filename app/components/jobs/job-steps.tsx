@@ -1,0 +1,77 @@
+import { SECOND_MS } from '@shared/rules/india-time';
+import { canFollow, nextSteps } from '@shared/rules/status';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Inline } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { statusLooks } from '@/constants/request-looks';
+import { useSay } from '@/hooks/use-say';
+import type { Job } from '@/lib/mechanic/job-view';
+import { tapJob, type Move } from '@/lib/mechanic/taps';
+import { DeclineSheet, OutcomeSheet } from './job-sheets';
+import { stepTexts as texts } from './texts';
+
+/** The next step's button takes the place of the last, and a double tap must not take both steps. */
+const REST_MS = 0.6 * SECOND_MS;
+
+interface JobStepsProps {
+  job: Job;
+  /** The job that the mechanic is on, if any. No other can be started meanwhile. */
+  underWay: Job | undefined;
+  /** On a card in the list, where a job that has been accepted is not offered for declining. */
+  brief?: boolean;
+}
+
+/** The buttons that move a job on. They never wait for the network. */
+export function JobSteps({ job, underWay, brief }: JobStepsProps): ReactNode {
+  const say = useSay();
+  const [asking, setAsking] = useState<Move['step']>();
+  const [resting, setResting] = useState(false);
+  useEffect(() => {
+    if (!resting) return;
+    const timer = setTimeout(() => setResting(false), REST_MS);
+    return () => clearTimeout(timer);
+  }, [resting]);
+
+  const isNew = job.status === 'assigned' && !job.acknowledgedAt;
+  const blocker = job.status === 'assigned' ? underWay : undefined;
+  const steps = blocker ? [] : nextSteps(job.status);
+  const mayDecline = canFollow(job.status, 'requested') && (isNew || !brief);
+  const close = (): void => setAsking(undefined);
+  const done = (move: Move): void => {
+    close();
+    setResting(true);
+    tapJob(job, move);
+  };
+
+  return (
+    <>
+      {blocker && !brief && (
+        <Text color="muted" center>
+          {say(texts.busy, { ref: blocker.ref })}
+        </Text>
+      )}
+      {steps.map((step, index) => (
+        <Button
+          key={step}
+          disabled={resting}
+          variant={index === 0 ? 'primary' : 'secondary'}
+          icon={statusLooks[step].icon}
+          label={say(texts[step])}
+          onPress={() => (step === 'completed' ? setAsking(step) : done({ step }))}
+        />
+      ))}
+      {(isNew || mayDecline) && (
+        <Inline wrap>
+          {isNew && <Button compact variant="secondary" label={say(texts.acknowledged)} onPress={() => done({ step: 'acknowledged' })} style={styles.half} />}
+          {mayDecline && <Button compact variant="secondary" label={say(texts.requested)} onPress={() => setAsking('requested')} style={styles.half} />}
+        </Inline>
+      )}
+      {asking === 'completed' && <OutcomeSheet onDone={done} onClose={close} />}
+      {asking === 'requested' && <DeclineSheet onDone={done} onClose={close} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flexGrow: 1 } });
