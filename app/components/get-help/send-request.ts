@@ -11,7 +11,7 @@ export async function sendRequest(body: NewRequest, idempotencyKey: string): Pro
     return await api('POST /requests', { body, idempotencyKey });
   } catch (thrown) {
     const { code } = toApiError(thrown);
-    if (code !== 'open_request' && code !== 'key_reused') throw thrown;
+    if (code !== 'open_request' && code !== 'idempotency_mismatch') throw thrown;
     const { items } = await api('GET /requests', { query: { status: 'open' } });
     return items[0] ?? null;
   }

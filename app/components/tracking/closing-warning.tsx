@@ -1,4 +1,4 @@
-import { CLOSING_WARNING_MS } from '@shared/rules/hours';
+import { isClosingSoon, isServiceOpen } from '@shared/rules/hours';
 import { MINUTE_MS } from '@shared/rules/india-time';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/banner';
@@ -11,6 +11,6 @@ export function ClosingWarning({ expiresAt }: { expiresAt: string }): ReactNode 
   const say = useSay();
   const moment = useMoment();
   const now = useNow(MINUTE_MS);
-  if (Date.parse(expiresAt) - now > CLOSING_WARNING_MS) return null;
+  if (isServiceOpen(now) && !isClosingSoon(now)) return null;
   return <Banner tone="red" icon="schedule" message={say(trackingTexts.closing, { time: moment(expiresAt) })} />;
 }

@@ -5,7 +5,7 @@ import type { WatchFixes } from './fix-watcher';
 export const watchFixes: WatchFixes = (onReading, onDenied) => {
   const options = { accuracy: Accuracy.High, timeInterval: SECOND_MS, distanceInterval: 0 };
   const watching = getForegroundPermissionsAsync()
-    .then(({ status }) => (status === 'granted' ? watchPositionAsync(options, onReading) : onDenied()))
+    .then(({ status }) => (status === 'granted' ? watchPositionAsync(options, onReading) : void onDenied()))
     // With location switched off there are no fixes, which the screen shows and the next watch may mend.
     .catch(() => undefined);
   return () => void watching.then((subscription) => subscription?.remove());
