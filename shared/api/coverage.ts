@@ -103,11 +103,11 @@ export const coverageRoutes = routeTable({
     summary: 'Ask to be told, once, when this place is covered; it is kept to the nearest kilometre',
     access: ['customer'],
     body: point.check(realPoint((value) => value)),
-    reply: point,
+    reply: point.extend({ id }),
     creates: true,
     conflicts: ['already_covered'],
   },
-  'DELETE /waitlist': { summary: 'Forget every place that the caller waits for', access: ['customer'] },
+  'DELETE /waitlist/:id': { summary: 'Stop waiting for a place', access: ['customer'] },
   'GET /operator/regions': {
     summary: 'Regions with their mechanics and open requests, newest first',
     access: ['operator'],

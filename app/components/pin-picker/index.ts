@@ -1,0 +1,2 @@
+export { PinPicker } from './pin-picker';
+export { usePinDraft, type PinDraft } from './use-pin-draft';

@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { createPinStore, type PinStart, type PinState } from './pin-store';
+
+export type PinDraft = PinState;
+
+/** The pin being chosen. Call it above the picker, so that the fix and the address are ready when it shows. */
+export function usePinDraft(start: PinStart = 'device'): PinDraft {
+  const [store] = useState(() => createPinStore(start));
+  useEffect(() => {
+    const { device, recheck, locate } = store.getState();
+    if (device === 'locating') locate();
+    else recheck();
+  }, [store]);
+  return useStore(store);
+}
