@@ -1,5 +1,6 @@
+import type { Box } from '@shared/rules/box';
 import { distanceM, type Point } from '@shared/rules/geo';
-import { boxOf, type Box, type Polygons } from '@shared/rules/region';
+import type { Polygons } from '@shared/rules/region';
 import Flatbush from 'flatbush';
 
 /** About 2 cm. A point on a slanting edge has no exact coordinates, and the edge is inside. */
@@ -21,25 +22,40 @@ function nearestOn([fromLng, fromLat, toLng, toLat]: Edge, { lat, lng }: Point):
 const crossingLng = ([fromLng, fromLat, toLng, toLat]: Edge, lat: number): number | undefined =>
   fromLat > lat === toLat > lat ? undefined : fromLng + ((lat - fromLat) / (toLat - fromLat)) * (toLng - fromLng);
 
+/** An area's edges and their index, as plain buffers that can come from a worker thread. */
+export interface PackedArea {
+  ends: Float64Array;
+  index: ArrayBufferLike;
+}
+
+export function packArea(polygons: Polygons): PackedArea {
+  const rings = polygons.flat();
+  const count = rings.reduce((sum, ring) => sum + ring.length, 0);
+  const ends = new Float64Array(4 * count);
+  const index = new Flatbush(count);
+  for (const ring of rings) {
+    ring.forEach(([lng, lat], position) => {
+      const [fromLng, fromLat] = ring.at(position - 1) ?? [lng, lat];
+      const id = index.add(Math.min(fromLng, lng), Math.min(fromLat, lat), Math.max(fromLng, lng), Math.max(fromLat, lat));
+      ends.set([fromLng, fromLat, lng, lat], 4 * id);
+    });
+  }
+  index.finish();
+  return { ends, index: index.data };
+}
+
 /** Polygons with their edges indexed, so that a check costs much the same for 20 corners as for 20,000. */
 export class Area {
   readonly box: Box;
   private readonly ends: Float64Array;
   private readonly index: Flatbush;
 
-  constructor(polygons: Polygons) {
-    const rings = polygons.flat();
-    const count = rings.reduce((sum, ring) => sum + ring.length, 0);
-    this.box = boxOf(rings.flat());
-    this.ends = new Float64Array(4 * count);
-    this.index = new Flatbush(count);
-    for (const ring of rings) {
-      ring.forEach((to, position) => {
-        const from = ring.at(position - 1) ?? to;
-        this.ends.set([...from, ...to], 4 * this.index.add(...boxOf([from, to])));
-      });
-    }
-    this.index.finish();
+  constructor(source: Polygons | PackedArea) {
+    const { ends, index } = Array.isArray(source) ? packArea(source) : source;
+    this.ends = ends;
+    this.index = Flatbush.from(index);
+    const { minX: west, minY: south, maxX: east, maxY: north } = this.index;
+    this.box = { west, south, east, north };
   }
 
   /** The edge is inside, and a hole is outside. */
@@ -64,7 +80,7 @@ export class Area {
 
   /** The middle of the widest stretch on a few lines across. A centroid may fall in a hole or a bay. */
   innerPoint(): Point {
-    const [west, south, east, north] = this.box;
+    const { west, south, east, north } = this.box;
     const [firstLng, firstLat] = this.edge(0);
     let widest = { lng: firstLng, lat: firstLat, width: 0 };
     for (const share of [0.5, 0.4, 0.6]) {

@@ -7,23 +7,11 @@ export type Corner = [lng: number, lat: number];
 export type Ring = Corner[];
 /** A MultiPolygon's coordinates: each part is its outer ring, then its holes. */
 export type Polygons = Ring[][];
-export type Box = [west: number, south: number, east: number, north: number];
 
 export const pointOf = ([lng, lat]: Corner): Point => ({ lat, lng });
 export const cornerOf = ({ lat, lng }: Point): Corner => [lng, lat];
 
 export const closeRing = (ring: Ring): Ring => [...ring, ...ring.slice(0, 1)];
-
-export function boxOf(corners: Iterable<Corner>): Box {
-  const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [lng, lat] of corners) {
-    box[0] = Math.min(box[0], lng);
-    box[1] = Math.min(box[1], lat);
-    box[2] = Math.max(box[2], lng);
-    box[3] = Math.max(box[3], lat);
-  }
-  return box;
-}
 
 /** India's extent. Its latitudes and longitudes share no value, so a swapped pair is never ambiguous. */
 export const isNearIndia = ({ lat, lng }: Point): boolean => lat >= 6 && lat <= 38 && lng >= 67 && lng <= 98;

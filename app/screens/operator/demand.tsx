@@ -28,6 +28,7 @@ export default function Demand(): ReactNode {
       kind: 'demand',
       point: spot,
       badge: String(spot.people),
+      weight: spot.people,
       label: `${nameOf(spot)} · ${waiting(spot)}`,
       selected: spot === chosen,
       onPress: () => setChosen(spot),

@@ -1,5 +1,6 @@
 import { fill } from '@shared/phrase';
-import { boxOf, isNearIndia, pointOf, type Corner, type Ring } from '@shared/rules/region';
+import { boxAround } from '@shared/rules/box';
+import { isNearIndia, pointOf, type Corner, type Ring } from '@shared/rules/region';
 import { Area } from '../area';
 import type { Shape } from './parse-file';
 import { Refusal } from './refusal';
@@ -23,7 +24,7 @@ const isInIndia = (corner: Corner): boolean => india.contains(pointOf(corner));
 export function checkPosition(shapes: readonly Shape[]): void {
   for (const { polygons } of shapes) {
     const corners = polygons.flat(2);
-    const [west, south, east, north] = boxOf(corners);
+    const { west, south, east, north } = boxAround(corners.map(pointOf));
     if (Math.max(-west, -south, east, north) > 360) throw new Refusal(refusals.projected);
     const middle: Corner = [(west + east) / 2, (south + north) / 2];
     const stray = corners.find((corner) => !isNearIndia(pointOf(corner)));

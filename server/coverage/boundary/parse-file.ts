@@ -48,10 +48,16 @@ function listOf(value: unknown): unknown[] {
   return value;
 }
 
+/** Files made from spreadsheets hold their numbers as text. */
+function readNumber(value: unknown): number {
+  const number = typeof value === 'string' && value.trim() ? Number(value) : value;
+  if (typeof number !== 'number' || Number.isNaN(number)) throw new Refusal(refusals.badCoordinates);
+  return number;
+}
+
 function readCorner(position: unknown): Corner {
   const [lng, lat] = listOf(position);
-  if (typeof lng !== 'number' || typeof lat !== 'number') throw new Refusal(refusals.badCoordinates);
-  return [lng, lat];
+  return [readNumber(lng), readNumber(lat)];
 }
 
 const readPolygons = (polygons: unknown): Polygons =>

@@ -14,7 +14,7 @@ const DISTINCT_SHARE = 0.6;
 
 const NAME_KEY = /name|^(ward|locality|village|prabhag)$/i;
 const PERSON_OR_OFFICE_KEY = /corporator|council|officer|member|engineer|mla|address|file|layer/i;
-const NUMBERING = /^(?:(?:admin|ward|zone|prabhag|no)\b|\d+[a-z]?\b|[\s.,:#_-])+/i;
+const NUMBERING = /^(?:(?:admin|ward|zone|prabhag|no)\b|\p{Nd}+[a-z]?(?![\p{L}\p{Nd}])|[\s.,:#_-])+/iu;
 
 /** "Admin Ward 01 Aundh" is Aundh. "Ward 39", "K/E" and "34, Zone E" name no place. */
 function placeName(value: unknown): string | undefined {
