@@ -22,7 +22,7 @@ function nearestOn([fromLng, fromLat, toLng, toLat]: Edge, { lat, lng }: Point):
 const crossingLng = ([fromLng, fromLat, toLng, toLat]: Edge, lat: number): number | undefined =>
   fromLat > lat === toLat > lat ? undefined : fromLng + ((lat - fromLat) / (toLat - fromLat)) * (toLng - fromLng);
 
-/** An area's edges and their index, as plain buffers that can come from a worker thread. */
+/** An area's edges and their index, as plain buffers that can come from a worker. */
 export interface PackedArea {
   ends: Float64Array;
   index: ArrayBufferLike;

@@ -1,29 +1,85 @@
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { createHash } from 'node:crypto';
 import type { Point } from '@shared/rules/geo';
+import { SECOND_MS } from '@shared/rules/india-time';
+import { busTopic, eventsMissed } from '../core/bus';
 import type { Core } from '../core/core';
-import { regions } from './tables';
+import { audiences, type Hub } from '../realtime/hub';
+import { Gazetteer, ranks } from './gazetteer';
+import { regionLoader, type LoadedRegion } from './load-regions';
+import { RegionIndex } from './region-index';
+import { seedRegions } from './seed';
 
-export interface Coverage {
-  /** The active region that holds a point. */
-  regionAt: (point: Point) => { id: string; name: string } | undefined;
+/** The regions and localities at one moment. */
+export interface Atlas {
+  /** The same on every instance that holds the same regions. */
+  version: string;
+  /** Newest first. */
+  regions: readonly LoadedRegion[];
+  active: RegionIndex<LoadedRegion>;
+  all: RegionIndex<LoadedRegion>;
+  gazetteer: Gazetteer;
 }
 
-export async function openCoverage({ db }: Core): Promise<Coverage> {
-  const outline = [
-    [73.74, 18.42],
-    [73.98, 18.42],
-    [73.98, 18.6],
-    [73.74, 18.6],
-    [73.74, 18.42],
-  ];
-  if ((await db.$count(regions)) === 0) {
-    await db
-      .insert(regions)
-      .values({ name: 'Pune', active: true, polygon: { type: 'MultiPolygon', coordinates: [[outline]] } });
+/** Every instance answers from memory. */
+export interface Coverage {
+  /** The active region that holds a point; the smallest, if several do. */
+  regionAt: (point: Point) => { id: string; name: string } | undefined;
+  atlas: () => Atlas;
+  version: () => string;
+  /** Towns first (rank 0), then well-known localities, then wards. */
+  localitiesIn: (box: [west: number, south: number, east: number, north: number]) => (Point & { name: string; rank: number })[];
+  /** Call after a committed change. Resolves once this instance has it; the others follow within moments. */
+  changed: () => Promise<void>;
+}
+
+const regionsChanged = busTopic('regions-changed');
+/** The bus loses an event whose sender dies just after its commit. */
+const RECHECK_MS = 30 * SECOND_MS;
+
+const versionOf = (regions: readonly LoadedRegion[]): string =>
+  createHash('sha256')
+    .update(JSON.stringify(regions.map(({ drawingId, name, active }) => [drawingId, name, active])))
+    .digest('hex');
+
+const atlasOf = (regions: readonly LoadedRegion[]): Atlas => ({
+  version: versionOf(regions),
+  regions,
+  active: new RegionIndex(regions.filter(({ active }) => active)),
+  all: new RegionIndex(regions),
+  gazetteer: new Gazetteer(regions.map(({ wardEntries }) => wardEntries)),
+});
+
+export async function openCoverage(needs: Core & { hub: Hub }): Promise<Coverage> {
+  const { bus, chores, hub } = needs;
+  const load = regionLoader(needs);
+  await seedRegions(needs);
+  let atlas = atlasOf(await load([]));
+  let latest = Promise.resolve();
+
+  async function takeUpChanges(): Promise<void> {
+    const regions = await load(atlas.regions);
+    if (versionOf(regions) === atlas.version) return;
+    atlas = atlasOf(regions);
+    // Each instance tells its own sockets, so that no app asks before the answer has changed.
+    for (const peer of hub.peersOf(audiences.everyone)) peer.send({ type: 'changed', topic: 'regions' });
   }
-  const all = await db.select().from(regions);
+  const reload = (): Promise<void> => (latest = latest.then(takeUpChanges, takeUpChanges));
+
+  for (const topic of [regionsChanged, eventsMissed]) bus.subscribe(topic, () => chores.inBackground('regions', reload()));
+  chores.every('regions', RECHECK_MS, reload);
+
   return {
-    regionAt: ({ lat, lng }) =>
-      all.find(({ active, polygon }) => active && booleanPointInPolygon([lng, lat], polygon)),
+    regionAt: (point) => atlas.active.at(point),
+    atlas: () => atlas,
+    version: () => atlas.version,
+    localitiesIn: (box) =>
+      atlas.gazetteer
+        .within(box)
+        .map(({ name, lat, lng, source }) => ({ name, lat, lng, rank: ranks[source] }))
+        .sort((a, b) => a.rank - b.rank),
+    changed() {
+      bus.publish(regionsChanged, null);
+      return latest;
+    },
   };
 }

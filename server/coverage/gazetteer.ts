@@ -60,11 +60,11 @@ function matchOf({ keys }: Entry, letters: string, sounds: string): number | und
   return sounds.length >= FEWEST_SOUNDS && keys.some((key) => key.sounds.startsWith(sounds)) ? 2 : undefined;
 }
 
-const sourceOrder = { town: 0, known: 1, ward: 2 };
+export const ranks = { town: 0, known: 1, ward: 2 };
 
 /** Every named place that is not a street. */
 export class Gazetteer {
-  readonly localities: readonly Locality[];
+  private readonly localities: readonly Locality[];
   private readonly entries: readonly Entry[];
   private readonly tree: KDBush;
 
@@ -74,6 +74,10 @@ export class Gazetteer {
     this.tree = new KDBush(this.localities.length);
     for (const { lng, lat } of this.localities) this.tree.add(lng, lat);
     this.tree.finish();
+  }
+
+  within(box: [west: number, south: number, east: number, north: number]): Locality[] {
+    return this.tree.range(...box).flatMap((id) => this.localities[id] ?? []);
   }
 
   nearest(point: Point, withinM: number, sources: readonly Locality['source'][]): Locality | undefined {
@@ -92,7 +96,7 @@ export class Gazetteer {
         const { locality } = entry;
         return match === undefined ? [] : { locality, match, awayM: near ? distanceM(near, locality) : 0 };
       })
-      .sort((a, b) => a.match - b.match || sourceOrder[a.locality.source] - sourceOrder[b.locality.source] || a.awayM - b.awayM)
+      .sort((a, b) => a.match - b.match || ranks[a.locality.source] - ranks[b.locality.source] || a.awayM - b.awayM)
       .slice(0, limit);
     return {
       spelt: found.filter(({ match }) => match < 2).map(({ locality }) => locality),

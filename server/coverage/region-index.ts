@@ -1,3 +1,4 @@
+import type { Box } from '@shared/rules/box';
 import type { Point } from '@shared/rules/geo';
 import Flatbush from 'flatbush';
 import { EDGE_DEGREES, type Area } from './area';
@@ -38,10 +39,22 @@ export class RegionIndex<Region extends Indexed> {
     return undefined;
   }
 
+  touching({ west, south, east, north }: Box): Region[] {
+    return this.ranked(this.boxes?.search(west, south, east, north));
+  }
+
+  /** By their boxes, which is quick and rough. */
+  nearestFirst({ lat, lng }: Point, limit = Infinity): Region[] {
+    return this.ranked(this.boxes?.neighbors(lng, lat, limit));
+  }
+
   nearest(point: Point): { region: Region; distanceM: number } | undefined {
-    return (this.boxes?.neighbors(point.lng, point.lat, NEAREST_BOXES) ?? [])
-      .flatMap((rank) => this.smallestFirst[rank] ?? [])
+    return this.nearestFirst(point, NEAREST_BOXES)
       .map((region) => ({ region, distanceM: region.area.distanceM(point) }))
       .sort((a, b) => a.distanceM - b.distanceM)[0];
+  }
+
+  private ranked(ranks: readonly number[] = []): Region[] {
+    return ranks.flatMap((rank) => this.smallestFirst[rank] ?? []);
   }
 }

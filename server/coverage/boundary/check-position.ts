@@ -3,7 +3,7 @@ import { boxAround } from '@shared/rules/box';
 import { isNearIndia, pointOf, type Corner, type Ring } from '@shared/rules/region';
 import { Area } from '../area';
 import type { Shape } from './parse-file';
-import { Refusal } from './refusal';
+import { Flaw } from './flaw';
 import { refusals } from './texts';
 
 /** A model-written net, wide of every coast and border. It catches the wrong file, and is never drawn. */
@@ -25,12 +25,12 @@ export function checkPosition(shapes: readonly Shape[]): void {
   for (const { polygons } of shapes) {
     const corners = polygons.flat(2);
     const { west, south, east, north } = boxAround(corners.map(pointOf));
-    if (Math.max(-west, -south, east, north) > 360) throw new Refusal(refusals.projected);
+    if (Math.max(-west, -south, east, north) > 360) throw new Flaw(refusals.projected);
     const middle: Corner = [(west + east) / 2, (south + north) / 2];
     const stray = corners.find((corner) => !isNearIndia(pointOf(corner)));
     if (!stray && isInIndia(middle)) continue;
     const [lng, lat] = stray ?? middle;
-    if (isInIndia([lat, lng])) throw new Refusal(refusals.swapped);
-    throw new Refusal(fill(refusals.outsideIndia, { lat: lat.toFixed(2), lng: lng.toFixed(2) }));
+    if (isInIndia([lat, lng])) throw new Flaw(refusals.swapped);
+    throw new Flaw(fill(refusals.outsideIndia, { lat: lat.toFixed(2), lng: lng.toFixed(2) }));
   }
 }

@@ -1,7 +1,7 @@
 import { Clipper, EndType, FillRule, JoinType, type Path64, type Paths64 } from 'clipper2-ts';
 import { areaM2, STEPS_PER_METRE, toPath, totalAreaM2, unite } from './grid';
 import type { Shape } from './parse-file';
-import { Refusal } from './refusal';
+import { Flaw } from './flaw';
 import { refusals } from './texts';
 
 const SLIVER_M2 = 10_000;
@@ -25,7 +25,7 @@ function isScribble(path: Path64): boolean {
 
 /** What a ring encloses, whichever way it winds, and how much of that is wound the other way or twice. */
 function untangle(path: Path64): { paths: Paths64; twistedM2: number } {
-  if (isScribble(path)) throw new Refusal(refusals.bowTie);
+  if (isScribble(path)) throw new Flaw(refusals.bowTie);
   const paths = unite([path]);
   return { paths, twistedM2: Math.abs(Clipper.areaPaths(paths) - Math.abs(Clipper.area(path))) / 2 / STEPS_PER_METRE ** 2 };
 }
@@ -60,6 +60,6 @@ export function mergeShapes(shapes: readonly Shape[]): Paths64 {
   const merged = unite(pieces);
   const isLone = polygons.length === 1;
   const tolerableM2 = Math.min(totalAreaM2(merged) * TWISTED_SHARE, isLone ? SLIVER_M2 : Infinity);
-  if (twistedM2 > tolerableM2) throw new Refusal(refusals.bowTie);
+  if (twistedM2 > tolerableM2) throw new Flaw(refusals.bowTie);
   return fillSlivers(shapes.length > 1 ? closeCracks(merged) : merged);
 }

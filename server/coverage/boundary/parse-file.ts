@@ -2,7 +2,7 @@ import { fill } from '@shared/phrase';
 import type { Corner, Polygons } from '@shared/rules/region';
 import { kml } from '@tmcw/togeojson';
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
-import { Refusal } from './refusal';
+import { Flaw } from './flaw';
 import { refusals } from './texts';
 
 /** One feature that has an area: a ward, or a whole city. */
@@ -28,15 +28,15 @@ function parseKml(text: string): unknown {
 const parseGeoJson = (text: string): unknown => JSON.parse(`[${text.replace(/\}\s*\{(?=\s*")/g, '},{')}]`);
 
 function parse(text: string): unknown {
-  if (text === '') throw new Refusal(refusals.noArea);
-  if (text.startsWith('PK')) throw new Refusal(refusals.zipped);
-  if (!/^[<{[]/.test(text)) throw new Refusal(refusals.unreadable);
+  if (text === '') throw new Flaw(refusals.noArea);
+  if (text.startsWith('PK')) throw new Flaw(refusals.zipped);
+  if (!/^[<{[]/.test(text)) throw new Flaw(refusals.unreadable);
   const isXml = text.startsWith('<');
   try {
     return isXml ? parseKml(text) : parseGeoJson(text);
   } catch {
-    if (isXml && !text.includes('<kml')) throw new Refusal(refusals.unreadable);
-    throw new Refusal(fill(refusals.damaged, { format: isXml ? 'KML' : 'GeoJSON' }));
+    if (isXml && !text.includes('<kml')) throw new Flaw(refusals.unreadable);
+    throw new Flaw(fill(refusals.damaged, { format: isXml ? 'KML' : 'GeoJSON' }));
   }
 }
 
@@ -44,14 +44,14 @@ const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null;
 
 function listOf(value: unknown): unknown[] {
-  if (!Array.isArray(value)) throw new Refusal(refusals.badCoordinates);
+  if (!Array.isArray(value)) throw new Flaw(refusals.badCoordinates);
   return value;
 }
 
 /** Files made from spreadsheets hold their numbers as text. */
 function readNumber(value: unknown): number {
   const number = typeof value === 'string' && value.trim() ? Number(value) : value;
-  if (typeof number !== 'number' || Number.isNaN(number)) throw new Refusal(refusals.badCoordinates);
+  if (typeof number !== 'number' || Number.isNaN(number)) throw new Flaw(refusals.badCoordinates);
   return number;
 }
 

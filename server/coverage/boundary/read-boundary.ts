@@ -6,7 +6,7 @@ import { checkPosition } from './check-position';
 import { toPolygons, totalAreaM2 } from './grid';
 import { mergeShapes } from './merge';
 import { parseShapes } from './parse-file';
-import { Refusal } from './refusal';
+import { Flaw } from './flaw';
 import { simplify } from './simplify';
 import { refusals } from './texts';
 import { namedWards, type Ward } from './ward-names';
@@ -28,11 +28,11 @@ const MAX_SHAPES = 5000;
 
 function read(text: string): Boundary {
   const shapes = parseShapes(text);
-  if (shapes.flatMap(({ polygons }) => polygons).length > MAX_SHAPES) throw new Refusal(refusals.tooIntricate);
+  if (shapes.flatMap(({ polygons }) => polygons).length > MAX_SHAPES) throw new Flaw(refusals.tooIntricate);
   checkPosition(shapes);
   const paths = mergeShapes(shapes);
   const areaM2 = totalAreaM2(paths);
-  if (areaM2 < SMALLEST_AREA_M2) throw new Refusal(refusals.noArea);
+  if (areaM2 < SMALLEST_AREA_M2) throw new Flaw(refusals.noArea);
   const exact = toPolygons(paths);
   const simplified = simplify(paths);
   return {
@@ -51,7 +51,7 @@ export function readBoundary(text: string): Checked<Boundary> {
   try {
     return accept(read(text));
   } catch (error) {
-    if (error instanceof Refusal) return reject(error.problem);
+    if (error instanceof Flaw) return reject(error.problem);
     throw error;
   }
 }

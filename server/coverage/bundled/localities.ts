@@ -1,6 +1,7 @@
 // Model-written from general knowledge and approximate: a centre may be several hundred metres out.
 import type { PlaceRow } from './towns';
 
+/** The first of each city is where its map opens. */
 export const localitiesByCity: Readonly<Record<string, readonly PlaceRow[]>> = {
 'Pune': [
 ['Shivajinagar', 18.5308, 73.8475, 'शिवाजीनगर'],
