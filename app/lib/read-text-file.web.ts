@@ -1,3 +1,4 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
-export const readTextFile = async ({ file }: DocumentPickerAsset): Promise<string> => (await file?.text()) ?? '';
+export const readTextFile = async ({ file }: DocumentPickerAsset): Promise<string> =>
+  (await file?.text()) ?? '';

@@ -10,7 +10,12 @@ const IN_LOCALITY_M = 1500;
 const IN_TOWN_M = 6000;
 
 /** Street, locality and city, each only as far as it is known. With none, the coordinates. */
-export function addressOf({ gazetteer, all }: Atlas, point: Point, language: Language, street?: string): string {
+export function addressOf(
+  { gazetteer, all }: Atlas,
+  point: Point,
+  language: Language,
+  street?: string,
+): string {
   const nameOf = (place: Point & { name: string }, withinM: number): string =>
     distanceM(point, place) <= withinM ? place.name : say(language, texts.near, { place: place.name });
   const locality = gazetteer.nearest(point, 2 * IN_LOCALITY_M, ['known', 'ward']);

@@ -13,14 +13,17 @@ function nearestOn([fromLng, fromLat, toLng, toLat]: Edge, { lat, lng }: Point):
   const squeeze = Math.cos((fromLat * Math.PI) / 180) ** 2;
   const east = toLng - fromLng;
   const north = toLat - fromLat;
-  const along = ((lng - fromLng) * east * squeeze + (lat - fromLat) * north) / (east ** 2 * squeeze + north ** 2);
+  const along =
+    ((lng - fromLng) * east * squeeze + (lat - fromLat) * north) / (east ** 2 * squeeze + north ** 2);
   const share = Math.min(1, Math.max(0, along || 0));
   return { lng: fromLng + share * east, lat: fromLat + share * north };
 }
 
 /** Where an edge crosses a latitude. Its upper end is left out, so that a corner counts once. */
 const crossingLng = ([fromLng, fromLat, toLng, toLat]: Edge, lat: number): number | undefined =>
-  fromLat > lat === toLat > lat ? undefined : fromLng + ((lat - fromLat) / (toLat - fromLat)) * (toLng - fromLng);
+  fromLat > lat === toLat > lat
+    ? undefined
+    : fromLng + ((lat - fromLat) / (toLat - fromLat)) * (toLng - fromLng);
 
 /** An area's edges and their index, as plain buffers that can come from a worker. */
 export interface PackedArea {
@@ -36,7 +39,12 @@ export function packArea(polygons: Polygons): PackedArea {
   for (const ring of rings) {
     ring.forEach(([lng, lat], position) => {
       const [fromLng, fromLat] = ring.at(position - 1) ?? [lng, lat];
-      const id = index.add(Math.min(fromLng, lng), Math.min(fromLat, lat), Math.max(fromLng, lng), Math.max(fromLat, lat));
+      const id = index.add(
+        Math.min(fromLng, lng),
+        Math.min(fromLat, lat),
+        Math.max(fromLng, lng),
+        Math.max(fromLat, lat),
+      );
       ends.set([fromLng, fromLat, lng, lat], 4 * id);
     });
   }
@@ -62,7 +70,12 @@ export class Area {
   contains(point: Point): boolean {
     const { lat, lng } = point;
     let inside = false;
-    for (const id of this.index.search(lng - EDGE_DEGREES, lat - EDGE_DEGREES, Infinity, lat + EDGE_DEGREES)) {
+    for (const id of this.index.search(
+      lng - EDGE_DEGREES,
+      lat - EDGE_DEGREES,
+      Infinity,
+      lat + EDGE_DEGREES,
+    )) {
       const edge = this.edge(id);
       const nearest = nearestOn(edge, point);
       if (Math.hypot(nearest.lng - lng, nearest.lat - lat) <= EDGE_DEGREES) return true;

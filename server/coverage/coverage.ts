@@ -27,7 +27,9 @@ export interface Coverage {
   atlas: () => Atlas;
   version: () => string;
   /** Towns first (rank 0), then well-known localities, then wards. */
-  localitiesIn: (box: [west: number, south: number, east: number, north: number]) => (Point & { name: string; rank: number })[];
+  localitiesIn: (
+    box: [west: number, south: number, east: number, north: number],
+  ) => (Point & { name: string; rank: number })[];
   /** Call after a committed change. Resolves once this instance has it; the others follow within moments. */
   changed: () => Promise<void>;
 }
@@ -65,7 +67,8 @@ export async function openCoverage(needs: Core & { hub: Hub }): Promise<Coverage
   }
   const reload = (): Promise<void> => (latest = latest.then(takeUpChanges, takeUpChanges));
 
-  for (const topic of [regionsChanged, eventsMissed]) bus.subscribe(topic, () => chores.inBackground('regions', reload()));
+  for (const topic of [regionsChanged, eventsMissed])
+    bus.subscribe(topic, () => chores.inBackground('regions', reload()));
   chores.every('regions', RECHECK_MS, reload);
 
   return {

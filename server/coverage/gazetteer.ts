@@ -81,7 +81,8 @@ export class Gazetteer {
   }
 
   nearest(point: Point, withinM: number, sources: readonly Locality['source'][]): Locality | undefined {
-    const isWanted = (id: number): boolean => sources.some((source) => source === this.localities[id]?.source);
+    const isWanted = (id: number): boolean =>
+      sources.some((source) => source === this.localities[id]?.source);
     const [id = -1] = around(this.tree, point.lng, point.lat, 1, withinM / 1000, isWanted);
     return this.localities[id];
   }
@@ -96,7 +97,10 @@ export class Gazetteer {
         const { locality } = entry;
         return match === undefined ? [] : { locality, match, awayM: near ? distanceM(near, locality) : 0 };
       })
-      .sort((a, b) => a.match - b.match || ranks[a.locality.source] - ranks[b.locality.source] || a.awayM - b.awayM)
+      .sort(
+        (a, b) =>
+          a.match - b.match || ranks[a.locality.source] - ranks[b.locality.source] || a.awayM - b.awayM,
+      )
       .slice(0, limit);
     return {
       spelt: found.filter(({ match }) => match < 2).map(({ locality }) => locality),

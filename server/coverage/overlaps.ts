@@ -10,7 +10,10 @@ const MAX_OVERLAPS = 5;
 const pathsOf = (outline: Polygons): Paths64 => outline.flat().map(toPath);
 
 /** The regions that an outline overlaps, with the share of the smaller of the two; the likest first. */
-export function overlapsOf(outline: Polygons, regions: readonly LoadedRegion[]): { region: LoadedRegion; share: number }[] {
+export function overlapsOf(
+  outline: Polygons,
+  regions: readonly LoadedRegion[],
+): { region: LoadedRegion; share: number }[] {
   const paths = pathsOf(outline);
   const size = Clipper.areaPaths(paths);
   return regions
@@ -18,7 +21,11 @@ export function overlapsOf(outline: Polygons, regions: readonly LoadedRegion[]):
       const other = pathsOf(region.outline);
       const otherSize = Clipper.areaPaths(other);
       const common = Clipper.areaPaths(Clipper.intersect(paths, other, FillRule.NonZero));
-      return { region, share: Math.min(1, common / Math.min(size, otherSize)), likeness: common / Math.max(size, otherSize) };
+      return {
+        region,
+        share: Math.min(1, common / Math.min(size, otherSize)),
+        likeness: common / Math.max(size, otherSize),
+      };
     })
     .filter(({ share }) => share >= LEAST_SHARE)
     .sort((a, b) => b.likeness - a.likeness)

@@ -53,7 +53,8 @@ export function createRegionEditor(needs: Core & { coverage: Coverage; notifier:
       throw error;
     });
 
-  const find = (id: string): LoadedRegion => found(coverage.atlas().regions.find((region) => region.id === id));
+  const find = (id: string): LoadedRegion =>
+    found(coverage.atlas().regions.find((region) => region.id === id));
 
   async function written(rows: { id: string }[]): Promise<LoadedRegion> {
     const { id } = found(rows[0]);
@@ -73,13 +74,19 @@ export function createRegionEditor(needs: Core & { coverage: Coverage; notifier:
     find,
     async read(polygon) {
       const text = textOf(polygon);
-      if (Buffer.byteLength(text) > MAX_BOUNDARY_BYTES) throw new Refusal(413, 'too_large', boundaryTooLarge, { field: 'polygon' });
+      if (Buffer.byteLength(text) > MAX_BOUNDARY_BYTES)
+        throw new Refusal(413, 'too_large', boundaryTooLarge, { field: 'polygon' });
       const drawing = text.length < READ_INLINE_CHARACTERS ? readDrawing(text) : await readApart(text);
       if (!drawing.ok) throw invalid(drawing.problem, 'polygon');
       return drawing.value;
     },
     add: async (name, { columns }, active) =>
-      written(await db.insert(regions).values({ ...columns, name, active }).returning({ id: regions.id })),
+      written(
+        await db
+          .insert(regions)
+          .values({ ...columns, name, active })
+          .returning({ id: regions.id }),
+      ),
     change: async (id, { name, active, drawing }) =>
       written(
         await db

@@ -28,7 +28,8 @@ const pageOf = (regions: readonly LoadedRegion[], query: PageQuery): Page<Loaded
 export function regionFeature(needs: Needs): Handlers<typeof coverageRoutes> {
   const { coverage, chores, hub } = needs;
   const editor = createRegionEditor(needs);
-  const managed = async (region: LoadedRegion): Promise<ManagedRegion> => found((await toManaged(needs, [region]))[0]);
+  const managed = async (region: LoadedRegion): Promise<ManagedRegion> =>
+    found((await toManaged(needs, [region]))[0]);
   const demandChanged = (): void => hub.tell(audiences.operators, { type: 'changed', topic: 'regions' });
   // A change tells those waiting at once. This catches an instance that died just after one.
   chores.every('waitlist', 5 * MINUTE_MS, () => tellWaiting(needs));
@@ -45,11 +46,15 @@ export function regionFeature(needs: Needs): Handlers<typeof coverageRoutes> {
 
     'GET /geo/address': ({ query, language }) => lookUp(needs, query, language),
 
-    'GET /geo/search': ({ query }) => ({ items: searchPlaces(needs, query.q, pointIn(query)), nextCursor: null }),
+    'GET /geo/search': ({ query }) => ({
+      items: searchPlaces(needs, query.q, pointIn(query)),
+      nextCursor: null,
+    }),
 
     'POST /waitlist': ({ caller, body }) => addWait(needs, caller.id, body).finally(demandChanged),
 
-    'DELETE /waitlist/:id': ({ caller, params }) => removeWait(needs, caller.id, params.id).finally(demandChanged),
+    'DELETE /waitlist/:id': ({ caller, params }) =>
+      removeWait(needs, caller.id, params.id).finally(demandChanged),
 
     async 'GET /operator/regions'({ query }) {
       const { items, nextCursor } = pageOf(coverage.atlas().regions, query);

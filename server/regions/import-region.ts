@@ -42,8 +42,11 @@ export async function importRegion(core: Core, options: ImportOptions): Promise<
   const name = checked.value;
   const base = { ...core, hub: createHub(core) };
   const needs = { ...base, notifier: createNotifier(base), coverage: await openCoverage(base) };
-  const namesakes = needs.coverage.atlas().regions.filter((region) => region.name.toLowerCase() === name.toLowerCase());
-  if (options.replace && namesakes.length !== 1) throw invalid(fill(texts.notOne, { name, count: namesakes.length }), 'name');
+  const namesakes = needs.coverage
+    .atlas()
+    .regions.filter((region) => region.name.toLowerCase() === name.toLowerCase());
+  if (options.replace && namesakes.length !== 1)
+    throw invalid(fill(texts.notOne, { name, count: namesakes.length }), 'name');
   const replaced = options.replace ? namesakes[0] : undefined;
 
   const editor = createRegionEditor(needs);

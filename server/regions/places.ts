@@ -23,7 +23,9 @@ export function lookUp({ coverage, roads }: Needs, point: Point, language: Langu
     address: addressOf(atlas, point, language, roads.streets()?.nearest(point, ON_STREET_M)?.name),
     regionId: region?.id ?? null,
     regionName: region?.name ?? null,
-    nearest: nearest ? { regionId: nearest.region.id, name: nearest.region.name, distanceM: Math.ceil(nearest.distanceM) } : null,
+    nearest: nearest
+      ? { regionId: nearest.region.id, name: nearest.region.name, distanceM: Math.ceil(nearest.distanceM) }
+      : null,
   };
 }
 

@@ -30,7 +30,11 @@ export async function toManaged({ db }: Core, regions: readonly LoadedRegion[]):
   const ids = regions.map(({ id }) => id);
   const [teams, loads] = await Promise.all([
     db
-      .select({ id: mechanics.regionId, all: count(), verified: count(sql`nullif(${mechanics.verified}, false)`) })
+      .select({
+        id: mechanics.regionId,
+        all: count(),
+        verified: count(sql`nullif(${mechanics.verified}, false)`),
+      })
       .from(mechanics)
       .innerJoin(profiles, eq(profiles.id, mechanics.profileId))
       .where(and(inArray(mechanics.regionId, ids), eq(profiles.role, 'mechanic')))
@@ -54,12 +58,17 @@ export async function toManaged({ db }: Core, regions: readonly LoadedRegion[]):
   });
 }
 
-export const toPreview = async (needs: Core & { coverage: Coverage }, { columns, counts }: Drawing): Promise<BoundaryPreview> => {
+export const toPreview = async (
+  needs: Core & { coverage: Coverage },
+  { columns, counts }: Drawing,
+): Promise<BoundaryPreview> => {
   const area = new Area(columns.outline);
   return {
     ...factsOf(columns),
     ...counts,
     waiting: await countWaitingIn(needs, area),
-    overlaps: overlapsOf(columns.outline, needs.coverage.atlas().all.touching(area.box)).map(({ region, share }) => ({ ...toRegion(region), share })),
+    overlaps: overlapsOf(columns.outline, needs.coverage.atlas().all.touching(area.box)).map(
+      ({ region, share }) => ({ ...toRegion(region), share }),
+    ),
   };
 };

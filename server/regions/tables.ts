@@ -20,5 +20,8 @@ export const waits = pgTable(
     /** A drawing that already covered the coarse point but not the pin, and so is no news. */
     besideDrawingId: uuid(),
   },
-  (table) => [uniqueIndex('one_wait_per_place').on(table.userId, table.lat, table.lng), index().on(table.lat, table.lng)],
+  (table) => [
+    uniqueIndex('one_wait_per_place').on(table.userId, table.lat, table.lng),
+    index().on(table.lat, table.lng),
+  ],
 );

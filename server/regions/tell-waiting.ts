@@ -8,7 +8,11 @@ import { waits } from './tables';
  * Notifies those whose place is now covered, once for each region. Deleting a wait and storing its
  * notification commit together, so any instance may run this at any time.
  */
-export async function tellWaiting({ db, coverage, notifier }: Core & { coverage: Coverage; notifier: Notifier }): Promise<void> {
+export async function tellWaiting({
+  db,
+  coverage,
+  notifier,
+}: Core & { coverage: Coverage; notifier: Notifier }): Promise<void> {
   const { active } = coverage.atlas();
   const { lat, lng, besideDrawingId, userId } = waits;
   const places = await db.selectDistinct({ lat, lng, besideDrawingId }).from(waits);
@@ -35,7 +39,9 @@ export async function tellWaiting({ db, coverage, notifier }: Core & { coverage:
         return [`${wait.userId} ${regionName}`, { userId: wait.userId, params: { regionName } }];
       }),
     );
-    const made = [...notices.values()].map((notice) => notifier.draft({ ...notice, kind: 'coverage_arrived' }));
+    const made = [...notices.values()].map((notice) =>
+      notifier.draft({ ...notice, kind: 'coverage_arrived' }),
+    );
     await tx.execute(insertDrafts(JSON.stringify(made)));
     return made;
   });

@@ -51,7 +51,12 @@ export async function addWait(
     .onConflictDoUpdate({ target: [waits.userId, waits.lat, waits.lng], set: { besideDrawingId } })
     .returning({ id: waits.id, lat: waits.lat, lng: waits.lng });
   const own = eq(waits.userId, userId);
-  const latest = db.select({ id: waits.id }).from(waits).where(own).orderBy(desc(waits.seq)).limit(WAITS_PER_USER);
+  const latest = db
+    .select({ id: waits.id })
+    .from(waits)
+    .where(own)
+    .orderBy(desc(waits.seq))
+    .limit(WAITS_PER_USER);
   await db.delete(waits).where(and(own, notInArray(waits.id, latest)));
   return found(wait);
 }
@@ -73,7 +78,12 @@ export async function countWaitingIn({ db }: Core, area: Area): Promise<number> 
 export async function readDemand({ db }: Core, query: PageQuery): Promise<Page<DemandSpot>> {
   const people = countDistinct(waits.userId);
   const spots = await db
-    .select({ name: waits.town, people, lat: avg(waits.lat).mapWith(Number), lng: avg(waits.lng).mapWith(Number) })
+    .select({
+      name: waits.town,
+      people,
+      lat: avg(waits.lat).mapWith(Number),
+      lng: avg(waits.lng).mapWith(Number),
+    })
     .from(waits)
     .groupBy(waits.town, waits.square)
     .orderBy(desc(people), waits.town, waits.square)

@@ -68,13 +68,20 @@ export type Place = z.output<typeof place>;
 const demandSpot = point.extend({ name: z.string().nullable(), people: z.int() });
 export type DemandSpot = z.output<typeof demandSpot>;
 
-const queryPoint = z.object({ lat: queryNumber.pipe(point.shape.lat), lng: queryNumber.pipe(point.shape.lng) });
+const queryPoint = z.object({
+  lat: queryNumber.pipe(point.shape.lat),
+  lng: queryNumber.pipe(point.shape.lng),
+});
 const near = queryPoint.partial().shape;
 
 const boundary = z
   .union([z.string(), z.looseObject({})])
   .describe('Any GeoJSON that holds areas, or the text of a GeoJSON or KML file of at most 10 MB');
-const regionForm = z.object({ name: ruled(checkRegionName), polygon: boundary, active: z.boolean().optional() });
+const regionForm = z.object({
+  name: ruled(checkRegionName),
+  polygon: boundary,
+  active: z.boolean().optional(),
+});
 export type RegionForm = z.output<typeof regionForm>;
 
 /** A file's line ends and quotes double in length inside a JSON string. */

@@ -31,7 +31,8 @@ const IN_LINK = [
 ].map((pattern) => new RegExp(pattern, 'i'));
 
 /** Degrees with minutes and seconds, or with a decimal part. A bare whole number is a house or a sector. */
-const ANGLE = /(-?\d{1,3}(?:\.\d+)?) ?°(?: ?(\d{1,2}(?:\.\d+)?) ?'(?: ?(\d{1,2}(?:\.\d+)?) ?(?:"|''))?)?|(-?\d{1,3}\.\d+)/g;
+const ANGLE =
+  /(-?\d{1,3}(?:\.\d+)?) ?°(?: ?(\d{1,2}(?:\.\d+)?) ?'(?: ?(\d{1,2}(?:\.\d+)?) ?(?:"|''))?)?|(-?\d{1,3}\.\d+)/g;
 
 function anglesIn(text: string): number[] {
   const dotted = text.includes('.') ? text : text.replace(/(\d),(\d{3,})/g, '$1.$2');

@@ -13,7 +13,8 @@ function read(file: unknown): Boundary {
   return result.value;
 }
 
-const covers = (file: unknown, lng: number, lat: number): boolean => new Area(read(file).exact).contains({ lat, lng });
+const covers = (file: unknown, lng: number, lat: number): boolean =>
+  new Area(read(file).exact).contains({ lat, lng });
 
 const square = rectangle(75.85, 17.61, 75.95, 17.71);
 const circle = (corners: number): Ring =>
@@ -29,20 +30,32 @@ describe('the same area, as different tools save it', () => {
     ['a geometry', polygon(square)],
     ['a feature', ward(square)],
     ['a multipolygon', { type: 'MultiPolygon', coordinates: [[square]] }],
-    ['a geometry collection', { type: 'GeometryCollection', geometries: [{ type: 'Point', coordinates: [1, 2] }, polygon(square)] }],
-    ['with a crs member and an empty feature', { ...collection(ward(square), { type: 'Feature', geometry: null }), crs: { type: 'name' } }],
+    [
+      'a geometry collection',
+      { type: 'GeometryCollection', geometries: [{ type: 'Point', coordinates: [1, 2] }, polygon(square)] },
+    ],
+    [
+      'with a crs member and an empty feature',
+      { ...collection(ward(square), { type: 'Feature', geometry: null }), crs: { type: 'name' } },
+    ],
     ['with heights', polygon(square.map((corner) => [...corner, 457]))],
     ['with numbers as text', { type: 'Polygon', coordinates: [square.map((corner) => corner.map(String))] }],
     ['wound clockwise', polygon(square.toReversed())],
     ['unclosed', polygon(square.slice(0, -1))],
     ['with repeated corners', polygon(square.flatMap((corner) => [corner, corner]))],
     ['listed twice', collection(ward(square), ward(square.toReversed()))],
-    ['with a byte-order mark and Windows line ends', `\ufeff${JSON.stringify(ward(square), null, 1).replaceAll('\n', '\r\n')}`],
+    [
+      'with a byte-order mark and Windows line ends',
+      `\ufeff${JSON.stringify(ward(square), null, 1).replaceAll('\n', '\r\n')}`,
+    ],
     ['one feature to a line', `${textOf(ward(square))}\n${textOf(ward(square))}\n`],
     ['KML', kmlOf({ Solapur: square })],
     ['KML with a byte-order mark, unclosed', `\ufeff${kmlOf({ Solapur: square.slice(0, -1) })}`],
     ['KML with spaces after its commas', kmlOf({ Solapur: square }, ', ')],
-    ['KML with ArcGIS’s undeclared prefix', kmlOf({ Solapur: square }).replace('<Document>', '<Document xsi:schemaLocation="x">')],
+    [
+      'KML with ArcGIS’s undeclared prefix',
+      kmlOf({ Solapur: square }).replace('<Document>', '<Document xsi:schemaLocation="x">'),
+    ],
   ])('%s', (_, file) => {
     const { exact, areaKm2, simplified } = read(file);
     expect(exact.flat()).toHaveLength(1);
@@ -57,12 +70,19 @@ describe('a refusal names its cause', () => {
   const bowTie = [[75.85, 17.61], [75.95, 17.71], [75.95, 17.61], [75.85, 17.71]];
   // prettier-ignore
   const smallTwist = [[75.85, 17.61], [75.95, 17.61], [75.95, 17.71], [75.85, 17.7], [75.845, 17.71], [75.845, 17.695], [75.85, 17.705]];
-  const scribble = fc.sample(fc.tuple(fc.integer({ min: 0, max: 1e5 }), fc.integer({ min: 0, max: 1e5 })), { seed: 3, numRuns: 50_000 });
+  const scribble = fc.sample(fc.tuple(fc.integer({ min: 0, max: 1e5 }), fc.integer({ min: 0, max: 1e5 })), {
+    seed: 3,
+    numRuns: 50_000,
+  });
 
   test.each<[string, unknown, RegExp]>([
     ['swapped axes', polygon(square.map(([lng, lat]) => [lat, lng])), /swapped/],
     ['swapped axes in the north-east', polygon(rectangle(26.1, 91.7, 26.2, 91.8)), /swapped/],
-    ['one swapped ward among good ones', collection(ward(square), ward(rectangle(17.6, 75.8, 17.7, 75.9))), /swapped/],
+    [
+      'one swapped ward among good ones',
+      collection(ward(square), ward(rectangle(17.6, 75.8, 17.7, 75.9))),
+      /swapped/,
+    ],
     ['UTM metres', polygon(rectangle(378_000, 2_048_000, 388_000, 2_058_000)), /projected/],
     ['London', polygon(rectangle(-0.2, 51.4, 0, 51.6)), /outside India/],
     ['Kathmandu', polygon(rectangle(85.27, 27.66, 85.37, 27.75)), /outside India/],
@@ -71,20 +91,35 @@ describe('a refusal names its cause', () => {
     ['a stray corner at 0,0', polygon([...square.slice(0, 3), [0, 0]]), /outside India, at latitude 0.00/],
     ['a bow-tie', polygon(bowTie), /crosses itself/],
     ['a drawn outline with a small twist', polygon(smallTwist), /crosses itself/],
-    ['a scribble of 50,000 corners', polygon(scribble.map(([x, y]) => [75 + x / 1e5, 17 + y / 1e5])), /crosses itself/],
-    ['only points and lines', collection({ type: 'Feature', geometry: { type: 'LineString', coordinates: square } }), /no area/],
+    [
+      'a scribble of 50,000 corners',
+      polygon(scribble.map(([x, y]) => [75 + x / 1e5, 17 + y / 1e5])),
+      /crosses itself/,
+    ],
+    [
+      'only points and lines',
+      collection({ type: 'Feature', geometry: { type: 'LineString', coordinates: square } }),
+      /no area/,
+    ],
     ['corners on one line', polygon(rectangle(75.85, 17.61, 75.95, 17.61)), /no area/],
     ['an empty file', ' \n', /no area/],
     ['other JSON', { name: 'Solapur' }, /no area/],
     ['a missing level of brackets', { type: 'Polygon', coordinates: square }, /coordinates are malformed/],
-    ['a null coordinate', { type: 'Polygon', coordinates: [[...square, [null, 17]]] }, /coordinates are malformed/],
+    [
+      'a null coordinate',
+      { type: 'Polygon', coordinates: [[...square, [null, 17]]] },
+      /coordinates are malformed/,
+    ],
     ['GeoJSON cut short', textOf(solapurWards).slice(0, 200), /GeoJSON file is damaged/],
     ['KML cut short', kmlOf({ Solapur: square }).slice(0, 220), /KML file is damaged/],
     ['a KMZ', 'PK\u0003\u0004doc.kml', /Unzip/],
     ['a spreadsheet', 'lat,lng\n17.6,75.9', /not a GeoJSON or KML/],
     ['a saved web page', '<!DOCTYPE html><html><body><br></body></html>', /not a GeoJSON or KML/],
   ])('%s', (_, file, cause) => {
-    expect(readBoundary(textOf(file))).toMatchObject({ ok: false, problem: { en: expect.stringMatching(cause) } });
+    expect(readBoundary(textOf(file))).toMatchObject({
+      ok: false,
+      problem: { en: expect.stringMatching(cause) },
+    });
   });
 
   test.each<[string, number, number]>([
@@ -108,7 +143,11 @@ describe('wards', () => {
   });
 
   test('a sliver fills and a real hole stays out, though its edge is in', () => {
-    const holed = polygon(square, rectangle(75.86, 17.62, 75.8605, 17.6205), rectangle(75.9, 17.65, 75.91, 17.66));
+    const holed = polygon(
+      square,
+      rectangle(75.86, 17.62, 75.8605, 17.6205),
+      rectangle(75.9, 17.65, 75.91, 17.66),
+    );
     expect(covers(holed, 75.8602, 17.6202)).toBe(true);
     expect(covers(holed, 75.905, 17.655)).toBe(false);
     expect(covers(holed, 75.905, 17.65)).toBe(true);
@@ -147,7 +186,10 @@ test('every corner and edge of any outline is covered, and a metre beyond its co
       const area = new Area(read(polygon(reaches.map((_, index) => at(index)))).exact);
       reaches.forEach((_, index) => {
         const [from, to] = [pointOf(at(index)), pointOf(at(index + 1))];
-        const onEdge = { lat: from.lat + share * (to.lat - from.lat), lng: from.lng + share * (to.lng - from.lng) };
+        const onEdge = {
+          lat: from.lat + share * (to.lat - from.lat),
+          lng: from.lng + share * (to.lng - from.lng),
+        };
         expect(area.contains(from) && area.contains(onEdge)).toBe(true);
       });
       expect(area.contains(area.innerPoint())).toBe(true);

@@ -36,9 +36,12 @@ test('south and west are negative', () => {
   expect(readCoordinates('33.87° S, 70.65° W')).toEqual({ ok: true, value: { lat: -33.87, lng: -70.65 } });
 });
 
-test.each(['Kothrud', 'Sector 21, Lane 5', '18.5204', '411038', '1.5 2.5 3.5', ''])('%j is other text', (typed) => {
-  expect(readCoordinates(typed)).toBeUndefined();
-});
+test.each(['Kothrud', 'Sector 21, Lane 5', '18.5204', '411038', '1.5 2.5 3.5', ''])(
+  '%j is other text',
+  (typed) => {
+    expect(readCoordinates(typed)).toBeUndefined();
+  },
+);
 
 test.each([
   ['0.0, 0.0', /not a real place/],

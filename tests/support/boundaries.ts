@@ -19,7 +19,11 @@ export const squareAround = ({ lat, lng }: Point, half = 0.05): Ring =>
 
 export const polygon = (...rings: number[][][]) => ({ type: 'Polygon', coordinates: rings });
 
-export const ward = (ring: Ring, properties: object = {}) => ({ type: 'Feature', properties, geometry: polygon(ring) });
+export const ward = (ring: Ring, properties: object = {}) => ({
+  type: 'Feature',
+  properties,
+  geometry: polygon(ring),
+});
 
 export const collection = (...features: object[]) => ({ type: 'FeatureCollection', features });
 
@@ -43,4 +47,5 @@ ${Object.entries(wards)
 
 export const realDataDir = process.env.REAL_DATA_DIR;
 
-export const realBoundary = (file: string): string => readFileSync(join(realDataDir ?? '', 'regions', file), 'utf8');
+export const realBoundary = (file: string): string =>
+  readFileSync(join(realDataDir ?? '', 'regions', file), 'utf8');

@@ -38,7 +38,12 @@ function AddressField({ draft, error }: PinPickerProps): ReactNode {
         error={draft.refused && !checked.ok ? say(checked.problem) : error}
       />
       {found && !draft.address.includes(found) && (
-        <Button compact variant="plain" label={say(texts.useFound, { address: found })} onPress={draft.takeFoundAddress} />
+        <Button
+          compact
+          variant="plain"
+          label={say(texts.useFound, { address: found })}
+          onPress={draft.takeFoundAddress}
+        />
       )}
     </Stack>
   );
@@ -55,7 +60,13 @@ export function PinPicker({ draft, error }: PinPickerProps): ReactNode {
   const isOutside = lookup?.regionId === null;
   const offersCities = regions.length > 0 && (isOutside || !point);
   const locate = (
-    <IconButton icon="my-location" tone="blue" label={say(texts.locate)} onPress={draft.locate} disabled={device === 'locating'} />
+    <IconButton
+      icon="my-location"
+      tone="blue"
+      label={say(texts.locate)}
+      onPress={draft.locate}
+      disabled={device === 'locating'}
+    />
   );
 
   return (

@@ -39,10 +39,18 @@ export function Verdict({ draft: { verdict, lookup, refused, recheck } }: { draf
     case 'checking':
       return <Banner tone="neutral" icon="more-horiz" title={say(texts.checking)} message={hint} />;
     case 'covered':
-      return <Banner tone="green" title={say(texts.covered, { region: lookup?.regionName ?? '' })} message={hint} />;
+      return (
+        <Banner
+          tone="green"
+          title={say(texts.covered, { region: lookup?.regionName ?? '' })}
+          message={hint}
+        />
+      );
     case 'unknown': {
       const retry = { label: say(commonTexts.retry), onPress: recheck };
-      return <Banner tone="amber" title={say(texts.unknown)} message={say(texts.typeAddress)} action={retry} />;
+      return (
+        <Banner tone="amber" title={say(texts.unknown)} message={say(texts.typeAddress)} action={retry} />
+      );
     }
     case 'outside': {
       const nearest = lookup?.nearest ?? undefined;

@@ -60,7 +60,11 @@ export function createPinStore(from: PinStart): StoreApi<PinState> {
       const { addressTyped, address } = get();
       const isKept = addressTyped || (point.lat === start?.lat && point.lng === start.lng);
       const covered = lookup?.regionId ? 'covered' : 'outside';
-      set({ lookup, verdict: lookup ? covered : 'unknown', address: isKept ? address : (lookup?.address ?? '') });
+      set({
+        lookup,
+        verdict: lookup ? covered : 'unknown',
+        address: isKept ? address : (lookup?.address ?? ''),
+      });
     }
 
     function place({ lat, lng }: Point, change: Partial<PinState>, delayMs = 0): void {
@@ -74,7 +78,8 @@ export function createPinStore(from: PinStart): StoreApi<PinState> {
     async function locate(): Promise<void> {
       const attempt = ++fixes;
       const take = (fix: DeviceFix): void => {
-        if (attempt === fixes) place(fix, { jumps: get().jumps + 1, roughM: isRough(fix) ? fix.accuracyM : null });
+        if (attempt === fixes)
+          place(fix, { jumps: get().jumps + 1, roughM: isRough(fix) ? fix.accuracyM : null });
       };
       set({ device: 'locating' });
       const located = await locateDevice(take);

@@ -6,7 +6,11 @@ export const texts = phrases({
   locate: { en: 'Use my location', mr: 'माझे ठिकाण वापरा', hi: 'मेरी लोकेशन इस्तेमाल करें' },
   locating: { en: 'Finding your location…', mr: 'तुमचे ठिकाण शोधत आहोत…', hi: 'आपकी लोकेशन ढूँढ रहे हैं…' },
   denied: { en: 'Location is off for this app', mr: 'या ॲपसाठी लोकेशन बंद आहे', hi: 'इस ऐप के लिए लोकेशन बंद है' },
-  unavailable: { en: 'We could not find your location', mr: 'तुमचे ठिकाण सापडले नाही', hi: 'आपकी लोकेशन नहीं मिली' },
+  unavailable: {
+    en: 'We could not find your location',
+    mr: 'तुमचे ठिकाण सापडले नाही',
+    hi: 'आपकी लोकेशन नहीं मिली',
+  },
   setByHand: {
     en: 'Set the pin by hand: tap the map, or search for the place.',
     mr: 'पिन स्वतः ठेवा: नकाशावर टॅप करा किंवा ठिकाण शोधा.',
@@ -26,7 +30,11 @@ export const texts = phrases({
     mr: 'पिन नेमक्या जागी ओढा.',
     hi: 'पिन को सही जगह पर खींचें।',
   },
-  unknown: { en: 'We could not look up this place', mr: 'या ठिकाणाची माहिती मिळाली नाही', hi: 'इस जगह की जानकारी नहीं मिली' },
+  unknown: {
+    en: 'We could not look up this place',
+    mr: 'या ठिकाणाची माहिती मिळाली नाही',
+    hi: 'इस जगह की जानकारी नहीं मिली',
+  },
   typeAddress: {
     en: 'Type the address. We check coverage when you send.',
     mr: 'पत्ता टाइप करा. पाठवताना आम्ही सेवा क्षेत्र तपासू.',
@@ -50,7 +58,11 @@ export const texts = phrases({
     hi: 'यहाँ सेवा शुरू होने पर हम आपको बताएँगे।',
   },
   undo: { en: 'Undo', mr: 'मागे घ्या', hi: 'वापस लें' },
-  cities: { en: 'Is the vehicle in a covered city?', mr: 'वाहन सेवा असलेल्या शहरात आहे का?', hi: 'क्या वाहन सेवा वाले शहर में है?' },
+  cities: {
+    en: 'Is the vehicle in a covered city?',
+    mr: 'वाहन सेवा असलेल्या शहरात आहे का?',
+    hi: 'क्या वाहन सेवा वाले शहर में है?',
+  },
   otherHelp: { en: 'Other help', mr: 'इतर मदत', hi: 'दूसरी मदद' },
   address: { en: 'Address', mr: 'पत्ता', hi: 'पता' },
   useFound: { en: 'Use “{address}”', mr: '“{address}” वापरा', hi: '“{address}” इस्तेमाल करें' },

@@ -38,7 +38,11 @@ function Facts({ preview }: { preview: BoundaryPreview }): ReactNode {
     <Inline wrap gap="xs">
       <Badge tone="orange" label={formatArea(say, preview.areaKm2)} />
       {shown.map((fact) => (
-        <Badge key={fact} tone={fact === 'waiting' ? 'green' : 'neutral'} label={say(importTexts[fact], { count: preview[fact] })} />
+        <Badge
+          key={fact}
+          tone={fact === 'waiting' ? 'green' : 'neutral'}
+          label={say(importTexts[fact], { count: preview[fact] })}
+        />
       ))}
     </Inline>
   );
@@ -53,13 +57,20 @@ export function ImportPreview({ file, children }: { file: BoundaryFile; children
   const [replaced, setReplaced] = useState(overlaps.find(({ share }) => share > SAME_CITY_SHARE));
   const allowLeaving = useLeaveGuard(formState.isDirty);
   const areas = useMemo(
-    (): MapArea[] => [...overlaps.map(areaOf), { id: 'file', kind: 'draft', polygons: preview.polygon.coordinates }],
+    (): MapArea[] => [
+      ...overlaps.map(areaOf),
+      { id: 'file', kind: 'draft', polygons: preview.polygon.coordinates },
+    ],
     [overlaps, preview],
   );
 
   const save = useAction(async (name: string) => {
     if (replaced) {
-      await api('PATCH /operator/regions/:id', { params: { id: replaced.id }, body: { polygon }, slow: true });
+      await api('PATCH /operator/regions/:id', {
+        params: { id: replaced.id },
+        body: { polygon },
+        slow: true,
+      });
       toast(say(importTexts.replaced, { name: replaced.name }));
     } else {
       const added = await api('POST /operator/regions', { body: { name, polygon }, slow: true });
@@ -78,7 +89,11 @@ export function ImportPreview({ file, children }: { file: BoundaryFile; children
       footer={
         <>
           <FailureBanner failure={save.error} fields={['name']} />
-          <Button label={say(replaced ? importTexts.replaceOutline : texts.add)} loading={save.pending} onPress={submit} />
+          <Button
+            label={say(replaced ? importTexts.replaceOutline : texts.add)}
+            loading={save.pending}
+            onPress={submit}
+          />
         </>
       }
     >
@@ -104,7 +119,15 @@ export function ImportPreview({ file, children }: { file: BoundaryFile; children
           </Stack>
         </Section>
       )}
-      {!replaced && <FormField control={control} name="name" rule={checkRegionName} label={say(texts.name)} failure={save.error} />}
+      {!replaced && (
+        <FormField
+          control={control}
+          name="name"
+          rule={checkRegionName}
+          label={say(texts.name)}
+          failure={save.error}
+        />
+      )}
       {children}
     </MapBeside>
   );

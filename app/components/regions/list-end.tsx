@@ -14,5 +14,13 @@ export function ListEnd({ list, empty }: { list: PagedResource<unknown>; empty: 
   if (list.error) return <FailureBanner failure={list.error} onRetry={list.refresh} />;
   if (list.items.length === 0) return empty;
   if (!list.hasMore) return null;
-  return <Button compact variant="secondary" label={say(texts.more)} loading={list.loadingMore} onPress={list.loadMore} />;
+  return (
+    <Button
+      compact
+      variant="secondary"
+      label={say(texts.more)}
+      loading={list.loadingMore}
+      onPress={list.loadMore}
+    />
+  );
 }

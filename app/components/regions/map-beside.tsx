@@ -18,7 +18,14 @@ interface MapBesideProps {
 }
 
 /** A screen with a map: within the page on a phone, and at its side on a wide screen. */
-export function MapBeside({ title, map, mapShare = 0.3, above, footer, children }: MapBesideProps): ReactNode {
+export function MapBeside({
+  title,
+  map,
+  mapShare = 0.3,
+  above,
+  footer,
+  children,
+}: MapBesideProps): ReactNode {
   const isWide = useWideScreen();
   const { height } = useWindowDimensions();
   if (!isWide) {

@@ -3,7 +3,8 @@ import { progressAlong } from '@shared/rules/path';
 import { closeRing, cornerOf, pointOf, type Polygons, type Ring } from '@shared/rules/region';
 
 /** While it is edited, an outline's rings are open: the first corner is not repeated at the end. */
-export const openRings = (polygons: Polygons): Polygons => polygons.map((rings) => rings.map((ring) => ring.slice(0, -1)));
+export const openRings = (polygons: Polygons): Polygons =>
+  polygons.map((rings) => rings.map((ring) => ring.slice(0, -1)));
 
 export const closedRings = (polygons: Polygons): Polygons => polygons.map((rings) => rings.map(closeRing));
 
@@ -16,7 +17,9 @@ function mapRings(outline: Polygons, change: (ring: Ring, firstCorner: number) =
 }
 
 export const moveCorner = (outline: Polygons, corner: number, to: Point): Polygons =>
-  mapRings(outline, (ring, first) => ring.map((old, index) => (first + index === corner ? cornerOf(to) : old)));
+  mapRings(outline, (ring, first) =>
+    ring.map((old, index) => (first + index === corner ? cornerOf(to) : old)),
+  );
 
 /** A hole or an island that is left with two corners goes too. */
 export function removeCorner(outline: Polygons, corner: number): Polygons {
@@ -27,7 +30,9 @@ export function removeCorner(outline: Polygons, corner: number): Polygons {
     .map((rings) => rings.filter((ring) => ring.length >= 3));
 }
 
-export const appendCorner = (outline: Polygons, point: Point): Polygons => [[[...outline.flat(2), cornerOf(point)]]];
+export const appendCorner = (outline: Polygons, point: Point): Polygons => [
+  [[...outline.flat(2), cornerOf(point)]],
+];
 
 /** Bends the nearest edge out to the point. */
 export function insertCorner(outline: Polygons, point: Point): Polygons {
@@ -37,5 +42,7 @@ export function insertCorner(outline: Polygons, point: Point): Polygons {
     .sort((a, b) => a.offPathM - b.offPathM);
   if (!nearest) return appendCorner(outline, point);
   const at = nearest.segment + 1;
-  return mapRings(outline, (ring) => (ring === nearest.ring ? [...ring.slice(0, at), cornerOf(point), ...ring.slice(at)] : ring));
+  return mapRings(outline, (ring) =>
+    ring === nearest.ring ? [...ring.slice(0, at), cornerOf(point), ...ring.slice(at)] : ring,
+  );
 }

@@ -20,7 +20,13 @@ export function OutlineTools({ draft, found }: OutlineToolsProps): ReactNode {
     <>
       <Text color="muted">{say(editorTexts.howTo)}</Text>
       <Inline wrap>
-        <Button {...tool} icon="undo" label={say(editorTexts.undo)} disabled={!draft.changed} onPress={draft.undo} />
+        <Button
+          {...tool}
+          icon="undo"
+          label={say(editorTexts.undo)}
+          disabled={!draft.changed}
+          onPress={draft.undo}
+        />
         <Button
           {...tool}
           icon="remove-circle-outline"
@@ -28,8 +34,21 @@ export function OutlineTools({ draft, found }: OutlineToolsProps): ReactNode {
           disabled={draft.selected === undefined}
           onPress={draft.removeSelected}
         />
-        <Button {...tool} icon="refresh" label={say(editorTexts.startAgain)} disabled={draft.outline.length === 0} onPress={draft.clear} />
-        {found && <Button {...tool} icon="add-location-alt" label={say(editorTexts.addHere)} onPress={() => draft.add(found)} />}
+        <Button
+          {...tool}
+          icon="refresh"
+          label={say(editorTexts.startAgain)}
+          disabled={draft.outline.length === 0}
+          onPress={draft.clear}
+        />
+        {found && (
+          <Button
+            {...tool}
+            icon="add-location-alt"
+            label={say(editorTexts.addHere)}
+            onPress={() => draft.add(found)}
+          />
+        )}
       </Inline>
     </>
   );

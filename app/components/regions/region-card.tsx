@@ -18,13 +18,24 @@ import { texts } from './texts';
 export const formatArea = (say: Say, areaKm2: number): string =>
   say(texts.area, { area: areaKm2 < 10 ? areaKm2.toFixed(1) : Math.round(areaKm2) });
 
-async function agreesToSwitch(say: Say, { name, active, verifiedMechanics }: ManagedRegion): Promise<boolean> {
+async function agreesToSwitch(
+  say: Say,
+  { name, active, verifiedMechanics }: ManagedRegion,
+): Promise<boolean> {
   if (active) {
     const title = say(texts.switchOffTitle, { name });
-    return confirm({ title, message: say(texts.switchOffMessage), confirmLabel: say(texts.switchOff), destructive: true });
+    return confirm({
+      title,
+      message: say(texts.switchOffMessage),
+      confirmLabel: say(texts.switchOff),
+      destructive: true,
+    });
   }
   const title = say(texts.switchOnTitle, { name });
-  return verifiedMechanics > 0 || confirm({ title, message: say(texts.noMechanic), confirmLabel: say(texts.switchOn) });
+  return (
+    verifiedMechanics > 0 ||
+    confirm({ title, message: say(texts.noMechanic), confirmLabel: say(texts.switchOn) })
+  );
 }
 
 export function RegionCard({ region }: { region: ManagedRegion }): ReactNode {
@@ -35,7 +46,11 @@ export function RegionCard({ region }: { region: ManagedRegion }): ReactNode {
       await api('PATCH /operator/regions/:id', { params: { id }, body: { active: !active } });
     }
   });
-  const facts = [say(active ? texts.on : texts.off), formatArea(say, region.areaKm2), region.approximate && say(texts.approximate)];
+  const facts = [
+    say(active ? texts.on : texts.off),
+    formatArea(say, region.areaKm2),
+    region.approximate && say(texts.approximate),
+  ];
   return (
     <Stack gap="sm">
       <RowGroup>
@@ -53,9 +68,16 @@ export function RegionCard({ region }: { region: ManagedRegion }): ReactNode {
               tone={active && verifiedMechanics === 0 ? 'amber' : 'neutral'}
               label={say(texts.mechanics, { verified: verifiedMechanics, all: mechanics })}
             />
-            <Badge tone={openRequests > 0 ? 'blue' : 'neutral'} label={say(texts.openRequests, { count: openRequests })} />
+            <Badge
+              tone={openRequests > 0 ? 'blue' : 'neutral'}
+              label={say(texts.openRequests, { count: openRequests })}
+            />
           </Inline>
-          <IconButton icon="edit" label={say(texts.edit, { name })} onPress={() => navigate('region-editor', { regionId: id })} />
+          <IconButton
+            icon="edit"
+            label={say(texts.edit, { name })}
+            onPress={() => navigate('region-editor', { regionId: id })}
+          />
         </Inline>
       </RowGroup>
       <FailureBanner failure={toggle.error} onRetry={toggle.retry} />

@@ -57,18 +57,17 @@ export function RegionForm({ region }: { region?: ManagedRegion }): ReactNode {
     navigate('regions');
   });
 
-  const handles = corners.map(
-    (point, corner): MapMarker => ({
-      id: String(corner),
-      kind: 'vertex',
-      point,
-      label: say(editorTexts.corner, { number: corner + 1 }),
-      selected: corner === draft.selected,
-      onPress: () => draft.select(corner),
-      onMove: (to) => draft.move(corner, to),
-    }),
-  );
-  const tooFew = formState.isSubmitted && corners.length < 3 ? { message: say(editorTexts.tooFew) } : undefined;
+  const handles = corners.map((point, corner): MapMarker => ({
+    id: String(corner),
+    kind: 'vertex',
+    point,
+    label: say(editorTexts.corner, { number: corner + 1 }),
+    selected: corner === draft.selected,
+    onPress: () => draft.select(corner),
+    onMove: (to) => draft.move(corner, to),
+  }));
+  const tooFew =
+    formState.isSubmitted && corners.length < 3 ? { message: say(editorTexts.tooFew) } : undefined;
 
   return (
     <MapBeside
@@ -83,14 +82,26 @@ export function RegionForm({ region }: { region?: ManagedRegion }): ReactNode {
       }}
       above={
         <>
-          <FormField control={control} name="name" rule={checkRegionName} label={say(texts.name)} failure={save.error} />
-          {isDrawing && <PlaceSearch near={region?.centre ?? null} onChoose={({ lat, lng }) => setFound({ lat, lng })} />}
+          <FormField
+            control={control}
+            name="name"
+            rule={checkRegionName}
+            label={say(texts.name)}
+            failure={save.error}
+          />
+          {isDrawing && (
+            <PlaceSearch near={region?.centre ?? null} onChoose={({ lat, lng }) => setFound({ lat, lng })} />
+          )}
         </>
       }
       footer={
         <>
           <FailureBanner failure={tooFew ?? save.error} fields={['name']} />
-          <Button label={say(region ? commonTexts.save : texts.add)} loading={save.pending} onPress={handleSubmit(save.run)} />
+          <Button
+            label={say(region ? commonTexts.save : texts.add)}
+            loading={save.pending}
+            onPress={handleSubmit(save.run)}
+          />
         </>
       }
     >
@@ -99,7 +110,13 @@ export function RegionForm({ region }: { region?: ManagedRegion }): ReactNode {
         <OutlineTools draft={draft} found={found} />
       ) : (
         <>
-          <Button compact variant="secondary" icon="polyline" label={say(editorTexts.editOutline)} onPress={() => setDrawing(true)} />
+          <Button
+            compact
+            variant="secondary"
+            icon="polyline"
+            label={say(editorTexts.editOutline)}
+            onPress={() => setDrawing(true)}
+          />
           {region?.approximate && <Banner message={say(editorTexts.approximate)} />}
         </>
       )}

@@ -79,7 +79,11 @@ export const editorTexts = phrases({
 });
 
 export const importTexts = phrases({
-  intro: { en: 'Add a city from its boundary file', mr: 'हद्दीच्या फाइलवरून शहर जोडा', hi: 'सीमा की फ़ाइल से शहर जोड़ें' },
+  intro: {
+    en: 'Add a city from its boundary file',
+    mr: 'हद्दीच्या फाइलवरून शहर जोडा',
+    hi: 'सीमा की फ़ाइल से शहर जोड़ें',
+  },
   formats: {
     en: 'GeoJSON or KML, up to 10 MB. Wards are merged into one outline, which you see before anything changes.',
     mr: 'GeoJSON किंवा KML, 10 MB पर्यंत. प्रभाग जोडून एक हद्द बनते; काहीही बदलण्याआधी ती तुम्हाला दिसेल.',
@@ -107,7 +111,11 @@ export const importTexts = phrases({
     hi: 'दो क्षेत्र एक-दूसरे पर हों तो अनुरोध छोटे वाले को जाता है।',
   },
   replaceOutline: { en: 'Replace outline', mr: 'हद्द बदला', hi: 'सीमा बदलें' },
-  replaced: { en: '{name} has its new outline.', mr: '{name} ला नवी हद्द मिळाली.', hi: '{name} की नई सीमा लागू हो गई।' },
+  replaced: {
+    en: '{name} has its new outline.',
+    mr: '{name} ला नवी हद्द मिळाली.',
+    hi: '{name} की नई सीमा लागू हो गई।',
+  },
 });
 
 export const demandTexts = phrases({

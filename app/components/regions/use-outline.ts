@@ -34,7 +34,8 @@ export function useOutline(start: Polygons): OutlineDraft {
     changed: step.before !== undefined,
     select: (corner) => setStep((now) => ({ ...now, selected: corner, moved: false })),
     add(point) {
-      if (isRealPoint(point)) change(({ outline, isNew }) => ({ outline: (isNew ? appendCorner : insertCorner)(outline, point) }));
+      if (isRealPoint(point))
+        change(({ outline, isNew }) => ({ outline: (isNew ? appendCorner : insertCorner)(outline, point) }));
     },
     move: (corner, to) =>
       change((now) => ({
@@ -43,7 +44,8 @@ export function useOutline(start: Polygons): OutlineDraft {
         moved: true,
         before: now.moved && now.selected === corner ? now.before : now,
       })),
-    removeSelected: () => change(({ outline, selected = -1 }) => ({ outline: removeCorner(outline, selected) })),
+    removeSelected: () =>
+      change(({ outline, selected = -1 }) => ({ outline: removeCorner(outline, selected) })),
     clear: () => change(() => ({ outline: [], isNew: true })),
     undo: () => setStep((now) => now.before ?? now),
   };

@@ -22,18 +22,16 @@ export default function Demand(): ReactNode {
   const [chosen, setChosen] = useState<DemandSpot>();
   const nameOf = (spot: DemandSpot): string => spot.name ?? formatCoordinates(spot);
   const waiting = ({ people }: DemandSpot): string => say(importTexts.waiting, { count: people });
-  const markers = list.items.map(
-    (spot): MapMarker => ({
-      id: formatCoordinates(spot),
-      kind: 'demand',
-      point: spot,
-      badge: String(spot.people),
-      weight: spot.people,
-      label: `${nameOf(spot)} · ${waiting(spot)}`,
-      selected: spot === chosen,
-      onPress: () => setChosen(spot),
-    }),
-  );
+  const markers = list.items.map((spot): MapMarker => ({
+    id: formatCoordinates(spot),
+    kind: 'demand',
+    point: spot,
+    badge: String(spot.people),
+    weight: spot.people,
+    label: `${nameOf(spot)} · ${waiting(spot)}`,
+    selected: spot === chosen,
+    onPress: () => setChosen(spot),
+  }));
   const spots = chosen ? [chosen] : list.items;
 
   return (
@@ -47,19 +45,30 @@ export default function Demand(): ReactNode {
         areas,
         markers,
       }}
-      footer={<Button icon="upload-file" label={say(texts.importFile)} onPress={() => navigate('region-import')} />}
+      footer={
+        <Button icon="upload-file" label={say(texts.importFile)} onPress={() => navigate('region-import')} />
+      }
     >
       {list.items.length > 0 && (
         <>
           <Text color="muted">{say(demandTexts.about)}</Text>
           <RowGroup>
             {list.items.map((spot) => (
-              <Row key={formatCoordinates(spot)} icon="groups" title={nameOf(spot)} subtitle={waiting(spot)} onPress={() => setChosen(spot)} />
+              <Row
+                key={formatCoordinates(spot)}
+                icon="groups"
+                title={nameOf(spot)}
+                subtitle={waiting(spot)}
+                onPress={() => setChosen(spot)}
+              />
             ))}
           </RowGroup>
         </>
       )}
-      <ListEnd list={list} empty={<EmptyState icon="groups" title={say(demandTexts.none)} message={say(demandTexts.noneHint)} />} />
+      <ListEnd
+        list={list}
+        empty={<EmptyState icon="groups" title={say(demandTexts.none)} message={say(demandTexts.noneHint)} />}
+      />
     </MapBeside>
   );
 }

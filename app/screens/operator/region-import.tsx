@@ -20,7 +20,8 @@ export default function RegionImport(): ReactNode {
     const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
     if (!asset) return;
     setFile(undefined);
-    if ((asset.size ?? 0) > MAX_BOUNDARY_BYTES) throw new ApiError({ code: 'too_large', message: say(boundaryTooLarge) });
+    if ((asset.size ?? 0) > MAX_BOUNDARY_BYTES)
+      throw new ApiError({ code: 'too_large', message: say(boundaryTooLarge) });
     const text = await readTextFile(asset);
     const preview = await api('POST /operator/regions/preview', { body: { polygon: text }, slow: true });
     setFile({ name: asset.name, text, preview });
@@ -37,7 +38,12 @@ export default function RegionImport(): ReactNode {
   return (
     <Screen title={say(texts.importFile)} footer={<Button {...button} label={say(importTexts.choose)} />}>
       <FailureBanner failure={choose.error} />
-      <EmptyState icon="map" tone="orange" title={say(importTexts.intro)} message={say(importTexts.formats)} />
+      <EmptyState
+        icon="map"
+        tone="orange"
+        title={say(importTexts.intro)}
+        message={say(importTexts.formats)}
+      />
     </Screen>
   );
 }

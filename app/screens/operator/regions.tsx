@@ -30,7 +30,10 @@ export default function Regions(): ReactNode {
       {list.items.map((region) => (
         <RegionCard key={region.id} region={region} />
       ))}
-      <ListEnd list={list} empty={<EmptyState icon="map" title={say(texts.none)} message={say(texts.noneHint)} />} />
+      <ListEnd
+        list={list}
+        empty={<EmptyState icon="map" title={say(texts.none)} message={say(texts.noneHint)} />}
+      />
     </MapBeside>
   );
 }

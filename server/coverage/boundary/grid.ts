@@ -1,13 +1,24 @@
 import { METRES_PER_DEGREE } from '@shared/rules/geo';
 import { closeRing, type Corner, type Polygons, type Ring } from '@shared/rules/region';
-import { Clipper, ClipType, FillRule, PolyTree64, type Path64, type Paths64, type PolyPath64 } from 'clipper2-ts';
+import {
+  Clipper,
+  ClipType,
+  FillRule,
+  PolyTree64,
+  type Path64,
+  type Paths64,
+  type PolyPath64,
+} from 'clipper2-ts';
 
 /** Clipping on whole numbers cannot fail on near-identical ward edges. One step is about a centimetre. */
 const STEPS_PER_DEGREE = 1e7;
 export const STEPS_PER_METRE = STEPS_PER_DEGREE / METRES_PER_DEGREE;
 
 export const toPath = (ring: Ring): Path64 =>
-  ring.map(([lng, lat]) => ({ x: Math.round(lng * STEPS_PER_DEGREE), y: Math.round(lat * STEPS_PER_DEGREE) }));
+  ring.map(([lng, lat]) => ({
+    x: Math.round(lng * STEPS_PER_DEGREE),
+    y: Math.round(lat * STEPS_PER_DEGREE),
+  }));
 
 const toRing = (path: Path64): Ring =>
   closeRing(path.map(({ x, y }): Corner => [x / STEPS_PER_DEGREE, y / STEPS_PER_DEGREE]));

@@ -27,7 +27,10 @@ function isScribble(path: Path64): boolean {
 function untangle(path: Path64): { paths: Paths64; twistedM2: number } {
   if (isScribble(path)) throw new Flaw(refusals.bowTie);
   const paths = unite([path]);
-  return { paths, twistedM2: Math.abs(Clipper.areaPaths(paths) - Math.abs(Clipper.area(path))) / 2 / STEPS_PER_METRE ** 2 };
+  return {
+    paths,
+    twistedM2: Math.abs(Clipper.areaPaths(paths) - Math.abs(Clipper.area(path))) / 2 / STEPS_PER_METRE ** 2,
+  };
 }
 
 const grow = (paths: Paths64, metres: number): Paths64 =>

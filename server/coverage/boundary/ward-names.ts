@@ -19,8 +19,17 @@ const NUMBERING = /^(?:(?:admin|ward|zone|prabhag|no)\b|\p{Nd}+[a-z]?(?![\p{L}\p
 /** "Admin Ward 01 Aundh" is Aundh. "Ward 39", "K/E" and "34, Zone E" name no place. */
 function placeName(value: unknown): string | undefined {
   if (typeof value !== 'string' || value.length > 3 * MAX_NAME_LENGTH) return undefined;
-  const name = tidy(value).replace(/\s+/g, ' ').replace(NUMBERING, '').replace(/ ?[–—] ?| -|- /g, ' - ').replace(/ +/g, ' ');
-  if (!/[\p{L}\p{M}]{3}/u.test(name) || /^([IVX]+|untitled.*)$/i.test(name) || lengthOf(name) > MAX_NAME_LENGTH) return undefined;
+  const name = tidy(value)
+    .replace(/\s+/g, ' ')
+    .replace(NUMBERING, '')
+    .replace(/ ?[–—] ?| -|- /g, ' - ')
+    .replace(/ +/g, ' ');
+  if (
+    !/[\p{L}\p{M}]{3}/u.test(name) ||
+    /^([IVX]+|untitled.*)$/i.test(name) ||
+    lengthOf(name) > MAX_NAME_LENGTH
+  )
+    return undefined;
   const isShouted = name === name.toUpperCase();
   return isShouted ? name.toLowerCase().replace(/(?<!\p{L})\p{L}/gu, (letter) => letter.toUpperCase()) : name;
 }
