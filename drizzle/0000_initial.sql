@@ -85,8 +85,15 @@ CREATE TABLE "regions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "regions_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"name" text NOT NULL,
-	"polygon" jsonb NOT NULL,
-	"active" boolean NOT NULL
+	"active" boolean NOT NULL,
+	"drawing_id" uuid NOT NULL,
+	"polygon" text NOT NULL,
+	"outline" jsonb NOT NULL,
+	"simplified" boolean NOT NULL,
+	"approximate" boolean NOT NULL,
+	"centre" jsonb NOT NULL,
+	"area_km2" double precision NOT NULL,
+	"wards" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "mechanics" (
@@ -140,6 +147,17 @@ CREATE TABLE "referrals" (
 	"rewarded" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "referrals_refereeId_unique" UNIQUE("referee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "coverage_waits" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "coverage_waits_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"town" text,
+	"square" text,
+	"beside_drawing_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "service_requests" (
@@ -235,6 +253,7 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_profiles_id_fk
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_referred_by_profiles_id_fk" FOREIGN KEY ("referred_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_profiles_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referee_id_profiles_id_fk" FOREIGN KEY ("referee_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coverage_waits" ADD CONSTRAINT "coverage_waits_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_customer_id_profiles_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_mechanic_id_profiles_id_fk" FOREIGN KEY ("mechanic_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -257,6 +276,8 @@ CREATE INDEX "notifications_text_due_at_index" ON "notifications" USING btree ("
 CREATE INDEX "profiles_referred_by_index" ON "profiles" USING btree ("referred_by");--> statement-breakpoint
 CREATE INDEX "profiles_role_index" ON "profiles" USING btree ("role");--> statement-breakpoint
 CREATE INDEX "referrals_referrer_id_index" ON "referrals" USING btree ("referrer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_wait_per_place" ON "coverage_waits" USING btree ("user_id","lat","lng");--> statement-breakpoint
+CREATE INDEX "coverage_waits_lat_lng_index" ON "coverage_waits" USING btree ("lat","lng");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_request" ON "service_requests" USING btree ("customer_id") WHERE status in ('requested', 'assigned', 'en_route', 'arrived', 'in_progress');--> statement-breakpoint
 CREATE UNIQUE INDEX "one_job_under_way" ON "service_requests" USING btree ("mechanic_id") WHERE status in ('en_route', 'arrived', 'in_progress');--> statement-breakpoint
 CREATE UNIQUE INDEX "one_request_per_key" ON "service_requests" USING btree ("customer_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
