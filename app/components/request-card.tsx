@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { categoryIcons } from '@/constants/request-looks';
 import { useMoment } from '@/hooks/use-moment';
 import { useSay } from '@/hooks/use-say';
+import { vehicleName } from '@/lib/vehicle';
 import { CardHeading, Fact } from './card-parts';
 import { PriorityBadge } from './priority-badge';
 import { describeStatus, StatusBadge } from './status-badge';
@@ -22,8 +23,8 @@ interface RequestCardProps {
 }
 
 /** An anonymised request has no plate. */
-export const describeVehicle = ({ make, model, regNo }: VehicleDetails): string =>
-  [`${make} ${model}`, regNo].filter(Boolean).join(' · ');
+export const describeVehicle = (vehicle: VehicleDetails): string =>
+  [vehicleName(vehicle), vehicle.regNo].filter(Boolean).join(' · ');
 
 export function RequestCard({ request, onPress, selected, children }: RequestCardProps): ReactNode {
   const say = useSay();
