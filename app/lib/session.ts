@@ -42,25 +42,35 @@ export async function signOut(): Promise<void> {
   await endSignIn('user');
 }
 
-// Both are tried again on every connect, so a failure needs no handling.
-const reloadProfile = (): Promise<void> => adopt(api('GET /me')).catch(() => undefined);
+/**
+ * Keeps the profile current, and tells it this device's language at the start and on each choice.
+ * Another device's choice is not answered, or the two would overrule each other for ever.
+ */
+function followProfile(): () => void {
+  let isLanguageShared = false;
 
-async function shareLanguage(): Promise<void> {
-  const { profile } = useSession.getState();
-  const language = useLanguage.getState();
-  if (profile && profile.language !== language) await updateProfile({ language }).catch(() => undefined);
+  async function synchronise(): Promise<void> {
+    await adopt(api('GET /me'));
+    const language = useLanguage.getState();
+    if (!isLanguageShared && useSession.getState().profile?.language !== language) await updateProfile({ language });
+    isLanguageShared = language === useLanguage.getState();
+  }
+
+  // It runs again on every connect, so a failure needs no handling.
+  const trySynchronising = (): void => void synchronise().catch(() => undefined);
+
+  return stopAll(
+    eventsMissed.listen(trySynchronising),
+    onSocket('changed', ({ topic }) => topic === 'me' && trySynchronising()),
+    useLanguage.subscribe(() => {
+      isLanguageShared = false;
+      trySynchronising();
+    }),
+  );
 }
 
 const runAccount = (): (() => void) =>
-  stopAll(
-    keepCacheWritten(),
-    followPositions(),
-    // Another device's change of language is not answered, or two devices would overrule each other for ever.
-    onSocket('changed', ({ topic }) => topic === 'me' && void reloadProfile()),
-    eventsMissed.listen(() => void reloadProfile().then(shareLanguage)),
-    useLanguage.subscribe(() => void shareLanguage()),
-    keepSocketOpen(),
-  );
+  stopAll(keepCacheWritten(), followPositions(), followProfile(), keepSocketOpen());
 
 /** Runs the socket and cache of whoever is signed in. A new role starts afresh, as a new account does. */
 function followAccount(): () => void {

@@ -46,9 +46,8 @@ const newCall = z.object({
 export type NewCall = z.output<typeof newCall>;
 
 const callResult = z.object({ status: z.enum(callOutcomes), note: optionalText(checkCallNote) });
-export type CallResult = z.output<typeof callResult>;
 
-export const callRoutes = routeTable({
+export const customerCallRoutes = routeTable({
   'GET /calls': {
     summary: 'The caller’s call requests',
     access: ['customer'],
@@ -71,6 +70,9 @@ export const callRoutes = routeTable({
     reply: call,
     conflicts: ['bad_transition'],
   },
+});
+
+export const callQueueRoutes = routeTable({
   'GET /operator/calls': {
     summary: 'Pending calls, priority first and then oldest; or handled ones, newest first',
     access: ['operator'],
@@ -96,3 +98,5 @@ export const callRoutes = routeTable({
     conflicts: ['already_claimed', 'bad_transition'],
   },
 });
+
+export const callRoutes = { ...customerCallRoutes, ...callQueueRoutes };

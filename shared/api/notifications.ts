@@ -24,6 +24,11 @@ export const notificationRoutes = routeTable({
     query: pageQuery,
     reply: page(notification),
   },
+  'GET /notifications/missed': {
+    summary: 'The last hour’s latest notifications that no app has shown, oldest first',
+    access: roles,
+    reply: z.object({ items: z.array(notification) }),
+  },
   'GET /notification-count': {
     summary: 'How many notifications are unread',
     access: roles,

@@ -1,5 +1,7 @@
 import { AppState } from 'react-native';
-import { onSocket, sendOnSocket } from '../socket';
+import { api } from '../api';
+import { stopAll } from '../signal';
+import { eventsMissed, onSocket, sendOnSocket, useSocketReady } from '../socket';
 import { setAlertSwitch, useAlertSwitch } from './alert-switch';
 import { openNotification } from './open-notification';
 import type { PushGateway, PushMessage } from './push-gateway';
@@ -17,8 +19,8 @@ function present(message: PushMessage, showInApp: (message: PushMessage) => void
 }
 
 /**
- * Turns the socket's notifications into alerts. What is not acknowledged here, the server sends again on the
- * next connect, and by text if it is a key one.
+ * Turns the socket's notifications into alerts. What is not acknowledged here is caught up on the next
+ * connect, and sent by text if it is a key one.
  */
 export const localPush: PushGateway = {
   async register() {
@@ -30,10 +32,22 @@ export const localPush: PushGateway = {
 
   onMessage(callback) {
     const presented = new Set<string>();
-    return onSocket('notification', (message) => {
-      if (!presented.has(message.id) && !present(message, callback)) return;
+    let listening = true;
+
+    function receive(message: PushMessage): void {
+      if (!listening || (!presented.has(message.id) && !present(message, callback))) return;
       presented.add(message.id);
       sendOnSocket({ type: 'ack', id: message.id });
-    });
+    }
+
+    // After a failure they are still missed, and the next connect asks again.
+    const catchUp = (): Promise<void> =>
+      api('GET /notifications/missed').then(
+        ({ items }) => items.forEach(receive),
+        () => undefined,
+      );
+
+    if (useSocketReady.getState()) void catchUp();
+    return stopAll(onSocket('notification', receive), eventsMissed.listen(catchUp), () => (listening = false));
   },
 };
