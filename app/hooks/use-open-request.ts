@@ -3,6 +3,6 @@ import { useResource, type Resource } from './use-resource';
 
 /** The customer's one open request: null when there is none, undefined until that is known. */
 export function useOpenRequest(): Resource<ServiceRequest | null> {
-  const list = useResource('GET /requests', { query: { status: 'open', search: undefined } });
+  const list = useResource('GET /requests', { query: { status: 'open' } });
   return { ...list, data: list.data && (list.data.items[0] ?? null) };
 }

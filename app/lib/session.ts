@@ -52,7 +52,8 @@ function followProfile(): () => void {
   async function synchronise(): Promise<void> {
     await adopt(api('GET /me'));
     const language = useLanguage.getState();
-    if (!isLanguageShared && useSession.getState().profile?.language !== language) await updateProfile({ language });
+    if (!isLanguageShared && useSession.getState().profile?.language !== language)
+      await updateProfile({ language });
     isLanguageShared = language === useLanguage.getState();
   }
 

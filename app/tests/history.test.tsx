@@ -22,7 +22,12 @@ let people = 0;
 beforeAll(async () => {
   operator = await signIn(OPERATOR_PHONE);
   const { regionId } = await operator.call('GET /geo/address', { query: PIN });
-  const body = { phone: '+919100000001', name: 'Sample Mechanic', regionId: regionId!, vehicleTypes: ['bike' as const] };
+  const body = {
+    phone: '+919100000001',
+    name: 'Sample Mechanic',
+    regionId: regionId!,
+    vehicleTypes: ['bike' as const],
+  };
   const { id } = await operator.call('POST /operator/mechanics', { body });
   await operator.call('PATCH /operator/mechanics/:id', { params: { id }, body: { verified: true } });
   mechanic = await signIn(body.phone);
@@ -41,12 +46,22 @@ const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await Asyn
 async function breakDown(customer: Person) {
   const bike = { type: 'bike', make: 'Honda', model: 'Activa', year: 2020, regNo: 'MH12AB1234' } as const;
   const vehicle = await customer.call('POST /vehicles', { body: bike });
-  const problem = { category: 'flat_tyre', description: 'The rear tyre is flat', address: 'Shivajinagar' } as const;
-  const { id } = await customer.call('POST /requests', { body: { ...PIN, ...problem, vehicleId: vehicle.id } });
+  const problem = {
+    category: 'flat_tyre',
+    description: 'The rear tyre is flat',
+    address: 'Shivajinagar',
+  } as const;
+  const { id } = await customer.call('POST /requests', {
+    body: { ...PIN, ...problem, vehicleId: vehicle.id },
+  });
   const params = { id };
   return {
     id,
-    assign: () => operator.call('POST /operator/requests/:id/assign', { params, body: { mechanicId: mechanic.profile.id } }),
+    assign: () =>
+      operator.call('POST /operator/requests/:id/assign', {
+        params,
+        body: { mechanicId: mechanic.profile.id },
+      }),
     async finish() {
       for (const status of ['en_route', 'arrived', 'completed'] as const) {
         await mechanic.call('POST /requests/:id/status', { params, body: { status } });
@@ -69,7 +84,9 @@ describe('the lists', () => {
     await job.assign();
     await screen.findByRole('button', { name: /Assigned/ });
     await waitFor(() => expect(vibrate).toHaveBeenCalledTimes(1));
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expect.stringContaining('Sample Mechanic'));
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining('Sample Mechanic'),
+    );
     await waitFor(async () => expect(await stored()).toContain(mechanic.profile.phone));
 
     await job.finish();
@@ -79,7 +96,9 @@ describe('the lists', () => {
     await tap('Send rating');
     await screen.findByText('Thank you for your rating');
     await tap('Share summary');
-    expect(share.mock.calls[0]?.[0].message).toMatch(/MH12AB1234.*Mechanic: Sample Mechanic.*Outcome: Fixed/s);
+    expect(share.mock.calls[0]?.[0].message).toMatch(
+      /MH12AB1234.*Mechanic: Sample Mechanic.*Outcome: Fixed/s,
+    );
 
     act(() => navigate('inbox'));
     await waitFor(() => expect(screen.getAllByText('New')).toHaveLength(4));
@@ -157,7 +176,9 @@ describe('the sign-in', () => {
   async function spoilToken(refreshToken?: string) {
     const { credentials } = useSession.getState();
     screen.unmount();
-    await updateSignIn({ credentials: { ...credentials!, accessToken: 'spoilt', ...(refreshToken && { refreshToken }) } });
+    await updateSignIn({
+      credentials: { ...credentials!, accessToken: 'spoilt', ...(refreshToken && { refreshToken }) },
+    });
     const renewals = jest.fn();
     axios.interceptors.request.use((request) => (request.url === '/auth/refresh' && renewals(), request));
     return renewals;
@@ -175,7 +196,9 @@ describe('the sign-in', () => {
     await openApp(await newCustomer());
     await spoilToken();
     axios.interceptors.response.use((reply) =>
-      reply.config.url === '/auth/refresh' ? Promise.reject(new AxiosError('Network Error', 'ERR_NETWORK')) : reply,
+      reply.config.url === '/auth/refresh'
+        ? Promise.reject(new AxiosError('Network Error', 'ERR_NETWORK'))
+        : reply,
     );
     expect(await api('GET /me').catch((error: ApiError) => error.code)).toBe('offline');
     expect(useSession.getState().status).toBe('signed_in');
@@ -195,7 +218,9 @@ describe('the sign-in', () => {
     await openApp(customer);
     await connected();
     await act(() => updateSignIn({ credentials: { ...useSession.getState().credentials!, renewAt: 1 } }));
-    await waitFor(() => expect(useSession.getState().credentials?.refreshToken).not.toBe(customer.refreshToken));
+    await waitFor(() =>
+      expect(useSession.getState().credentials?.refreshToken).not.toBe(customer.refreshToken),
+    );
     expect(useSocketReady.getState()).toBe(true);
   });
 });

@@ -39,22 +39,34 @@ export function callQueue(needs: Core & { hub: Hub; notifier: Notifier }): Handl
       .from(calls)
       .innerJoin(profiles, eq(profiles.id, calls.userId))
       .leftJoin(operators, eq(operators.id, calls.operatorId))
-      .leftJoin(serviceRequests, and(eq(serviceRequests.customerId, calls.userId), inArray(status, [...openStatuses])))
+      .leftJoin(
+        serviceRequests,
+        and(eq(serviceRequests.customerId, calls.userId), inArray(status, [...openStatuses])),
+      )
       .where(where)
       .orderBy(...order)
       .limit(limit)
       .offset(offset);
     const now = clock.now();
-    return rows.map(({ call, ...rest }) => ({ ...toCall(call, now), ...rest, operatorNote: call.operatorNote }));
+    return rows.map(({ call, ...rest }) => ({
+      ...toCall(call, now),
+      ...rest,
+      operatorNote: call.operatorNote,
+    }));
   }
 
-  const read = async (id: string): Promise<QueuedCall> => found((await select(eq(calls.id, id), [], 1, 0))[0]);
+  const read = async (id: string): Promise<QueuedCall> =>
+    found((await select(eq(calls.id, id), [], 1, 0))[0]);
 
   const isFreeFor = (id: string, operator: Profile): SQL | undefined =>
     and(
       eq(calls.id, id),
       isPending,
-      or(isNull(calls.claimedAt), eq(calls.operatorId, operator.id), lte(calls.claimedAt, new Date(clock.now() - CLAIM_MS))),
+      or(
+        isNull(calls.claimedAt),
+        eq(calls.operatorId, operator.id),
+        lte(calls.claimedAt, new Date(clock.now() - CLAIM_MS)),
+      ),
     );
 
   function refuse(call: QueuedCall): never {
@@ -100,7 +112,9 @@ export function callQueue(needs: Core & { hub: Hub; notifier: Notifier }): Handl
       }
       const call = await read(id);
       // The same operator's same result is a retry after a lost reply.
-      return call.status === status && call.operator?.id === caller.id && !call.withdrawn ? call : refuse(call);
+      return call.status === status && call.operator?.id === caller.id && !call.withdrawn
+        ? call
+        : refuse(call);
     },
   };
 }

@@ -20,7 +20,8 @@ const refuse = refusing({
   call_requests_user_id_profiles_id_fk: unauthorised,
 });
 
-const owned = (id: string, caller: Profile): SQL | undefined => and(eq(calls.id, id), eq(calls.userId, caller.id));
+const owned = (id: string, caller: Profile): SQL | undefined =>
+  and(eq(calls.id, id), eq(calls.userId, caller.id));
 
 export function customerCalls({ db, clock, hub }: Core & { hub: Hub }): Handlers<typeof customerCallRoutes> {
   const read = async (where: SQL | undefined): Promise<CallRow | undefined> =>
@@ -61,12 +62,15 @@ export function customerCalls({ db, clock, hub }: Core & { hub: Hub }): Handlers
       return pageBySeq(rows, query, (row) => toCall(row, clock.now()));
     },
 
-    'GET /calls/:id': async ({ caller, params }) => toCall(found(await read(owned(params.id, caller))), clock.now()),
+    'GET /calls/:id': async ({ caller, params }) =>
+      toCall(found(await read(owned(params.id, caller))), clock.now()),
 
     async 'POST /calls'({ caller, body, idempotencyKey }) {
       const call = await create(caller, body, idempotencyKey).catch(async (error: unknown) => {
         const isRepeatable = error instanceof Refusal && idempotencyKey !== null;
-        const first = isRepeatable && (await read(and(eq(calls.userId, caller.id), eq(calls.idempotencyKey, idempotencyKey))));
+        const first =
+          isRepeatable &&
+          (await read(and(eq(calls.userId, caller.id), eq(calls.idempotencyKey, idempotencyKey))));
         if (!first) throw error;
         requireSameBody(first.bodyFingerprint, body);
         return first;

@@ -8,7 +8,15 @@ import type { CallRow } from './tables';
 export function toCall(row: CallRow, now: number): Call {
   const { id, userId, phone, topic, note, status, priority, requestId, withdrawn } = row;
   return {
-    id, userId, phone, topic, note, status, priority, requestId, withdrawn,
+    id,
+    userId,
+    phone,
+    topic,
+    note,
+    status,
+    priority,
+    requestId,
+    withdrawn,
     createdAt: row.createdAt.toISOString(),
     expectedFrom: status === 'pending' ? iso(earliestCallback(now)) : null,
     claimedAt: row.claimedAt?.toISOString() ?? null,
@@ -17,5 +25,6 @@ export function toCall(row: CallRow, now: number): Call {
 }
 
 export function tellOfCall(hub: Hub, { userId }: Pick<CallRow, 'userId'>): void {
-  for (const audience of [userId, audiences.operators]) hub.tell(audience, { type: 'changed', topic: 'calls' });
+  for (const audience of [userId, audiences.operators])
+    hub.tell(audience, { type: 'changed', topic: 'calls' });
 }

@@ -37,4 +37,5 @@ export const noSuchRequest = (): Refusal => notFound(texts.noSuchRequest, 'reque
 export const callEnded = ({ withdrawn }: Pick<CallRow, 'withdrawn'>): Refusal =>
   conflict('bad_transition', withdrawn ? texts.withdrawn : texts.handled);
 
-export const claimedBy = (name: string): Refusal => conflict('already_claimed', fill(texts.claimed, { name }));
+export const claimedBy = (name: string): Refusal =>
+  conflict('already_claimed', fill(texts.claimed, { name }));

@@ -30,10 +30,16 @@ export const calls = pgTable(
     handledAt: column.time(),
   },
   (table) => [
-    uniqueIndex('one_pending_call').on(table.userId).where(sql`status = 'pending'`),
-    uniqueIndex('one_call_per_key').on(table.userId, table.idempotencyKey).where(sql`idempotency_key is not null`),
+    uniqueIndex('one_pending_call')
+      .on(table.userId)
+      .where(sql`status = 'pending'`),
+    uniqueIndex('one_call_per_key')
+      .on(table.userId, table.idempotencyKey)
+      .where(sql`idempotency_key is not null`),
     index('calls_by_user').on(table.userId, table.seq),
-    index('handled_calls').on(table.handledAt, table.seq).where(sql`handled_at is not null`),
+    index('handled_calls')
+      .on(table.handledAt, table.seq)
+      .where(sql`handled_at is not null`),
   ],
 );
 

@@ -20,6 +20,8 @@ export const notifications = pgTable(
     requestId: uuid(),
     callId: uuid(),
     read: boolean().notNull().default(false),
+    /** An app has acknowledged it, or it has been read. */
+    shown: boolean().notNull().default(false),
     /** When to send it by SMS, unless an app has shown it by then. */
     textDueAt: column.time(),
     createdAt: column.time().notNull(),

@@ -37,7 +37,14 @@ const receive = {
     return agree({ ...held, [keyOf('GET /requests', { query })]: entry }, held);
   },
   event: (held: Entries, version: number, requestId = 'a'): Entries =>
-    applyStatus(held, { type: 'request.status', requestId, status: statusAt(version), etaMin: null, at: at(version), version }),
+    applyStatus(held, {
+      type: 'request.status',
+      requestId,
+      status: statusAt(version),
+      etaMin: null,
+      at: at(version),
+      version,
+    }),
 };
 
 const copies = (held: Entries) => Object.values(held).flatMap(copiesIn);
@@ -67,7 +74,10 @@ describe('the copies of a request', () => {
   });
 
   test('in any order, every copy holds the highest version, and no number outlives the job', () => {
-    const arrival = fc.tuple(fc.constantFrom(...Object.values(receive)), fc.integer({ min: 1, max: LIFE.length }));
+    const arrival = fc.tuple(
+      fc.constantFrom(...Object.values(receive)),
+      fc.integer({ min: 1, max: LIFE.length }),
+    );
     fc.assert(
       fc.property(fc.array(arrival, { maxLength: 12 }), (arrivals) => {
         let held = receive.detail({}, 1);
@@ -75,7 +85,8 @@ describe('the copies of a request', () => {
         for (const [deliver, version] of arrivals) {
           held = deliver(held, version);
           highest = Math.max(highest, version);
-          for (const copy of copies(held)) expect(copy).toMatchObject({ version: highest, status: statusAt(highest) });
+          for (const copy of copies(held))
+            expect(copy).toMatchObject({ version: highest, status: statusAt(highest) });
           expect(PHONES.test(JSON.stringify(held))).toBe(highest < LIFE.length);
         }
       }),

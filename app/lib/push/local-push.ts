@@ -48,6 +48,10 @@ export const localPush: PushGateway = {
       );
 
     if (useSocketReady.getState()) void catchUp();
-    return stopAll(onSocket('notification', receive), eventsMissed.listen(catchUp), () => (listening = false));
+    return stopAll(
+      onSocket('notification', receive),
+      eventsMissed.listen(catchUp),
+      () => (listening = false),
+    );
   },
 };
