@@ -70,6 +70,26 @@ CREATE TABLE "subscriptions" (
 	"first_paid_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "call_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "call_requests_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"phone" text NOT NULL,
+	"topic" text NOT NULL,
+	"note" text,
+	"status" text NOT NULL,
+	"priority" boolean NOT NULL,
+	"request_id" uuid,
+	"withdrawn" boolean DEFAULT false NOT NULL,
+	"operator_id" uuid,
+	"operator_note" text,
+	"idempotency_key" text,
+	"body_fingerprint" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"claimed_at" timestamp (3) with time zone,
+	"handled_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "installation" (
 	"id" integer PRIMARY KEY DEFAULT 1 NOT NULL,
 	"mode" text NOT NULL
@@ -122,6 +142,7 @@ CREATE TABLE "notifications" (
 	"request_id" uuid,
 	"call_id" uuid,
 	"read" boolean DEFAULT false NOT NULL,
+	"shown" boolean DEFAULT false NOT NULL,
 	"text_due_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -247,6 +268,8 @@ ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_user_id_profiles_id_fk" 
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_requests" ADD CONSTRAINT "call_requests_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_requests" ADD CONSTRAINT "call_requests_request_id_service_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."service_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mechanics" ADD CONSTRAINT "mechanics_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mechanics" ADD CONSTRAINT "mechanics_region_id_regions_id_fk" FOREIGN KEY ("region_id") REFERENCES "public"."regions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -270,6 +293,10 @@ CREATE INDEX "chat_threads_by_user" ON "chat_threads" USING btree ("user_id","se
 CREATE INDEX "sessions_phone_index" ON "sessions" USING btree ("phone");--> statement-breakpoint
 CREATE INDEX "sessions_refreshed_at_index" ON "sessions" USING btree ("refreshed_at");--> statement-breakpoint
 CREATE INDEX "receipts_by_user" ON "receipts" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_pending_call" ON "call_requests" USING btree ("user_id") WHERE status = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "one_call_per_key" ON "call_requests" USING btree ("user_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
+CREATE INDEX "calls_by_user" ON "call_requests" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "handled_calls" ON "call_requests" USING btree ("handled_at","seq") WHERE handled_at is not null;--> statement-breakpoint
 CREATE INDEX "mechanics_region_id_index" ON "mechanics" USING btree ("region_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_seq_index" ON "notifications" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "notifications_text_due_at_index" ON "notifications" USING btree ("text_due_at") WHERE text_due_at is not null;--> statement-breakpoint
