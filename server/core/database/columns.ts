@@ -1,16 +1,28 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { bigint, timestamp, uuid } from 'drizzle-orm/pg-core';
-
-const idColumn = () => uuid().primaryKey().defaultRandom();
-const timeColumn = () => timestamp({ withTimezone: true, precision: 3 });
-const sequenceColumn = () => bigint({ mode: 'number' }).generatedAlwaysAsIdentity();
+import {
+  sql,
+  type HasDefault,
+  type IsIdentity,
+  type IsPrimaryKey,
+  type NotNull,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import {
+  bigint,
+  timestamp,
+  uuid,
+  type PgBigInt53BuilderInitial,
+  type PgTimestampBuilderInitial,
+  type PgUUIDBuilderInitial,
+} from 'drizzle-orm/pg-core';
 
 export const column = {
-  id: idColumn,
+  id: (): HasDefault<IsPrimaryKey<NotNull<PgUUIDBuilderInitial<''>>>> => uuid().primaryKey().defaultRandom(),
   /** Has no default: business time comes from the injected clock. */
-  time: timeColumn,
+  time: (): PgTimestampBuilderInitial<''> => timestamp({ withTimezone: true, precision: 3 }),
   /** The order of insertion. Lists page by it, since times tie and the demo's clock can go back. */
-  seq: sequenceColumn,
+  seq: (): IsIdentity<PgBigInt53BuilderInitial<''>, 'always'> =>
+    bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
 };
 
 /** A list of the code's own constants as SQL, for index conditions, which take no parameters. */
