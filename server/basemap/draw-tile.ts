@@ -4,7 +4,7 @@ import { landColors, onTile, TILE_PX, type MapTheme, type Tile } from '@shared/m
 import { boxAround, type Box } from '@shared/rules/box';
 import { streetClasses, type StreetClass } from '../routing/street-table';
 import type { Streets } from '../routing/streets';
-import type { Atlas } from './atlas';
+import type { PlaceNames } from './place-names';
 import { drawLabels } from './label';
 import { palettes, type Palette } from './palette';
 import { layOutStreets } from './street-labels';
@@ -27,9 +27,9 @@ function boxOf({ zoom, x, y }: Tile, marginM = 0): Box {
   return boxAround([corner(-BLEED_PX), corner(TILE_PX + BLEED_PX)], marginM);
 }
 
-function drawTowns(tile: Tile, atlas: Atlas, { town }: Palette): string {
+function drawTowns(tile: Tile, places: PlaceNames, { town }: Palette): string {
   if (tile.zoom < TOWNS_FROM_ZOOM) return '';
-  const washes = atlas.placesIn(boxOf(tile, TOWN_RADIUS_M)).map((place) => {
+  const washes = places.placesIn(boxOf(tile, TOWN_RADIUS_M)).map((place) => {
     const { x, y } = onTile(place, tile);
     const radius = TOWN_RADIUS_M / metresPerPixel({ centre: place, zoom: tile.zoom });
     return `<circle cx="${tenths(x)}" cy="${tenths(y)}" r="${tenths(radius)}"/>`;
@@ -44,7 +44,12 @@ function drawGrid({ grid }: Palette): string {
   return stroke(lines.map((at) => `M${at} 0V${TILE_PX}M0 ${at}H${TILE_PX}`).join(''), grid, 1);
 }
 
-export function drawTile(tile: Tile, theme: MapTheme, atlas: Atlas, roads: Streets | undefined): string {
+export function drawTile(
+  tile: Tile,
+  theme: MapTheme,
+  places: PlaceNames,
+  roads: Streets | undefined,
+): string {
   const [palette, land] = [palettes[theme], landColors[theme]];
   const layers = streetClasses
     .filter((streetClass) => tile.zoom >= STREET_STYLES[streetClass].fromZoom)
@@ -64,7 +69,7 @@ export function drawTile(tile: Tile, theme: MapTheme, atlas: Atlas, roads: Stree
       };
     });
 
-  const placeLabels = atlas.labelsOn(tile);
+  const placeLabels = places.labelsOn(tile);
   const streetLabels = layOutStreets(
     layers.flatMap(({ named }) => named),
     placeLabels,
@@ -72,7 +77,7 @@ export function drawTile(tile: Tile, theme: MapTheme, atlas: Atlas, roads: Stree
   return tileSvg(
     [
       `<rect width="${TILE_PX}" height="${TILE_PX}" fill="${land}"/>`,
-      drawTowns(tile, atlas, palette),
+      drawTowns(tile, places, palette),
       layers.some(({ data }) => data) ? '' : drawGrid(palette),
       // All casings go beneath all fills, so that streets join at junctions.
       ...layers.map(({ data, casing, width }) => (width < 2 ? '' : stroke(data, casing, width + CASING_PX))),

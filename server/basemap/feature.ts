@@ -5,8 +5,9 @@ import pLimit from 'p-limit';
 import type { basemapRoutes } from '@shared/api/routing';
 import type { MapTheme, Tile } from '@shared/map/tiles';
 import type { Handlers } from '../core/http/handlers';
+import type { Coverage } from '../coverage/coverage';
 import type { Roads } from '../routing/roads';
-import { openAtlas, type Atlas, type Place } from './atlas';
+import { openPlaceNames, type PlaceNames } from './place-names';
 import { drawTile } from './draw-tile';
 
 /** Raise this when the drawing changes, since phones keep a version's tiles for good. */
@@ -18,7 +19,7 @@ export function basemapFeature({
   coverage,
 }: {
   roads: Roads;
-  coverage: { localities: () => readonly Place[] };
+  coverage: Coverage;
 }): Handlers<typeof basemapRoutes> {
   const zipped = new LRUCache<string, Buffer>({
     maxSize: CACHE_BYTES,
@@ -26,13 +27,15 @@ export function basemapFeature({
   });
   const oneAtATime = pLimit(1);
 
-  let atlas = openAtlas(coverage.localities());
-  function currentAtlas(): Atlas {
-    if (atlas.places !== coverage.localities()) atlas = openAtlas(coverage.localities());
-    return atlas;
+  let held: { version: string; names: PlaceNames } | undefined;
+  function placeNames(): PlaceNames {
+    const version = coverage.version();
+    if (held?.version !== version)
+      held = { version, names: openPlaceNames(coverage.localitiesIn([-180, -90, 180, 90])) };
+    return held.names;
   }
 
-  const currentVersion = (): string => `${STYLE}-${roads.version() ?? 'bare'}-${currentAtlas().version}`;
+  const currentVersion = (): string => `${STYLE}-${roads.version() ?? 'bare'}-${placeNames().version}`;
 
   const keyOf = ({ zoom, x, y }: Tile, theme: MapTheme): string =>
     `${currentVersion()} ${theme} ${zoom} ${x} ${y}`;
@@ -42,7 +45,7 @@ export function basemapFeature({
     oneAtATime(async () => {
       await setImmediate();
       const key = keyOf(tile, theme);
-      const body = zipped.get(key) ?? gzipSync(drawTile(tile, theme, currentAtlas(), roads.streets()));
+      const body = zipped.get(key) ?? gzipSync(drawTile(tile, theme, placeNames(), roads.streets()));
       zipped.set(key, body);
       return body;
     });

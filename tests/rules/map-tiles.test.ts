@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { toPoint } from '@shared/map/projection';
 import { TILE_PX, tilesInView, type Tile } from '@shared/map/tiles';
-import { openAtlas, type Place } from '../../server/basemap/atlas';
+import { openPlaceNames, type Place } from '../../server/basemap/place-names';
 import { drawTile } from '../../server/basemap/draw-tile';
 import { widthOf } from '../../server/basemap/label';
 import { palettes } from '../../server/basemap/palette';
@@ -24,7 +24,8 @@ const streets = openStreets(
 const middle = junction(10, 10);
 const tileAt = (zoom: number): Tile =>
   tilesInView({ centre: middle, zoom }, { width: 0, height: 0 }, zoom)[0]!;
-const draw = (tile: Tile, places: Place[] = []): string => drawTile(tile, 'dark', openAtlas(places), streets);
+const draw = (tile: Tile, places: Place[] = []): string =>
+  drawTile(tile, 'dark', openPlaceNames(places), streets);
 const parse = (svg: string) =>
   new DOMParser({ onError: onErrorStopParsing }).parseFromString(svg, 'image/svg+xml');
 const namesOn = (svg: string) => [
@@ -43,9 +44,7 @@ test('main roads show from afar, lanes closer, and their names closer still', ()
 });
 
 test('a name is text, whatever it holds', () => {
-  const svg = draw(tileAt(13), [
-    { ...middle, source: 'known' as const, name: '</text><script>a&b"\u0000\uffff' },
-  ]);
+  const svg = draw(tileAt(13), [{ ...middle, rank: 1, name: '</text><script>a&b"\u0000\uffff' }]);
   expect(namesOn(svg)).toEqual(['</text><script>a&b"']);
   expect(parse(svg).getElementsByTagName('script')).toHaveLength(0);
 });
@@ -55,7 +54,7 @@ test('a name on a tile’s edge is drawn by the tiles on both sides', () => {
   const place = {
     ...toPoint({ x: tile.x * TILE_PX, y: (tile.y + 0.5) * TILE_PX }, 13),
     name: 'कोथरूड',
-    source: 'known' as const,
+    rank: 1,
   };
   expect(namesOn(draw(tile, [place]))).toEqual(['कोथरूड']);
   expect(namesOn(draw({ ...tile, x: tile.x - 1 }, [place]))).toEqual(['कोथरूड']);
@@ -63,11 +62,11 @@ test('a name on a tile’s edge is drawn by the tiles on both sides', () => {
 
 test('a locality wins its room from a ward', () => {
   const places = [
-    { ...middle, name: 'Ward 7', source: 'ward' as const },
-    { ...middle, name: 'Deccan', source: 'known' as const },
+    { ...middle, name: 'Ward 7', rank: 2 },
+    { ...middle, name: 'Deccan', rank: 1 },
   ];
   expect(
-    openAtlas(places)
+    openPlaceNames(places)
       .labelsOn(tileAt(14))
       .map(({ text }) => text),
   ).toEqual(['Deccan']);
@@ -76,14 +75,14 @@ test('a locality wins its room from a ward', () => {
 test('no two place names overlap', () => {
   const step = fc.integer({ min: 0, max: 400 }).map((steps) => steps / 20);
   const place = fc
-    .tuple(step, step, fc.stringMatching(/^[A-Za-z]{3,20}$/), fc.constantFrom('town', 'known', 'ward'))
-    .map(([row, column, name, source]) => ({ ...junction(row, column), name, source }));
+    .tuple(step, step, fc.stringMatching(/^[A-Za-z]{3,20}$/), fc.integer({ min: 0, max: 2 }))
+    .map(([row, column, name, rank]) => ({ ...junction(row, column), name, rank }));
   fc.assert(
     fc.property(
       fc.array(place, { maxLength: 80, size: 'max' }),
       fc.constantFrom(12, 13, 14.5),
       (places, zoom) => {
-        const labels = openAtlas(places).labelsOn(tileAt(zoom));
+        const labels = openPlaceNames(places).labelsOn(tileAt(zoom));
         return labels.every((a) =>
           labels.every(
             (b) =>

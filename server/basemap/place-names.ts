@@ -7,40 +7,39 @@ import { createLabelRoom, shortened, widthOf, type Label } from './label';
 
 export interface Place extends Point {
   name: string;
-  source: keyof typeof STYLES;
+  /** 0 is a town, 1 a well-known locality, 2 a ward. Where names compete for room, the lower wins. */
+  rank: number;
 }
 
 /** One set of named places, ready to draw. */
-export interface Atlas {
-  places: readonly Place[];
+export interface PlaceNames {
   /** The same on every instance that holds the same places. */
   version: string;
   placesIn(box: Box): Place[];
   labelsOn(tile: Tile): Label[];
 }
 
-/** Where names compete for room, the lower rank wins. */
-const STYLES = {
-  town: { rank: 0, fromZoom: 0, toZoom: 12.5, fontPx: 15, bold: true },
-  known: { rank: 1, fromZoom: 10.5, toZoom: Infinity, fontPx: 12, bold: true },
-  ward: { rank: 2, fromZoom: 13, toZoom: Infinity, fontPx: 12, bold: false },
-};
+const STYLE_OF_RANK = [
+  { fromZoom: 0, toZoom: 12.5, fontPx: 15, bold: true },
+  { fromZoom: 10.5, toZoom: Infinity, fontPx: 12, bold: true },
+  { fromZoom: 13, toZoom: Infinity, fontPx: 12, bold: false },
+];
 
 /** Lays out the whole world at once, so that neighbouring tiles agree on a name that crosses their edge. */
 const layOut = (ranked: readonly Place[], zoom: number): Label[] =>
   ranked
     .flatMap((place) => {
-      const { fromZoom, toZoom, fontPx, bold } = STYLES[place.source];
-      if (zoom < fromZoom || zoom > toZoom) return [];
+      const style = STYLE_OF_RANK[place.rank];
+      if (!style || zoom < style.fromZoom || zoom > style.toZoom) return [];
+      const { fontPx, bold } = style;
       return { text: shortened(place.name), at: toPixel(place, zoom), angle: 0, fontPx, bold };
     })
     .filter(createLabelRoom());
 
-export function openAtlas(places: readonly Place[]): Atlas {
-  const ranked = places.toSorted((a, b) => STYLES[a.source].rank - STYLES[b.source].rank);
+export function openPlaceNames(places: readonly Place[]): PlaceNames {
+  const ranked = places.toSorted((a, b) => a.rank - b.rank);
   const layouts = new Map<number, Label[]>();
   return {
-    places,
     version: createHash('sha256').update(JSON.stringify(ranked)).digest('hex').slice(0, 8),
 
     placesIn: ({ west, south, east, north }) =>
