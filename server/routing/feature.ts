@@ -22,9 +22,8 @@ export function routingFeature({
     return travel.journey({ lat: fromLat, lng: fromLng }, to, coverage.regionAt(to)?.id);
   }
 
-  const places: never[] = [];
   return {
-    ...basemapFeature({ roads, coverage: { localities: () => places } }),
+    ...basemapFeature({ roads, coverage }),
 
     async 'GET /eta'({ query }) {
       const { etaMin, source } = await journey(query);
