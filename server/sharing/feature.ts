@@ -6,7 +6,7 @@ import type { Core } from '../core/core';
 import { conflict, found } from '../core/errors';
 import type { Handlers } from '../core/http/handlers';
 import { keyedHash } from '../core/keyed-hash';
-import { profileFields } from '../profiles/profiles';
+import { toProfile } from '../profiles/profiles';
 import { profiles } from '../profiles/tables';
 import type { RequestReader } from '../requests/reader';
 import { serviceRequests } from '../requests/tables';
@@ -50,12 +50,12 @@ export function sharingFeature({ db, config, clock, reader }: Core & { reader: R
 
     async 'GET /track/:token'({ params, language }) {
       const [link] = await db
-        .select({ requestId: familyLinks.requestId, customer: profileFields })
+        .select({ requestId: familyLinks.requestId, customer: profiles })
         .from(familyLinks)
         .innerJoin(serviceRequests, eq(serviceRequests.id, familyLinks.requestId))
         .innerJoin(profiles, eq(profiles.id, serviceRequests.customerId))
         .where(eq(familyLinks.tokenHash, hashOf(params.token)));
-      const request = link && (await reader.read(link.requestId, link.customer));
+      const request = link && (await reader.read(link.requestId, toProfile(link.customer)));
       return request && isOpen(request.status) ? trackingPage(language, request, clock.now()) : endedPage(language);
     },
   };
