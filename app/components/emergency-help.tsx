@@ -15,7 +15,11 @@ const texts = phrases({
   emergency: { en: 'Call 112', mr: '112 वर कॉल करा', hi: '112 पर कॉल करें' },
   emergencyFor: { en: 'Police, ambulance, fire', mr: 'पोलीस, रुग्णवाहिका, अग्निशमन', hi: 'पुलिस, एम्बुलेंस, दमकल' },
   highway: { en: 'Call 1033', mr: '1033 वर कॉल करा', hi: '1033 पर कॉल करें' },
-  highwayFor: { en: 'Help on national highways', mr: 'राष्ट्रीय महामार्गांवर मदत', hi: 'राष्ट्रीय राजमार्गों पर मदद' },
+  highwayFor: {
+    en: 'Help on national highways',
+    mr: 'राष्ट्रीय महामार्गांवर मदत',
+    hi: 'राष्ट्रीय राजमार्गों पर मदद',
+  },
   support: { en: 'Call support', mr: 'सपोर्टला कॉल करा', hi: 'सपोर्ट को कॉल करें' },
   share: { en: 'Share my coordinates', mr: 'माझे ठिकाण शेअर करा', hi: 'मेरी लोकेशन शेयर करें' },
   shareHint: { en: 'By SMS or any app', mr: 'SMS किंवा कोणत्याही ॲपने', hi: 'SMS या किसी भी ऐप से' },
@@ -51,7 +55,9 @@ function ShareCoordinates({ point }: { point?: Point }): ReactNode {
   const known = point ?? (located?.ok ? located.fix : undefined);
   const hint = located?.ok === false ? texts[located.reason] : texts.shareHint;
   const subtitle = known ? formatCoordinates(known) : say(share.pending ? texts.locating : hint);
-  return <Row icon="share-location" tone="blue" title={say(texts.share)} subtitle={subtitle} onPress={share.run} />;
+  return (
+    <Row icon="share-location" tone="blue" title={say(texts.share)} subtitle={subtitle} onPress={share.run} />
+  );
 }
 
 /** Ways to get help that need neither a sign-in nor data. Without `point`, it shares the device's position. */
@@ -60,10 +66,28 @@ export function EmergencyHelp({ point }: { point?: Point }): ReactNode {
   const support = useService().data?.supportPhone;
   return (
     <RowGroup>
-      <Row icon="emergency" tone="red" title={say(texts.emergency)} subtitle={say(texts.emergencyFor)} onPress={() => dial('112')} />
-      <Row icon="add-road" tone="amber" title={say(texts.highway)} subtitle={say(texts.highwayFor)} onPress={() => dial('1033')} />
+      <Row
+        icon="emergency"
+        tone="red"
+        title={say(texts.emergency)}
+        subtitle={say(texts.emergencyFor)}
+        onPress={() => dial('112')}
+      />
+      <Row
+        icon="add-road"
+        tone="amber"
+        title={say(texts.highway)}
+        subtitle={say(texts.highwayFor)}
+        onPress={() => dial('1033')}
+      />
       {support ? (
-        <Row icon="support-agent" tone="green" title={say(texts.support)} subtitle={formatPhone(support)} onPress={() => dial(support)} />
+        <Row
+          icon="support-agent"
+          tone="green"
+          title={say(texts.support)}
+          subtitle={formatPhone(support)}
+          onPress={() => dial(support)}
+        />
       ) : null}
       <ShareCoordinates point={point} />
     </RowGroup>

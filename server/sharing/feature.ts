@@ -16,7 +16,12 @@ import { texts } from './texts';
 
 const TOKEN_BYTES = 16;
 
-export function sharingFeature({ db, config, clock, reader }: Core & { reader: RequestReader }): Handlers<typeof sharingRoutes> {
+export function sharingFeature({
+  db,
+  config,
+  clock,
+  reader,
+}: Core & { reader: RequestReader }): Handlers<typeof sharingRoutes> {
   // Hex, since a messaging app may leave a final dash or underscore out of the link.
   const tokenOf = (seed: string): string =>
     Buffer.from(keyedHash(config.secret, 'family-link', seed), 'base64url').toString('hex', 0, TOKEN_BYTES);
@@ -56,7 +61,9 @@ export function sharingFeature({ db, config, clock, reader }: Core & { reader: R
         .innerJoin(profiles, eq(profiles.id, serviceRequests.customerId))
         .where(eq(familyLinks.tokenHash, hashOf(params.token)));
       const request = link && (await reader.read(link.requestId, toProfile(link.customer)));
-      return request && isOpen(request.status) ? trackingPage(language, request, clock.now()) : endedPage(language);
+      return request && isOpen(request.status)
+        ? trackingPage(language, request, clock.now())
+        : endedPage(language);
     },
   };
 }

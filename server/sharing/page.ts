@@ -22,9 +22,12 @@ function mapOf(language: Language, request: RequestDetail, now: number): Html {
   const { position } = request;
   const camera = fitCamera(position ? [request, position] : [request], NARROWEST_MAP);
   const middle = toPixel(camera.centre, camera.zoom);
-  const placed = ({ x, y }: Pixel): string => `margin:${Math.round(y - middle.y)}px 0 0 ${Math.round(x - middle.x)}px`;
+  const placed = ({ x, y }: Pixel): string =>
+    `margin:${Math.round(y - middle.y)}px 0 0 ${Math.round(x - middle.x)}px`;
   const tiles = tilesInView(camera, WIDEST_MAP, camera.zoom).map(
-    (tile) => markup`<picture><source media="(prefers-color-scheme:dark)" srcset="${tileUrl(tile, 'dark', '')}">
+    (
+      tile,
+    ) => markup`<picture><source media="(prefers-color-scheme:dark)" srcset="${tileUrl(tile, 'dark', '')}">
 <img alt="" src="${tileUrl(tile, 'light', '')}" width="${TILE_PX}" height="${TILE_PX}" style="${placed({ x: tile.x * TILE_PX, y: tile.y * TILE_PX })}"></picture>`,
   );
   const mechanic =
@@ -34,8 +37,13 @@ function mapOf(language: Language, request: RequestDetail, now: number): Html {
 <span style="${placed(toPixel(request, camera.zoom))}"></span>${mechanic}</div>`;
 }
 
-function statusOf(language: Language, { status, position, etaMin, etaSource }: RequestDetail, now: number): Html {
-  const arrival = status === 'en_route' && describeEta(language, position && { at: position.at, etaMin, etaSource }, now);
+function statusOf(
+  language: Language,
+  { status, position, etaMin, etaSource }: RequestDetail,
+  now: number,
+): Html {
+  const arrival =
+    status === 'en_route' && describeEta(language, position && { at: position.at, etaMin, etaSource }, now);
   return markup`<section><h2>${say(language, progressNames[status])}</h2>${arrival && markup`<b>${arrival.eta}</b><p>${arrival.note}</p>`}</section>`;
 }
 
@@ -45,9 +53,12 @@ function statusOf(language: Language, { status, position, etaMin, etaSource }: R
  */
 export function trackingPage(language: Language, request: RequestDetail, now: number): Download {
   const { customer, mechanic, vehicle, category, address, events } = request;
-  const mechanicName = mechanic?.verified ? say(language, texts.verified, { name: mechanic.name }) : mechanic?.name;
+  const mechanicName = mechanic?.verified
+    ? say(language, texts.verified, { name: mechanic.name })
+    : mechanic?.name;
   const steps = events.map(
-    ({ status, at }) => markup`<li>${say(language, statusNames[status])} <time>${formatTime(language, Date.parse(at))}</time></li>`,
+    ({ status, at }) =>
+      markup`<li>${say(language, statusNames[status])} <time>${formatTime(language, Date.parse(at))}</time></li>`,
   );
   const content = markup`<h1>${say(language, texts.helpFor, { name: customer?.name.split(' ')[0] ?? '' })}</h1>
 ${statusOf(language, request, now)}${mapOf(language, request, now)}
@@ -60,4 +71,8 @@ ${mechanicName && markup`<dt style="--dot:#0B60EB">${say(language, texts.mechani
 
 /** The same for a link that has ended, was revoked or never was, so that it tells a guesser nothing. */
 export const endedPage = (language: Language): Download =>
-  documentOf(language, 404, markup`<h1>${say(language, texts.ended)}</h1><p>${say(language, texts.endedWhy)}</p>`);
+  documentOf(
+    language,
+    404,
+    markup`<h1>${say(language, texts.ended)}</h1><p>${say(language, texts.endedWhy)}</p>`,
+  );

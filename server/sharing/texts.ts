@@ -8,7 +8,11 @@ export const texts = phrases({
   },
   title: { en: 'Roadside help', mr: 'रस्त्यावरील मदत', hi: 'रोडसाइड मदद' },
   helpFor: { en: 'Roadside help for {name}', mr: '{name} यांच्यासाठी मदत', hi: '{name} के लिए मदद' },
-  map: { en: 'Map of the breakdown and the mechanic', mr: 'बिघाडाचे ठिकाण आणि मेकॅनिक यांचा नकाशा', hi: 'ख़राबी की जगह और मैकेनिक का नक्शा' },
+  map: {
+    en: 'Map of the breakdown and the mechanic',
+    mr: 'बिघाडाचे ठिकाण आणि मेकॅनिक यांचा नकाशा',
+    hi: 'ख़राबी की जगह और मैकेनिक का नक्शा',
+  },
   place: { en: 'Breakdown', mr: 'बिघाडाचे ठिकाण', hi: 'ख़राबी की जगह' },
   mechanic: { en: 'Mechanic', mr: 'मेकॅनिक', hi: 'मैकेनिक' },
   verified: { en: '{name} (verified)', mr: '{name} (पडताळलेले)', hi: '{name} (सत्यापित)' },

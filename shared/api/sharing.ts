@@ -6,7 +6,11 @@ const familyLink = z.object({
 });
 
 export const sharingRoutes = routeTable({
-  'GET /requests/:id/link': { summary: 'The request’s tracking link', access: ['customer'], reply: familyLink },
+  'GET /requests/:id/link': {
+    summary: 'The request’s tracking link',
+    access: ['customer'],
+    reply: familyLink,
+  },
   'POST /requests/:id/link': {
     summary: 'Make a tracking link for family, or get the one that exists',
     access: ['customer'],

@@ -25,7 +25,11 @@ const texts = phrases({
   },
   minutes: { en: 'ETA {minutes} min', mr: '{minutes} मिनिटांत पोहोचतील', hi: '{minutes} मिनट में पहुँचेंगे' },
   road: { en: 'By road, around {time}', mr: 'रस्त्याने, सुमारे {time}', hi: 'सड़क से, लगभग {time}' },
-  fallback: { en: 'Rough estimate, around {time}', mr: 'ढोबळ अंदाज, सुमारे {time}', hi: 'मोटा अनुमान, लगभग {time}' },
+  fallback: {
+    en: 'Rough estimate, around {time}',
+    mr: 'ढोबळ अंदाज, सुमारे {time}',
+    hi: 'मोटा अनुमान, लगभग {time}',
+  },
   lastExpected: { en: 'Last expected at {time}', mr: 'शेवटचा अंदाज: {time}', hi: 'पिछला अनुमान: {time}' },
   silent: {
     en: 'Position is {minutes} min old. The mechanic may have no signal, or be using a maps app.',
@@ -41,7 +45,11 @@ export interface Sighting {
 }
 
 /** Words an ETA with no more certainty than it has: none without a position, and no countdown from an old one. */
-export function describeEta(language: Language, sighting: Sighting | null, now: number): { eta?: string; note: string } {
+export function describeEta(
+  language: Language,
+  sighting: Sighting | null,
+  now: number,
+): { eta?: string; note: string } {
   if (!sighting || sighting.etaMin === null) return { note: say(language, texts.noPosition) };
   const at = Date.parse(sighting.at);
   const minutes = Math.max(1, sighting.etaMin);
@@ -52,5 +60,8 @@ export function describeEta(language: Language, sighting: Sighting | null, now: 
       note: say(language, texts.silent, { minutes: Math.floor((now - at) / MINUTE_MS) }),
     };
   }
-  return { eta: say(language, texts.minutes, { minutes }), note: say(language, texts[sighting.etaSource ?? 'fallback'], { time }) };
+  return {
+    eta: say(language, texts.minutes, { minutes }),
+    note: say(language, texts[sighting.etaSource ?? 'fallback'], { time }),
+  };
 }

@@ -13,8 +13,14 @@ async function visit(path: string, language = 'en') {
 }
 
 test('a link shows the job without a sign-in, and with no phone number, plate or reference', async () => {
-  const [customer, mechanic] = await Promise.all([server.customer({ name: 'Sample Rider' }), server.mechanic()]);
-  const request = await customer.ask({ address: 'FC Road, Pune 411004, ring 98220 12345', landmark: 'Call 9822054321' });
+  const [customer, mechanic] = await Promise.all([
+    server.customer({ name: 'Sample Rider' }),
+    server.mechanic(),
+  ]);
+  const request = await customer.ask({
+    address: 'FC Road, Pune 411004, ring 98220 12345',
+    landmark: 'Call 9822054321',
+  });
   await server.assign(request, mechanic);
   const { status, headers, page } = await visit(await share(customer, request));
 
@@ -22,7 +28,14 @@ test('a link shows the job without a sign-in, and with no phone number, plate or
   expect(page).toContain('Roadside help for Sample<');
   expect(page).toContain('Test Mechanic (verified)');
   expect(page).toContain('FC Road, Pune 411004');
-  for (const secret of [customer.phone.slice(3), mechanic.phone.slice(3), '98220', 'MH12AB1234', request.ref, request.id])
+  for (const secret of [
+    customer.phone.slice(3),
+    mechanic.phone.slice(3),
+    '98220',
+    'MH12AB1234',
+    request.ref,
+    request.id,
+  ])
     expect(page).not.toContain(secret);
   expect(page.length).toBeLessThan(8000);
   expect(headers.get('cache-control')).toBe('no-store');
@@ -73,14 +86,21 @@ test('a revoked link stays dead when a new one is made, and looks like one that 
   expect((await visit(second)).status).toBe(200);
   const dead = await visit(first);
   expect(dead.status).toBe(404);
-  for (const token of ['0'.repeat(32), 'मदत', '%00']) expect((await visit(`/track/${token}`)).page).toBe(dead.page);
+  for (const token of ['0'.repeat(32), 'मदत', '%00'])
+    expect((await visit(`/track/${token}`)).page).toBe(dead.page);
 });
 
 test.each(['completed', 'cancelled'] as const)('the link dies when the job is %s', async (status) => {
   const { customer, mechanic, request } = await server.job(status === 'completed' ? 'arrived' : 'assigned');
   const path = await share(customer, request);
-  await (status === 'completed' ? mechanic : customer).call('POST /requests/:id/status', { params: request, body: { status } });
-  expect(await visit(path)).toMatchObject({ status: 404, page: expect.stringContaining('This link has ended') });
+  await (status === 'completed' ? mechanic : customer).call('POST /requests/:id/status', {
+    params: request,
+    body: { status },
+  });
+  expect(await visit(path)).toMatchObject({
+    status: 404,
+    page: expect.stringContaining('This link has ended'),
+  });
   expect((await customer.attempt('POST /requests/:id/link', { params: request })).status).toBe(409);
 });
 
@@ -89,7 +109,8 @@ test('only the request’s customer can make, read or revoke its link', async ()
   const stranger = await server.customer();
   const path = await share(customer, request);
   for (const method of ['GET', 'POST', 'DELETE']) {
-    const statusFor = async (person: Person) => (await person.attempt(`${method} /requests/:id/link`, { params: request })).status;
+    const statusFor = async (person: Person) =>
+      (await person.attempt(`${method} /requests/:id/link`, { params: request })).status;
     expect([await statusFor(stranger), await statusFor(mechanic)]).toEqual([404, 403]);
   }
   expect((await visit(path)).status).toBe(200);

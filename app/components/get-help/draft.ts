@@ -42,6 +42,7 @@ export async function readDraft(): Promise<Draft | null> {
   return stored && Date.now() - stored.savedAt < LIFETIME_MS ? stored.draft : null;
 }
 
-export const saveDraft = (draft: Draft): Promise<void> => writeForAccount(NAME, { draft, savedAt: Date.now() });
+export const saveDraft = (draft: Draft): Promise<void> =>
+  writeForAccount(NAME, { draft, savedAt: Date.now() });
 
 export const discardDraft = (): Promise<void> => writeForAccount(NAME, undefined);

@@ -18,7 +18,8 @@ export function ProblemStep({ draft: { category, description }, incomplete, chan
   const choose = (option: Category): void =>
     change({ category: option, description: isOwn ? description : say(suggestions[option][0]) });
   const write = (phrase: string): void => {
-    if (!description.includes(phrase)) change({ description: isOwn ? `${description.trim()}\n${phrase}` : phrase });
+    if (!description.includes(phrase))
+      change({ description: isOwn ? `${description.trim()}\n${phrase}` : phrase });
   };
 
   return (

@@ -29,4 +29,5 @@ export const suggestions: Readonly<Record<Category, readonly [Phrase, ...Phrase[
 
 /** Whether a description holds none of the customer's own words, and so may be replaced. */
 export const isSuggested = (description: string): boolean =>
-  description.trim() === '' || Object.values(texts).some((phrase) => Object.values<string>(phrase).includes(description));
+  description.trim() === '' ||
+  Object.values(texts).some((phrase) => Object.values<string>(phrase).includes(description));

@@ -4,7 +4,11 @@ export const helpTexts = phrases({
   vehicle: { en: 'Vehicle', mr: 'वाहन', hi: 'वाहन' },
   problem: { en: 'Problem', mr: 'अडचण', hi: 'समस्या' },
   place: { en: 'Location', mr: 'ठिकाण', hi: 'जगह' },
-  askVehicle: { en: 'Which vehicle needs help?', mr: 'कोणत्या वाहनाला मदत हवी?', hi: 'किस वाहन को मदद चाहिए?' },
+  askVehicle: {
+    en: 'Which vehicle needs help?',
+    mr: 'कोणत्या वाहनाला मदत हवी?',
+    hi: 'किस वाहन को मदद चाहिए?',
+  },
   askProblem: { en: 'What is wrong?', mr: 'काय बिघडले आहे?', hi: 'क्या ख़राबी है?' },
   askPlace: { en: 'Where are you?', mr: 'तुम्ही कुठे आहात?', hi: 'आप कहाँ हैं?' },
   another: { en: 'Add another vehicle', mr: 'दुसरे वाहन जोडा', hi: 'दूसरा वाहन जोड़ें' },

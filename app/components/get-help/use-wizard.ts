@@ -47,7 +47,8 @@ export function useWizard(start: Draft): Wizard {
   const chosen = vehicles.items.find(({ id }) => id === draft.vehicleId);
   const isGone = vehicles.data && !chosen && draft.vehicleId === start.vehicleId;
   const step = isGone ? 'vehicle' : draft.step;
-  const vehicle = chosen ?? (vehicles.items.length === 1 && step === 'vehicle' ? vehicles.items[0] : undefined);
+  const vehicle =
+    chosen ?? (vehicles.items.length === 1 && step === 'vehicle' ? vehicles.items[0] : undefined);
 
   const submit = useAction(async () => {
     const { vehicleId, category, description, landmark } = draft;
@@ -103,7 +104,8 @@ export function useWizard(start: Draft): Wizard {
 
   function proceed(): void {
     if (step === 'vehicle' && vehicle) change({ vehicleId: vehicle.id, step: 'problem' });
-    else if (step === 'problem' && draft.category && checkDescription(draft.description).ok) change({ step: 'place' });
+    else if (step === 'problem' && draft.category && checkDescription(draft.description).ok)
+      change({ step: 'place' });
     else setIncomplete(true);
   }
 

@@ -22,11 +22,18 @@ export function ContinueFooter({ step, draft, incomplete, proceed }: Wizard): Re
   );
 }
 
-export function SubmitFooter({ draft: { category }, vehicle, submit, closed }: Wizard & { closed: boolean }): ReactNode {
+export function SubmitFooter({
+  draft: { category },
+  vehicle,
+  submit,
+  closed,
+}: Wizard & { closed: boolean }): ReactNode {
   const say = useSay();
   const online = useOnline();
   const { error } = submit;
-  const summary = [vehicle && vehicleName(vehicle), category && say(categoryNames[category])].filter(Boolean).join(' · ');
+  const summary = [vehicle && vehicleName(vehicle), category && say(categoryNames[category])]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <>
       {error?.isNetwork ? (
@@ -39,7 +46,12 @@ export function SubmitFooter({ draft: { category }, vehicle, submit, closed }: W
           </Text>
         </>
       )}
-      <Button label={say(texts.submit)} onPress={submit.run} loading={submit.pending} disabled={!online || closed} />
+      <Button
+        label={say(texts.submit)}
+        onPress={submit.run}
+        loading={submit.pending}
+        disabled={!online || closed}
+      />
     </>
   );
 }

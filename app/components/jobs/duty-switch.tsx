@@ -27,7 +27,9 @@ export function DutySwitch(): ReactNode {
           icon="engineering"
           tone={onDuty ? 'green' : 'neutral'}
           title={say(texts.onDuty)}
-          subtitle={onDuty && dutyEndsAt ? say(texts.on, { time: moment(dutyEndsAt) }) : say(texts.off, { region })}
+          subtitle={
+            onDuty && dutyEndsAt ? say(texts.on, { time: moment(dutyEndsAt) }) : say(texts.off, { region })
+          }
           value={onDuty}
           disabled={change.pending}
           onChange={change.run}

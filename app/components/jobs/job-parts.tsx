@@ -20,12 +20,24 @@ import { jobTexts as texts } from './texts';
 export function JobRoute({ job }: { job: ServiceRequest }): ReactNode {
   const say = useSay();
   const fix = useOwnPosition((position) => position.fix);
-  const handOff = (): void => void Linking.openURL(directionsLink(job)).catch(() => toast(say(texts.noMapsApp)));
+  const handOff = (): void =>
+    void Linking.openURL(directionsLink(job)).catch(() => toast(say(texts.noMapsApp)));
   return (
     <>
-      <TripMap breakdown={job} breakdownLabel={say(detailTexts.pin)} mechanic={fix} mechanicLabel={say(texts.you)} />
+      <TripMap
+        breakdown={job}
+        breakdownLabel={say(detailTexts.pin)}
+        mechanic={fix}
+        mechanicLabel={say(texts.you)}
+      />
       <RowGroup>
-        <Row icon="directions" tone="blue" title={say(texts.directions)} subtitle={say(texts.directionsWhy)} onPress={handOff} />
+        <Row
+          icon="directions"
+          tone="blue"
+          title={say(texts.directions)}
+          subtitle={say(texts.directionsWhy)}
+          onPress={handOff}
+        />
       </RowGroup>
     </>
   );

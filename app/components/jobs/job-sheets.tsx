@@ -24,7 +24,12 @@ export function OutcomeSheet({ onDone, onClose }: SheetProps): ReactNode {
     <Sheet visible title={say(texts.askOutcome)} onClose={onClose} footer={footer}>
       <Stack gap="sm" role="radiogroup" aria-label={say(texts.askOutcome)}>
         {outcomes.map((option) => (
-          <OptionRow key={option} title={say(outcomeNames[option])} selected={option === outcome} onPress={() => setOutcome(option)} />
+          <OptionRow
+            key={option}
+            title={say(outcomeNames[option])}
+            selected={option === outcome}
+            onPress={() => setOutcome(option)}
+          />
         ))}
       </Stack>
     </Sheet>
@@ -40,7 +45,12 @@ export function DeclineSheet({ onDone, onClose }: SheetProps): ReactNode {
   const options = Object.values(declineReasons).map((phrase) => ({ value: say(phrase), label: say(phrase) }));
   const decline = (): void => (reason ? onDone({ step: 'requested', reason }) : setTried(true));
   return (
-    <Sheet visible title={say(texts.askReason)} onClose={onClose} footer={<Button variant="danger" label={say(texts.handBack)} onPress={decline} />}>
+    <Sheet
+      visible
+      title={say(texts.askReason)}
+      onClose={onClose}
+      footer={<Button variant="danger" label={say(texts.handBack)} onPress={decline} />}
+    >
       <Chips<string> wrap label={say(texts.askReason)} options={options} value={typed} onChange={setTyped} />
       <TextField
         label={say(texts.ownReason)}

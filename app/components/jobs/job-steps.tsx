@@ -64,8 +64,24 @@ export function JobSteps({ job, underWay, brief }: JobStepsProps): ReactNode {
       ))}
       {(isNew || mayDecline) && (
         <Inline wrap>
-          {isNew && <Button compact variant="secondary" label={say(texts.acknowledged)} onPress={() => done({ step: 'acknowledged' })} style={styles.half} />}
-          {mayDecline && <Button compact variant="secondary" label={say(texts.requested)} onPress={() => setAsking('requested')} style={styles.half} />}
+          {isNew && (
+            <Button
+              compact
+              variant="secondary"
+              label={say(texts.acknowledged)}
+              onPress={() => done({ step: 'acknowledged' })}
+              style={styles.half}
+            />
+          )}
+          {mayDecline && (
+            <Button
+              compact
+              variant="secondary"
+              label={say(texts.requested)}
+              onPress={() => setAsking('requested')}
+              style={styles.half}
+            />
+          )}
         </Inline>
       )}
       {asking === 'completed' && <OutcomeSheet onDone={done} onClose={close} />}

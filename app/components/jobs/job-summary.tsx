@@ -39,7 +39,12 @@ export function JobSummary({ job, brief }: { job: Job; brief?: boolean }): React
   const lines = brief ? 2 : undefined;
   return (
     <Stack gap="sm">
-      <CardHeading icon={categoryIcons[category]} tone={describeStatus(job).tone} title={say(categoryNames[category])} subtitle={describeVehicle(vehicle)}>
+      <CardHeading
+        icon={categoryIcons[category]}
+        tone={describeStatus(job).tone}
+        title={say(categoryNames[category])}
+        subtitle={describeVehicle(vehicle)}
+      >
         {priority && isOpen(status) && <PriorityBadge />}
         <Standing job={job} />
       </CardHeading>

@@ -47,5 +47,11 @@ export function SharingNotice({ enRoute }: { enRoute: boolean }): ReactNode {
   if (denied) return <Banner tone="red" icon="location-off" message={say(dutyTexts.denied)} />;
   if (!located) return <Banner tone="amber" icon="location-searching" message={say(dutyTexts.noFix)} />;
   if (!enRoute) return null;
-  return <Banner tone={connected ? 'green' : 'amber'} icon="share-location" message={say(connected ? dutyTexts.sharing : dutyTexts.paused)} />;
+  return (
+    <Banner
+      tone={connected ? 'green' : 'amber'}
+      icon="share-location"
+      message={say(connected ? dutyTexts.sharing : dutyTexts.paused)}
+    />
+  );
 }

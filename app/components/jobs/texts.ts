@@ -18,16 +18,28 @@ export const jobTexts = phrases({
     mr: 'कॉल केल्यावर ग्राहकाला तुमचा नंबर दिसेल.',
     hi: 'कॉल करने पर ग्राहक को आपका नंबर दिखेगा।',
   },
-  referenceWhy: { en: 'Say it to the customer when you arrive.', mr: 'पोहोचल्यावर ग्राहकाला हा क्रमांक सांगा.', hi: 'पहुँचकर ग्राहक को यह नंबर बताएँ।' },
+  referenceWhy: {
+    en: 'Say it to the customer when you arrive.',
+    mr: 'पोहोचल्यावर ग्राहकाला हा क्रमांक सांगा.',
+    hi: 'पहुँचकर ग्राहक को यह नंबर बताएँ।',
+  },
   directions: { en: 'Open in a maps app', mr: 'नकाशा ॲपमध्ये उघडा', hi: 'मैप ऐप में खोलें' },
   directionsWhy: {
     en: 'Sharing your position pauses until you come back here.',
     mr: 'तुम्ही इथे परत येईपर्यंत तुमचे ठिकाण शेअर होणार नाही.',
     hi: 'यहाँ लौटने तक आपकी लोकेशन शेयर नहीं होगी।',
   },
-  noMapsApp: { en: 'No maps app was found on this phone.', mr: 'या फोनवर नकाशा ॲप सापडले नाही.', hi: 'इस फ़ोन पर कोई मैप ऐप नहीं मिला।' },
+  noMapsApp: {
+    en: 'No maps app was found on this phone.',
+    mr: 'या फोनवर नकाशा ॲप सापडले नाही.',
+    hi: 'इस फ़ोन पर कोई मैप ऐप नहीं मिला।',
+  },
   gone: { en: 'This job is no longer yours', mr: 'हे काम आता तुमच्याकडे नाही', hi: 'यह काम अब आपके पास नहीं है' },
-  cancelled: { en: 'This job was cancelled. Do not go.', mr: 'हे काम रद्द झाले आहे. जाऊ नका.', hi: 'यह काम रद्द हो गया है। न जाएँ।' },
+  cancelled: {
+    en: 'This job was cancelled. Do not go.',
+    mr: 'हे काम रद्द झाले आहे. जाऊ नका.',
+    hi: 'यह काम रद्द हो गया है। न जाएँ।',
+  },
   toJobs: { en: 'Back to Jobs', mr: 'कामांकडे परत', hi: 'काम की सूची पर जाएँ' },
 });
 
@@ -38,7 +50,11 @@ export const stepTexts = phrases({
   in_progress: { en: 'Mark working', mr: 'काम सुरू केले', hi: 'काम शुरू किया' },
   completed: { en: 'Mark completed', mr: 'काम संपवा', hi: 'काम पूरा करें' },
   requested: { en: 'Decline job', mr: 'काम नाकारा', hi: 'काम मना करें' },
-  busy: { en: 'Finish job #{ref} before you set off.', mr: 'निघण्याआधी काम #{ref} संपवा.', hi: 'निकलने से पहले काम #{ref} पूरा करें।' },
+  busy: {
+    en: 'Finish job #{ref} before you set off.',
+    mr: 'निघण्याआधी काम #{ref} संपवा.',
+    hi: 'निकलने से पहले काम #{ref} पूरा करें।',
+  },
   askOutcome: { en: 'How did it end?', mr: 'काम कसे संपले?', hi: 'काम का क्या नतीजा रहा?' },
   close: { en: 'Close job', mr: 'काम बंद करा', hi: 'काम बंद करें' },
   askReason: { en: 'Why can’t you take it?', mr: 'हे काम का घेता येणार नाही?', hi: 'आप यह काम क्यों नहीं ले सकते?' },
@@ -59,7 +75,11 @@ export const tapTexts = phrases({
   acknowledged: { en: 'Acknowledged', mr: 'स्वीकारले', hi: 'स्वीकार किया' },
   requested: { en: 'Declined', mr: 'नाकारले', hi: 'मना किया' },
   cancelled: { en: 'Job #{ref} was cancelled', mr: 'काम #{ref} रद्द झाले', hi: 'काम #{ref} रद्द हो गया' },
-  taken: { en: 'Job #{ref} is no longer yours', mr: 'काम #{ref} आता तुमच्याकडे नाही', hi: 'काम #{ref} अब आपके पास नहीं है' },
+  taken: {
+    en: 'Job #{ref} is no longer yours',
+    mr: 'काम #{ref} आता तुमच्याकडे नाही',
+    hi: 'काम #{ref} अब आपके पास नहीं है',
+  },
   other: { en: 'Job #{ref} was not updated', mr: 'काम #{ref} अपडेट झाले नाही', hi: 'काम #{ref} अपडेट नहीं हुआ' },
   tooLate: {
     en: 'This happened before your update arrived, so it was not recorded.',
@@ -71,8 +91,16 @@ export const tapTexts = phrases({
 
 export const dutyTexts = phrases({
   onDuty: { en: 'On duty', mr: 'ड्युटीवर', hi: 'ड्यूटी पर' },
-  on: { en: 'Dispatch sees your position until {time}.', mr: '{time} पर्यंत ऑपरेटरला तुमचे ठिकाण दिसेल.', hi: '{time} तक ऑपरेटर को आपकी लोकेशन दिखेगी।' },
-  off: { en: 'Switch on to be offered jobs in {region}.', mr: '{region} मधील कामे मिळण्यासाठी सुरू करा.', hi: '{region} में काम पाने के लिए चालू करें।' },
+  on: {
+    en: 'Dispatch sees your position until {time}.',
+    mr: '{time} पर्यंत ऑपरेटरला तुमचे ठिकाण दिसेल.',
+    hi: '{time} तक ऑपरेटर को आपकी लोकेशन दिखेगी।',
+  },
+  off: {
+    en: 'Switch on to be offered jobs in {region}.',
+    mr: '{region} मधील कामे मिळण्यासाठी सुरू करा.',
+    hi: '{region} में काम पाने के लिए चालू करें।',
+  },
   unverified: {
     en: 'An operator must verify you before you can be given jobs.',
     mr: 'कामे मिळण्याआधी ऑपरेटरने तुमची पडताळणी करायला हवी.',

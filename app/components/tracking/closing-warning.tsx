@@ -12,5 +12,7 @@ export function ClosingWarning({ expiresAt }: { expiresAt: string }): ReactNode 
   const moment = useMoment();
   const now = useNow(MINUTE_MS);
   if (isServiceOpen(now) && !isClosingSoon(now)) return null;
-  return <Banner tone="red" icon="schedule" message={say(trackingTexts.closing, { time: moment(expiresAt) })} />;
+  return (
+    <Banner tone="red" icon="schedule" message={say(trackingTexts.closing, { time: moment(expiresAt) })} />
+  );
 }

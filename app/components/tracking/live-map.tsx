@@ -9,5 +9,12 @@ import { TripMap } from './trip-map';
 export function LiveMap({ request }: { request: RequestDetail }): ReactNode {
   const say = useSay();
   const position = useLivePosition(request.id);
-  return <TripMap breakdown={request} breakdownLabel={say(trackingTexts.you)} mechanic={position} mechanicLabel={request.mechanic?.name ?? ''} />;
+  return (
+    <TripMap
+      breakdown={request}
+      breakdownLabel={say(trackingTexts.you)}
+      mechanic={position}
+      mechanicLabel={request.mechanic?.name ?? ''}
+    />
+  );
 }

@@ -12,7 +12,13 @@ import { api } from '@/lib/api';
 import { toast } from '@/lib/toast';
 import { trackingTexts as texts } from './texts';
 
-export function PinCorrection({ request, onClose }: { request: RequestDetail; onClose: () => void }): ReactNode {
+export function PinCorrection({
+  request,
+  onClose,
+}: {
+  request: RequestDetail;
+  onClose: () => void;
+}): ReactNode {
   const say = useSay();
   const { id, lat, lng, address } = request;
   const pin = usePinDraft({ lat, lng, address });
@@ -20,7 +26,10 @@ export function PinCorrection({ request, onClose }: { request: RequestDetail; on
   const save = useAction(async () => {
     const place = await pin.confirm();
     if (!place || !checkLandmark(landmark).ok) return;
-    const { mechanic } = await api('POST /requests/:id/pin', { params: { id }, body: { ...place, landmark } });
+    const { mechanic } = await api('POST /requests/:id/pin', {
+      params: { id },
+      body: { ...place, landmark },
+    });
     onClose();
     toast(say(mechanic ? texts.pinTold : texts.pinSaved));
   });

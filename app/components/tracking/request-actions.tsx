@@ -38,12 +38,25 @@ export function RequestActions({ request }: { request: RequestDetail }): ReactNo
     <>
       <RowGroup>
         {canCorrect ? (
-          <Row icon="edit-location-alt" title={say(texts.correctPin)} subtitle={place} onPress={() => setCorrecting(true)} />
+          <Row
+            icon="edit-location-alt"
+            title={say(texts.correctPin)}
+            subtitle={place}
+            onPress={() => setCorrecting(true)}
+          />
         ) : (
           <Row icon="place" title={request.address} subtitle={request.landmark ?? undefined} />
         )}
-        <Row icon="share" tone="blue" title={say(texts.share)} subtitle={say(texts.shareWhy)} onPress={() => sharing.run(true)} />
-        {link.data?.path ? <Row icon="link-off" tone="red" title={say(texts.stopSharing)} onPress={() => sharing.run(false)} /> : null}
+        <Row
+          icon="share"
+          tone="blue"
+          title={say(texts.share)}
+          subtitle={say(texts.shareWhy)}
+          onPress={() => sharing.run(true)}
+        />
+        {link.data?.path ? (
+          <Row icon="link-off" tone="red" title={say(texts.stopSharing)} onPress={() => sharing.run(false)} />
+        ) : null}
       </RowGroup>
       <FailureBanner failure={sharing.error} onRetry={sharing.retry} />
       {correcting && canCorrect && <PinCorrection request={request} onClose={() => setCorrecting(false)} />}
@@ -53,7 +66,9 @@ export function RequestActions({ request }: { request: RequestDetail }): ReactNo
 
 export function CancelRequest({ requestId: id }: { requestId: string }): ReactNode {
   const say = useSay();
-  const cancel = useAction(() => api('POST /requests/:id/status', { params: { id }, body: { status: 'cancelled' } }));
+  const cancel = useAction(() =>
+    api('POST /requests/:id/status', { params: { id }, body: { status: 'cancelled' } }),
+  );
   async function ask(): Promise<void> {
     const agreed = await confirm({
       title: say(texts.cancelAsk),

@@ -28,7 +28,8 @@ function Eta({ requestId }: { requestId: string }): ReactNode {
 function noteOf(say: Say, { status, outcome, queuePlace: place }: RequestDetail): string | undefined {
   if (status === 'en_route') return undefined;
   if (status === 'completed') return outcome ? say(noteTexts[outcome]) : undefined;
-  if (status === 'requested' && place) return place === 1 ? say(noteTexts.next) : say(noteTexts.place, { place });
+  if (status === 'requested' && place)
+    return place === 1 ? say(noteTexts.next) : say(noteTexts.place, { place });
   return say(noteTexts[status]);
 }
 

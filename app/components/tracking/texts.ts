@@ -2,7 +2,11 @@ import { phrases } from '@shared/phrase';
 
 export const trackingTexts = phrases({
   title: { en: 'Tracking', mr: 'मागोवा', hi: 'ट्रैकिंग' },
-  map: { en: 'Map of the breakdown and the mechanic', mr: 'बिघाडाचे ठिकाण आणि मेकॅनिक यांचा नकाशा', hi: 'ख़राबी की जगह और मैकेनिक का नक्शा' },
+  map: {
+    en: 'Map of the breakdown and the mechanic',
+    mr: 'बिघाडाचे ठिकाण आणि मेकॅनिक यांचा नकाशा',
+    hi: 'ख़राबी की जगह और मैकेनिक का नक्शा',
+  },
   you: { en: 'Your vehicle', mr: 'तुमचे वाहन', hi: 'आपका वाहन' },
   away: { en: '{distance} away · {age}', mr: '{distance} दूर · {age}', hi: '{distance} दूर · {age}' },
   safety: { en: 'While you wait', mr: 'वाट पाहताना', hi: 'इंतज़ार के दौरान' },
@@ -30,7 +34,11 @@ export const trackingTexts = phrases({
   correctPin: { en: 'Correct the pin', mr: 'पिन दुरुस्त करा', hi: 'पिन ठीक करें' },
   savePin: { en: 'Save location', mr: 'ठिकाण जतन करा', hi: 'जगह सहेजें' },
   pinSaved: { en: 'Location updated', mr: 'ठिकाण बदलले', hi: 'जगह बदल दी गई' },
-  pinTold: { en: 'Location updated. The mechanic has been told.', mr: 'ठिकाण बदलले. मेकॅनिकला कळवले आहे.', hi: 'जगह बदल दी गई। मैकेनिक को बता दिया है।' },
+  pinTold: {
+    en: 'Location updated. The mechanic has been told.',
+    mr: 'ठिकाण बदलले. मेकॅनिकला कळवले आहे.',
+    hi: 'जगह बदल दी गई। मैकेनिक को बता दिया है।',
+  },
   share: { en: 'Share with family', mr: 'घरच्यांना कळवा', hi: 'परिवार के साथ शेयर करें' },
   shareWhy: {
     en: 'A live link, until the job ends. It shows no phone numbers.',
@@ -59,14 +67,22 @@ export const trackingTexts = phrases({
 /** The line under the status: what happens next, or what to do. */
 export const noteTexts = phrases({
   next: { en: 'You are next in the queue.', mr: 'रांगेत पुढचा नंबर तुमचा आहे.', hi: 'कतार में अगला नंबर आपका है।' },
-  place: { en: 'You are number {place} in the queue.', mr: 'रांगेत तुमचा नंबर {place} आहे.', hi: 'कतार में आपका नंबर {place} है।' },
+  place: {
+    en: 'You are number {place} in the queue.',
+    mr: 'रांगेत तुमचा नंबर {place} आहे.',
+    hi: 'कतार में आपका नंबर {place} है।',
+  },
   requested: { en: 'We have your request.', mr: 'तुमची विनंती मिळाली आहे.', hi: 'आपका अनुरोध मिल गया है।' },
   assigned: {
     en: 'You will see them on the map once they set off.',
     mr: 'ते निघाले की नकाशावर दिसतील.',
     hi: 'उनके निकलते ही वे नक्शे पर दिखेंगे।',
   },
-  arrived: { en: 'Check the job reference with them.', mr: 'त्यांच्याकडून कामाचा क्रमांक तपासा.', hi: 'उनसे काम का नंबर मिला लें।' },
+  arrived: {
+    en: 'Check the job reference with them.',
+    mr: 'त्यांच्याकडून कामाचा क्रमांक तपासा.',
+    hi: 'उनसे काम का नंबर मिला लें।',
+  },
   in_progress: { en: 'Stay clear of the traffic.', mr: 'रहदारीपासून दूर थांबा.', hi: 'ट्रैफ़िक से दूर रहें।' },
   cancelled: { en: 'No mechanic is coming.', mr: 'मेकॅनिक येणार नाही.', hi: 'मैकेनिक नहीं आएगा।' },
   expired: {
@@ -74,12 +90,24 @@ export const noteTexts = phrases({
     mr: 'क्षमस्व. या विनंतीची मुदत संपली असून कोणीही येणार नाही.',
     hi: 'हमें खेद है। यह अनुरोध समाप्त हो गया है और कोई नहीं आएगा।',
   },
-  fixed: { en: 'Your vehicle is fixed. Safe journey.', mr: 'तुमची गाडी दुरुस्त झाली. प्रवास सुखाचा होवो.', hi: 'आपकी गाड़ी ठीक हो गई। सफ़र सुरक्षित रहे।' },
+  fixed: {
+    en: 'Your vehicle is fixed. Safe journey.',
+    mr: 'तुमची गाडी दुरुस्त झाली. प्रवास सुखाचा होवो.',
+    hi: 'आपकी गाड़ी ठीक हो गई। सफ़र सुरक्षित रहे।',
+  },
   needs_tow: {
     en: 'It could not be repaired at the roadside, and must be towed to a workshop.',
     mr: 'गाडी जागेवर दुरुस्त होऊ शकली नाही; ती गॅरेजपर्यंत टो करावी लागेल.',
     hi: 'गाड़ी मौके पर ठीक नहीं हो सकी; इसे वर्कशॉप तक टो करना होगा।',
   },
-  not_fixed: { en: 'The mechanic could not repair it.', mr: 'मेकॅनिकला गाडी दुरुस्त करता आली नाही.', hi: 'मैकेनिक गाड़ी ठीक नहीं कर सके।' },
-  customer_absent: { en: 'The mechanic could not find you at the pin.', mr: 'पिनच्या ठिकाणी मेकॅनिकला तुम्ही भेटला नाहीत.', hi: 'पिन की जगह पर मैकेनिक को आप नहीं मिले।' },
+  not_fixed: {
+    en: 'The mechanic could not repair it.',
+    mr: 'मेकॅनिकला गाडी दुरुस्त करता आली नाही.',
+    hi: 'मैकेनिक गाड़ी ठीक नहीं कर सके।',
+  },
+  customer_absent: {
+    en: 'The mechanic could not find you at the pin.',
+    mr: 'पिनच्या ठिकाणी मेकॅनिकला तुम्ही भेटला नाहीत.',
+    hi: 'पिन की जगह पर मैकेनिक को आप नहीं मिले।',
+  },
 });

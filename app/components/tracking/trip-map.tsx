@@ -24,7 +24,12 @@ interface TripMapProps {
 }
 
 /** The mechanic's way to the breakdown, as both of them see it. */
-export function TripMap({ breakdown: { lat, lng }, breakdownLabel, mechanic, mechanicLabel }: TripMapProps): ReactNode {
+export function TripMap({
+  breakdown: { lat, lng },
+  breakdownLabel,
+  mechanic,
+  mechanicLabel,
+}: TripMapProps): ReactNode {
   const say = useSay();
   const language = useLanguage();
   const now = useNow(AGE_TICK_MS);
@@ -55,7 +60,10 @@ export function TripMap({ breakdown: { lat, lng }, breakdownLabel, mechanic, mec
           <Badge
             tone={faded ? 'amber' : 'green'}
             icon={faded ? 'history' : 'my-location'}
-            label={say(texts.away, { distance: formatDistance(language, metres), age: formatAge(language, now - seenAt) })}
+            label={say(texts.away, {
+              distance: formatDistance(language, metres),
+              age: formatAge(language, now - seenAt),
+            })}
           />
         </Inline>
       )}

@@ -40,7 +40,13 @@ function WizardScreen({ start }: { start: Draft }): ReactNode {
       title={say(commonTexts.getHelp)}
       action={<EmergencyButton />}
       onBack={earlier ? () => change({ step: earlier }) : goBack}
-      footer={step === 'place' ? <SubmitFooter {...wizard} closed={closed} /> : canContinue && <ContinueFooter {...wizard} />}
+      footer={
+        step === 'place' ? (
+          <SubmitFooter {...wizard} closed={closed} />
+        ) : (
+          canContinue && <ContinueFooter {...wizard} />
+        )
+      }
     >
       {(closed || service?.closingSoon) && <HoursBanner service={service} />}
       <Steps names={steps.map((name) => say(texts[name]))} current={index} />
@@ -50,9 +56,16 @@ function WizardScreen({ start }: { start: Draft }): ReactNode {
       {step === 'vehicle' && <VehicleStep {...wizard} />}
       {step === 'problem' && <ProblemStep {...wizard} />}
       {step === 'place' && (
-        <PlaceFields pin={pin} landmark={draft.landmark} onLandmark={(landmark) => change({ landmark })} failure={submit.error} />
+        <PlaceFields
+          pin={pin}
+          landmark={draft.landmark}
+          onLandmark={(landmark) => change({ landmark })}
+          failure={submit.error}
+        />
       )}
-      {(closed || !online) && !(step === 'place' && pin.verdict === 'outside') && <OtherHelp point={pin.point ?? undefined} />}
+      {(closed || !online) && !(step === 'place' && pin.verdict === 'outside') && (
+        <OtherHelp point={pin.point ?? undefined} />
+      )}
     </Screen>
   );
 }

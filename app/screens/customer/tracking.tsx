@@ -50,7 +50,13 @@ function OpenRequest({ request }: { request: RequestDetail }): ReactNode {
           <Reference code={ref} why={say(texts.referenceWhy)} />
         </MechanicCard>
       )}
-      {waiting && <Banner icon="health-and-safety" title={say(texts.safety)} message={say(texts[`${vehicle.type}Safety`])} />}
+      {waiting && (
+        <Banner
+          icon="health-and-safety"
+          title={say(texts.safety)}
+          message={say(texts[`${vehicle.type}Safety`])}
+        />
+      )}
       {!online && <OtherHelp point={request} />}
       <Timeline request={request} />
       <RequestActions request={request} />
@@ -81,7 +87,13 @@ function WayOn({ request }: { request: RequestDetail }): ReactNode {
   if (closed || (request.status === 'completed' && !isStillStranded(request))) {
     return <Button variant="secondary" label={say(texts.home)} onPress={() => navigate('home')} />;
   }
-  return <Button icon="replay" label={say(detailTexts.again)} onPress={() => replace('get-help', { againFrom: request.id })} />;
+  return (
+    <Button
+      icon="replay"
+      label={say(detailTexts.again)}
+      onPress={() => replace('get-help', { againFrom: request.id })}
+    />
+  );
 }
 
 export default function Tracking({ route }: ScreenProps<'tracking'>): ReactNode {

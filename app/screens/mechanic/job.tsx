@@ -34,7 +34,11 @@ export default function JobScreen({ route }: ScreenProps<'job'>): ReactNode {
     return (
       <Screen title={say(texts.job)} footer={isGone && toJobs}>
         <Refusals />
-        {isGone ? <EmptyState icon="assignment-return" title={say(texts.gone)} /> : <NotLoaded resource={detail} />}
+        {isGone ? (
+          <EmptyState icon="assignment-return" title={say(texts.gone)} />
+        ) : (
+          <NotLoaded resource={detail} />
+        )}
       </Screen>
     );
   }

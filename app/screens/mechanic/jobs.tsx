@@ -38,7 +38,9 @@ export default function Jobs(): ReactNode {
   return (
     <Screen
       title={say(texts.jobs)}
-      action={<IconButton icon="history" label={say(finished.title)} onPress={() => navigate('finished-jobs')} />}
+      action={
+        <IconButton icon="history" label={say(finished.title)} onPress={() => navigate('finished-jobs')} />
+      }
       refresh={{ refreshing: pull.pending, onRefresh: pull.run }}
     >
       <Refusals />
