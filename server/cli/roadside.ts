@@ -3,11 +3,13 @@ import { Command } from 'commander';
 import { version } from '../../package.json';
 import { demoCommand } from './demo';
 import { explain } from './explain';
+import { serveCommand } from './serve';
 
 await new Command('roadside')
   .description('Roadside mechanic dispatch')
   .version(version)
   .addCommand(demoCommand)
+  .addCommand(serveCommand)
   .parseAsync()
   .catch((error: unknown) => {
     console.error(explain(error));

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Driver } from './database/driver';
 import type { Log } from './log';
 
 const CHANNEL = 'roadside';
 const BATCH_MS = 15;
+const RETRY_MS = 500;
 const NOTIFY_BYTES = 7900;
 
 /** A kind of event. Its payload is JSON, well under 8,000 bytes. */
@@ -25,6 +27,9 @@ export interface Bus {
 
 /** Raised on an instance that may have missed events: whatever it remembers must be read again. */
 export const eventsMissed = busTopic('events-missed');
+
+/** An instance that stops in good order has sent everything, so its going is no gap. */
+const leaving = busTopic<string>('leaving');
 
 type Envelope = [topic: string, payload: unknown];
 
@@ -49,6 +54,9 @@ export async function openBus({ query, listen }: Driver, log: Log): Promise<Bus>
   const listeners = new Map<string, ((payload: never) => void)[]>();
   let unsent = new Map<string | number, Envelope>();
   let sending: Promise<void> | undefined;
+  let closed = false;
+  let present: string[] = [];
+  const left = new Set<string>();
 
   function deliver([topic, payload]: Envelope): void {
     for (const listener of listeners.get(topic) ?? []) {
@@ -63,25 +71,38 @@ export async function openBus({ query, listen }: Driver, log: Log): Promise<Bus>
   // NOTIFY takes a database-wide lock, so it stays out of the writes themselves and goes in batches.
   async function sendBatches(): Promise<void> {
     while (unsent.size > 0) {
-      await new Promise((resolve) => setTimeout(resolve, BATCH_MS));
+      await sleep(BATCH_MS);
       const payloads = pack(sender, unsent.values());
       unsent = new Map();
       await query({ text: 'select pg_notify($1, unnest($2::text[]))', values: [CHANNEL, payloads] }).catch(
-        (err: unknown) => log.warn({ err }, 'Events did not reach other instances'),
+        async (err: unknown) => {
+          log.warn({ err }, 'Events did not reach other instances');
+          if (closed) return;
+          unsent.set(eventsMissed.name, [eventsMissed.name, null]);
+          await sleep(RETRY_MS);
+        },
       );
     }
     sending = undefined;
   }
 
-  await listen?.(CHANNEL, {
+  await listen?.({
+    channel: CHANNEL,
+    name: sender,
     onMessage(payload) {
       if (!payload.startsWith(sender))
         (JSON.parse(payload.slice(sender.length)) as Envelope[]).forEach(deliver);
     },
     onRecovered: () => deliver([eventsMissed.name, null]),
+    // A killed instance may have committed a change and never announced it.
+    onRollCall(names) {
+      const killed = present.filter((name) => !names.includes(name) && !left.delete(name));
+      present = names;
+      if (killed.length > 0) deliver([eventsMissed.name, null]);
+    },
   });
 
-  return {
+  const bus: Bus = {
     publish({ name }, payload, replaces) {
       const envelope: Envelope = [name, payload];
       if (listen) {
@@ -91,6 +112,12 @@ export async function openBus({ query, listen }: Driver, log: Log): Promise<Bus>
       deliver(envelope);
     },
     subscribe: ({ name }, listener) => void listeners.set(name, [...(listeners.get(name) ?? []), listener]),
-    close: async () => sending,
+    async close() {
+      closed = true;
+      bus.publish(leaving, sender);
+      await sending;
+    },
   };
+  bus.subscribe(leaving, (name) => left.add(name));
+  return bus;
 }

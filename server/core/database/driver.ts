@@ -11,9 +11,14 @@ export interface Query {
 }
 
 export interface Listener {
+  channel: string;
+  /** Tells this instance from the others. */
+  name: string;
   onMessage: (payload: string) => void;
   /** The connection was lost and is back. */
   onRecovered: () => void;
+  /** Told every second of the names of all that listen. */
+  onRollCall: (names: string[]) => void;
 }
 
 /** What differs between PostgreSQL and the embedded database. */
@@ -21,7 +26,7 @@ export interface Driver {
   db: Db;
   query: <Row>(query: Query) => Promise<Row[]>;
   /** Absent on the embedded database, which has one process. */
-  listen?: (channel: string, listener: Listener) => Promise<void>;
+  listen?: (listener: Listener) => Promise<void>;
   migrate: (migrationsFolder: string) => Promise<void>;
   close: () => Promise<void>;
 }

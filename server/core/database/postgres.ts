@@ -1,13 +1,12 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Log } from '../log';
-import type { Driver, Listener, Query } from './driver';
+import type { Driver, Query } from './driver';
+import { keepListening } from './listener';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
-const RECONNECT_MS = 500;
 const MIGRATION_LOCK = 46_000_001;
 
 export function openPostgres(url: string, log: Log): Driver {
@@ -16,32 +15,12 @@ export function openPostgres(url: string, log: Log): Driver {
   const noteLoss = (err: Error): void => log.warn({ err }, 'Database connection lost');
   // Unheard, the error of an idle or checked-out connection would end the process.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', noteLoss));
-  let listening: pg.Client | undefined;
-  let closed = false;
-
-  async function connectListener(channel: string, listener: Listener): Promise<void> {
-    const client = (listening = new pg.Client(settings));
-    client.on('error', noteLoss).on('notification', ({ payload }) => payload && listener.onMessage(payload));
-    await client.connect();
-    await client.query(`listen ${client.escapeIdentifier(channel)}`);
-    client.once('end', () => void recoverListener(channel, listener));
-  }
-
-  async function recoverListener(channel: string, listener: Listener): Promise<void> {
-    while (!closed) {
-      try {
-        await connectListener(channel, listener);
-        return listener.onRecovered();
-      } catch {
-        await sleep(RECONNECT_MS);
-      }
-    }
-  }
+  let stopListening: (() => Promise<void>) | undefined;
 
   return {
     db: drizzle({ client: pool, casing: 'snake_case' }),
     query: async <Row>(query: Query) => (await pool.query(query)).rows as Row[],
-    listen: connectListener,
+    listen: async (listener) => void (stopListening = await keepListening(settings, log, listener)),
     async migrate(migrationsFolder) {
       const client = await pool.connect();
       try {
@@ -53,8 +32,7 @@ export function openPostgres(url: string, log: Log): Driver {
       }
     },
     async close() {
-      closed = true;
-      await Promise.all([listening?.end(), pool.end()]);
+      await Promise.all([stopListening?.(), pool.end()]);
     },
   };
 }

@@ -62,6 +62,8 @@ export interface RouteOutcome {
   /** The route's key, such as `POST /requests/:id/status`. */
   route: string;
   params: Readonly<Record<string, unknown>>;
+  /** As parsed; undefined for a request that was refused before that. */
+  body: unknown;
   profile: Profile | null;
   status: number;
   /** What the handler returned, if it succeeded. */

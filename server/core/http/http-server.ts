@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
-import type { AddressInfo } from 'node:net';
+import { isIPv6, type AddressInfo } from 'node:net';
 import cors from 'cors';
 import express, { type ErrorRequestHandler, type Express } from 'express';
 import { splitRouteKey, type Method, type RouteSpec } from '@shared/api/route';
@@ -14,6 +14,10 @@ import { webApp } from './web-app';
 // Longer than a proxy's or a phone's usual idle time, so that they, not the server, close first.
 const KEEP_ALIVE_MS = 75_000;
 const DRAIN_MS = 10_000;
+const CONNECTIONS = 30_000;
+const STALLED_MS = 60_000;
+// A 10 MB report has five minutes, which allows for a poor signal.
+const timeLimits = { headersTimeout: 20_000, requestTimeout: 300_000, connectionsCheckingInterval: 5000 };
 
 /** A route table with a handler for each of its keys. */
 export interface Api {
@@ -59,12 +63,14 @@ function createApp(core: Core, identify: Identify, { routes, handlers }: Api): E
 export async function listen(core: Core, identify: Identify, api: Api): Promise<Listening> {
   const { tls, host, port } = core.config;
   const app = createApp(core, identify, api);
-  const server = tls ? https.createServer(tls, app) : http.createServer(app);
+  const server = tls ? https.createServer({ ...timeLimits, ...tls, handshakeTimeout: timeLimits.headersTimeout }, app) : http.createServer(timeLimits, app);
+  server.maxConnections = CONNECTIONS;
+  server.timeout = STALLED_MS;
   server.keepAliveTimeout = KEEP_ALIVE_MS;
   await once(server.listen(port, host), 'listening');
   return {
     server,
-    url: `${tls ? 'https' : 'http'}://${host}:${(server.address() as AddressInfo).port}`,
+    url: `${tls ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`,
     async drain() {
       // A kept-alive connection turns idle only when its request is answered.
       const closeIdle = setInterval(() => server.closeIdleConnections(), 50);

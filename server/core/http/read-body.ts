@@ -6,6 +6,7 @@ import { invalid, tooLarge, type Refusal } from '../errors';
 import type { Upload } from './handlers';
 
 const BODY_LIMIT = 32 * 1024;
+const FRAMING_BYTES = 16 * 1024;
 
 const texts = phrases({
   notJson: {
@@ -26,17 +27,20 @@ type Reader<Value> = (request: Request, response: Response) => Promise<Value>;
 const awaitable =
   (
     middleware: RequestHandler,
+    limit: number,
     refuse: (error: { status?: number; code?: string }) => Refusal,
   ): Reader<void> =>
   (request, response) =>
     new Promise((resolve, reject) => {
+      // The parsers would first wait for the whole of an oversized body.
+      if (Number(request.headers['content-length']) > limit + FRAMING_BYTES) throw tooLarge(limit);
       void middleware(request, response, (error?: unknown) => (error ? reject(refuse(error)) : resolve()));
     });
 
 export function jsonReader({ bodyLimit: limit = BODY_LIMIT }: RouteSpec): Reader<void> {
   // Tokens travel in a header, never a cookie, so a body is taken as JSON whatever its type says.
   const parser = express.json({ limit, type: () => true });
-  return awaitable(parser, ({ status }) => (status === 413 ? tooLarge(limit) : invalid(texts.notJson)));
+  return awaitable(parser, limit, ({ status }) => (status === 413 ? tooLarge(limit) : invalid(texts.notJson)));
 }
 
 export function uploadReader(limit: number): Reader<Upload> {
@@ -44,7 +48,7 @@ export function uploadReader(limit: number): Reader<Upload> {
     defParamCharset: 'utf8',
     limits: { fileSize: limit, files: 1, fields: 8, fieldSize: 1024 },
   });
-  const read = awaitable(parser.single('file'), ({ code }) =>
+  const read = awaitable(parser.single('file'), limit, ({ code }) =>
     code === 'LIMIT_FILE_SIZE' ? tooLarge(limit) : invalid(texts.noFile, 'file'),
   );
   return async (request, response) => {

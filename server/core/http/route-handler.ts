@@ -49,16 +49,16 @@ export function routeHandler(
   const readJson = spec.body && jsonReader(spec);
   const readUpload = spec.uploadLimit === undefined ? undefined : uploadReader(spec.uploadLimit);
 
-  async function call(
+  async function readCall(
     request: Request,
     response: Response,
     identity: Identity | undefined,
-  ): Promise<unknown> {
+  ): Promise<{ body: unknown }> {
     const caller = spec.access === 'public' ? undefined : admit(spec.access, identity);
     const { params, headers } = request;
     if (params.id !== undefined) params.id = found(id.safeParse(params.id).data);
     if (readJson) await readJson(request, response);
-    return handle({
+    const call = {
       caller,
       params,
       query: spec.query && parseInput(spec.query, request.query),
@@ -68,20 +68,23 @@ export function routeHandler(
       language: languageOf(headers['accept-language']),
       headers,
       address: () => request.ip ?? '',
-    } as never);
+    };
+    return call;
   }
 
   return async (request, response) => {
     const startedAt = performance.now();
     const requestId = randomUUID();
     let identity: Identity | undefined;
+    let call: { body: unknown } | undefined;
     let reply: unknown;
     let answer: Answer;
     try {
       const token =
         spec.access !== 'public' && /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
       identity = token ? await identify(token) : undefined;
-      reply = await call(request, response, identity);
+      call = await readCall(request, response, identity);
+      reply = await handle(call as never);
       answer = answerWith(spec, reply);
     } catch (err) {
       if (!(err instanceof Refusal)) log.error({ err, requestId, route }, 'Request failed');
@@ -93,6 +96,7 @@ export function routeHandler(
       requestId,
       route,
       params,
+      body: call?.body,
       profile: identity?.profile ?? null,
       status: answer.status,
       reply,
