@@ -28,7 +28,9 @@ function tlsProblems(env: Environment): string[] {
   const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key, PROXY_HOPS: hops } = tidied(env);
   if (cert || key) return cert && key ? [] : ['TLS needs both TLS_CERT_FILE and TLS_KEY_FILE.'];
   if (Number(hops) > 0) return [];
-  return ['TLS is not set up. Set TLS_CERT_FILE and TLS_KEY_FILE, or PROXY_HOPS behind a proxy that does TLS.'];
+  return [
+    'TLS is not set up. Set TLS_CERT_FILE and TLS_KEY_FILE, or PROXY_HOPS behind a proxy that does TLS.',
+  ];
 }
 
 function checked(tls: NonNullable<Config['tls']>): Config['tls'] {

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import type { ConnectionOptions } from 'node:tls';
 import pg from 'pg';
 import { z } from 'zod';
 import { defaults } from '../core/config';
@@ -26,7 +27,7 @@ const serviceUrl = urlOf(/^https?:/, 'must be an https:// address').refine((text
 function databaseProblem(connectionString: string): string | undefined {
   try {
     const { host, ssl } = new pg.Client({ connectionString });
-    const isVerified = ssl && (ssl as { rejectUnauthorized?: boolean }).rejectUnauthorized !== false;
+    const isVerified = ssl && (ssl as unknown as ConnectionOptions).rejectUnauthorized !== false;
     return isLocal(host) || isVerified ? undefined : 'is on another host, so it needs ?sslmode=verify-full';
   } catch (error) {
     return `cannot be used (${(error as NodeJS.ErrnoException).code})`;
@@ -61,7 +62,9 @@ export const settings = z.object({
     .transform((text) => text.replace(/[\s()-]/g, ''))
     .refine((text) => /^\+?\d{3,15}$/.test(text), 'must be a phone number')
     .describe('The number that the app offers to ring.'),
-  TLS_CERT_FILE: fileText.optional().describe('The PEM certificate chain, for a server that does its own TLS.'),
+  TLS_CERT_FILE: fileText
+    .optional()
+    .describe('The PEM certificate chain, for a server that does its own TLS.'),
   TLS_KEY_FILE: fileText.optional().describe('Its PEM private key.'),
   PROXY_HOPS: wholeNumber(0, 5)
     .default(defaults.proxyHops)

@@ -63,7 +63,9 @@ function createApp(core: Core, identify: Identify, { routes, handlers }: Api): E
 export async function listen(core: Core, identify: Identify, api: Api): Promise<Listening> {
   const { tls, host, port } = core.config;
   const app = createApp(core, identify, api);
-  const server = tls ? https.createServer({ ...timeLimits, ...tls, handshakeTimeout: timeLimits.headersTimeout }, app) : http.createServer(timeLimits, app);
+  const server = tls
+    ? https.createServer({ ...timeLimits, ...tls, handshakeTimeout: timeLimits.headersTimeout }, app)
+    : http.createServer(timeLimits, app);
   server.maxConnections = CONNECTIONS;
   server.timeout = STALLED_MS;
   server.keepAliveTimeout = KEEP_ALIVE_MS;

@@ -40,7 +40,9 @@ const awaitable =
 export function jsonReader({ bodyLimit: limit = BODY_LIMIT }: RouteSpec): Reader<void> {
   // Tokens travel in a header, never a cookie, so a body is taken as JSON whatever its type says.
   const parser = express.json({ limit, type: () => true });
-  return awaitable(parser, limit, ({ status }) => (status === 413 ? tooLarge(limit) : invalid(texts.notJson)));
+  return awaitable(parser, limit, ({ status }) =>
+    status === 413 ? tooLarge(limit) : invalid(texts.notJson),
+  );
 }
 
 export function uploadReader(limit: number): Reader<Upload> {

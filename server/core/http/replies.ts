@@ -29,8 +29,9 @@ function isOutage(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   const code = 'code' in error ? String(error.code) : error.message;
   return (
-    /^(ECONN|EPIPE|ETIMEDOUT|08|53|57|ENOTFOUND|EHOSTUNREACH|Connection terminated|Client has encountered|timeout exceeded)/.test(code) ||
-    isOutage(error.cause)
+    /^(ECONN|EPIPE|ETIMEDOUT|08|53|57|ENOTFOUND|EHOSTUNREACH|Connection terminated|Client has encountered|timeout exceeded)/.test(
+      code,
+    ) || isOutage(error.cause)
   );
 }
 
