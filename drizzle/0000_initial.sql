@@ -147,6 +147,16 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"at" timestamp (3) with time zone NOT NULL,
+	"actor_id" uuid,
+	"action" text NOT NULL,
+	"subject_id" text,
+	"detail" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"phone" text NOT NULL,
@@ -308,6 +318,7 @@ CREATE INDEX "handled_calls" ON "call_requests" USING btree ("handled_at","seq")
 CREATE INDEX "mechanics_region_id_index" ON "mechanics" USING btree ("region_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_seq_index" ON "notifications" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "notifications_text_due_at_index" ON "notifications" USING btree ("text_due_at") WHERE text_due_at is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "audit_in_order" ON "audit_entries" USING btree ("seq");--> statement-breakpoint
 CREATE INDEX "profiles_referred_by_index" ON "profiles" USING btree ("referred_by");--> statement-breakpoint
 CREATE INDEX "profiles_role_index" ON "profiles" USING btree ("role");--> statement-breakpoint
 CREATE INDEX "referrals_referrer_id_index" ON "referrals" USING btree ("referrer_id");--> statement-breakpoint
