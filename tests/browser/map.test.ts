@@ -37,8 +37,10 @@ async function drag(page: Page, { x, y }: { x: number; y: number }, right: numbe
 async function openPinStep(options: Parameters<typeof openApp>[1] = {}) {
   const customer = await server.customer();
   const page = await openApp(server, { as: customer, path: 'get-help', at: junction(10, 7.5), ...options });
+  await see(page, /Activa/);
+  await tap(page, 'Continue');
   await tap(page, /^Flat tyre/, 'radio');
-  await tap(page, 'Next');
+  await tap(page, 'Continue');
   const pin = control(page, 'Where the vehicle is');
   const address = control(page, /^Address/, 'textbox');
   const addressIs = (street: RegExp) => expect.poll(() => address.inputValue()).toMatch(street);
