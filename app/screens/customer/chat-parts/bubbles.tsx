@@ -31,18 +31,21 @@ export function AssistantBubble({ urgent, children }: { urgent?: boolean; childr
 function Reply({ text, urgent }: ChatMessage): ReactNode {
   const say = useSay();
   const request = useOpenRequest().data;
-  const paragraphs = text.split('\n\n');
+  const [opening, ...paragraphs] = text.split('\n\n');
   const safetyNote = paragraphs.pop();
   const getHelp = (): void =>
     request ? navigate('tracking', { requestId: request.id }) : navigate('get-help');
   return (
     <AssistantBubble urgent={urgent}>
+      <Text selectable bold={urgent}>
+        {opening}
+      </Text>
+      {urgent && <Button label={say(texts.callEmergency)} icon="call" compact onPress={() => dial('112')} />}
       {paragraphs.map((paragraph, index) => (
-        <Text key={index} selectable bold={urgent && index === 0}>
+        <Text key={index} selectable>
           {paragraph}
         </Text>
       ))}
-      {urgent && <Button label={say(texts.callEmergency)} icon="call" compact onPress={() => dial('112')} />}
       <Divider />
       <Text variant="caption" color={urgent ? 'text' : 'muted'}>
         {safetyNote}
