@@ -23,9 +23,17 @@ export async function anonymiseRequests(tx: Db, profileId: string): Promise<void
       .where(and(isNotNull(events.reason), concerned));
   }
 
+  // Apps keep the highest version of a request, so a copy with the person in it must be outranked.
+  await tx
+    .update(requests)
+    .set({ version: sql`${requests.version} + 1` })
+    .where(involving(profileId));
   await tx
     .update(requests)
     .set({
+      // Left to their foreign keys, clearing one would re-check the other against a row that is already gone.
+      customerId: null,
+      vehicleId: null,
       vehicle: sql`${requests.vehicle} || '{"regNo": ""}'`,
       description: '',
       address: '',
@@ -36,9 +44,4 @@ export async function anonymiseRequests(tx: Db, profileId: string): Promise<void
       bodyFingerprint: null,
     })
     .where(eq(requests.customerId, profileId));
-  // Apps keep the highest version of a request, so a copy with the person in it must be outranked.
-  await tx
-    .update(requests)
-    .set({ version: sql`${requests.version} + 1` })
-    .where(involving(profileId));
 }

@@ -8,8 +8,10 @@ import type { Core } from '../core/core';
 import type { Db } from '../core/database/driver';
 import { conflict } from '../core/errors';
 import type { Handlers } from '../core/http/handlers';
+import { lockReferrerOf } from '../profiles/lock-profile';
 import { profileChanged } from '../profiles/profiles';
 import { profiles } from '../profiles/tables';
+import { audiences, type Hub } from '../realtime/hub';
 import { isOpenSql, serviceRequests } from '../requests/tables';
 import { anonymiseRequests, involving } from './anonymise-requests';
 
@@ -28,6 +30,7 @@ const texts = phrases({
 
 /** The profile's foreign keys take its vehicles, chats, files, calls, notifications, plan and wallet with it. */
 async function deleteProfile(tx: Db, { id, role }: Profile): Promise<void> {
+  await lockReferrerOf(tx, id);
   // Locking every operator stops the last two from leaving at once. Any lock keeps new requests and jobs out.
   const locked = await tx
     .select({ id: profiles.id })
@@ -44,7 +47,7 @@ async function deleteProfile(tx: Db, { id, role }: Profile): Promise<void> {
   await tx.delete(profiles).where(eq(profiles.id, id));
 }
 
-export const accountFeature = ({ db, bus }: Core): Handlers<typeof accountRoutes> => ({
+export const accountFeature = ({ db, bus, hub }: Core & { hub: Hub }): Handlers<typeof accountRoutes> => ({
   async 'DELETE /me'({ caller: { phone, profile } }) {
     const ended = await db.transaction(async (tx) => {
       if (profile) await deleteProfile(tx, profile);
@@ -52,5 +55,6 @@ export const accountFeature = ({ db, bus }: Core): Handlers<typeof accountRoutes
     });
     for (const { id } of ended) bus.publish(sessionEnded, id);
     if (profile) bus.publish(profileChanged, profile.id);
+    if (profile?.role === 'mechanic') hub.tell(audiences.operators, { type: 'changed', topic: 'team' });
   },
 });

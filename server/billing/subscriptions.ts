@@ -7,7 +7,7 @@ import type { Core } from '../core/core';
 import type { Db } from '../core/database/driver';
 import { conflict, found, invalid } from '../core/errors';
 import type { Draft, Notifier } from '../notifications/notifier';
-import { lockProfile } from '../profiles/lock-profile';
+import { lockProfile, lockReferrerOf } from '../profiles/lock-profile';
 import { rewardReferrer } from '../wallet/referrals';
 import type { ReceiptVerifier } from './receipt-verifier';
 import { plans, receipts, subscriptions } from './tables';
@@ -64,6 +64,7 @@ export async function activate(
 
   return db.transaction(async (tx) => {
     const now = clock.now();
+    await lockReferrerOf(tx, buyer.id);
     await lockProfile(tx, buyer.id);
     const before = await subscriptionOf(tx, buyer.id, now);
     if (!(await claimPayment(tx, buyer.id, payment.transactionId))) return { subscription: found(before) };

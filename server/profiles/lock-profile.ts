@@ -12,3 +12,9 @@ export async function lockProfile(tx: Db, id: string): Promise<void> {
     .for('no key update');
   if (locked.length === 0) throw unauthorised();
 }
+
+/** Deleting a referrer locks them and then their friends. Whoever needs both takes this first, or would deadlock. */
+export async function lockReferrerOf(tx: Db, id: string): Promise<void> {
+  const referrer = tx.select({ id: profiles.referredBy }).from(profiles).where(eq(profiles.id, id));
+  await tx.select({ id: profiles.id }).from(profiles).where(eq(profiles.id, referrer)).for('key share');
+}

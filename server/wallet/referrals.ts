@@ -7,7 +7,7 @@ import type { Db } from '../core/database/driver';
 import { found } from '../core/errors';
 import { keyedHash } from '../core/keyed-hash';
 import { insertDrafts, type Draft, type Notifier } from '../notifications/notifier';
-import { profiles, referrals } from '../profiles/tables';
+import { referrals } from '../profiles/tables';
 import { rewardedPhones, walletTransactions } from './tables';
 
 /** Pays whoever referred a new subscriber, once for each phone number, and gives the notice of it. */
@@ -19,10 +19,7 @@ export async function rewardReferrer(
   const [referral] = await tx
     .select({ id: referrals.id, referrerId: referrals.referrerId })
     .from(referrals)
-    .innerJoin(profiles, eq(profiles.id, referrals.referrerId))
-    .where(and(eq(referrals.refereeId, referee.id), not(referrals.rewarded)))
-    // Deletion locks the referrer before the referral, so the same order here avoids a deadlock.
-    .for('key share', { of: profiles });
+    .where(and(eq(referrals.refereeId, referee.id), not(referrals.rewarded)));
   if (!referral) return undefined;
 
   const phoneHash = keyedHash(config.secret, 'referral', referee.phone);

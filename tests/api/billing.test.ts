@@ -96,6 +96,13 @@ test('a friend can subscribe while the referrer deletes their account', async ()
   expect(replies.map(({ status }) => status)).toEqual([200, 200, 200, 200, 204]);
 });
 
+test('a referrer and their friends can all delete their accounts at once', async () => {
+  const referrer = await server.signIn(newPhone());
+  const people = [referrer, ...(await Promise.all([1, 2, 3, 4].map(() => friendOf(referrer))))];
+  const replies = await Promise.all(people.map(({ attempt }) => attempt('DELETE /me')));
+  expect(replies.map(({ status }) => status)).toEqual(Array(5).fill(204));
+});
+
 test('operators add and edit plans', async () => {
   const operator = await server.operator();
   const body = {

@@ -38,7 +38,9 @@ export function Composer(props: ComposerProps): ReactNode {
   return (
     <Stack gap="xs">
       <Inline gap={file ? 'sm' : 'none'}>
-        {file?.mediaType === 'image/jpeg' && <Image source={file.uri} accessibilityLabel={fileName} style={styles.thumbnail} />}
+        {file?.mediaType === 'image/jpeg' && (
+          <Image source={file.uri} accessibilityLabel={fileName} style={styles.thumbnail} />
+        )}
         {file?.mediaType === 'application/pdf' && <IconTile icon="picture-as-pdf" tone="purple" />}
         <Text
           role="status"
