@@ -1,5 +1,6 @@
 import { phrases } from '@shared/phrase';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useResource } from '@/hooks/use-resource';
 import { useSay } from '@/hooks/use-say';
 import { destinations } from '@/lib/destinations';
@@ -9,6 +10,7 @@ import { navigate } from '@/lib/navigation';
 import { describeSubscription } from '@/lib/plan';
 import { useSession } from '@/lib/session';
 import { Badge } from './ui/badge';
+import { Inline } from './ui/layout';
 import { Row, RowGroup } from './ui/row';
 import { Text } from './ui/text';
 
@@ -33,7 +35,13 @@ export function AccountSummary(): ReactNode {
         {...destinations.plans}
         title={subscription?.planName ?? say(texts.yourPlan)}
         subtitle={standing?.detail}
-        trailing={badge && <Badge {...badge} />}
+        trailing={
+          badge && (
+            <Inline style={styles.badge}>
+              <Badge {...badge} />
+            </Inline>
+          )
+        }
         onPress={() => navigate('plans')}
       />
       <Row
@@ -45,9 +53,12 @@ export function AccountSummary(): ReactNode {
       <Row
         {...destinations.refer}
         title={say(texts.referralCode)}
-        trailing={<Text variant="cardTitle">{code}</Text>}
+        subtitle={code}
         onPress={() => navigate('refer')}
       />
     </RowGroup>
   );
 }
+
+// With large text the badge wraps, and leaves the plan's name its room.
+const styles = StyleSheet.create({ badge: { maxWidth: '40%' } });

@@ -63,6 +63,8 @@ const emergencies = {
     'My car is on FIRE!',
     'smoke coming from the bonnet',
     'smoke from my engine',
+    'गाडीतून धूर येत आहे',
+    'sparks from the battery',
     'gaadi me aag lag gayi',
     'गाडीला आग लागली',
     'इंजन से धुआँ निकल रहा है',
@@ -70,6 +72,7 @@ const emergencies = {
   fuel: [
     'strong smell of petrol',
     'fuel is leaking',
+    'petrol is coming out of the carburettor',
     'petrol ki badbu aa rahi hai',
     'पेट्रोलचा वास येतोय',
     'डीज़ल टपक रहा है',
@@ -77,6 +80,8 @@ const emergencies = {
   ],
   brakes: [
     'brakes failed',
+    'brake is not at all working',
+    'can’t stop the car',
     'my breaks aren’t working',
     'brake pedal goes to the floor',
     'brake nahi lag raha',
@@ -84,7 +89,14 @@ const emergencies = {
     'ब्रेक फ़ेल हो गया',
     'brake fluid leak',
   ],
-  injury: ['my friend is bleeding', 'had an accident', 'dost ko chot lagi hai', 'अपघात झाला आहे', 'वह घायल है'],
+  injury: [
+    'my friend is bleeding',
+    'had an accident',
+    'I fell and my leg is broken',
+    'dost ko chot lagi hai',
+    'अपघात झाला आहे',
+    'वह घायल है',
+  ],
 };
 
 describe('emergencies', () => {
@@ -99,6 +111,7 @@ describe('emergencies', () => {
 
   test.each([
     'cylinder misfire',
+    'it won’t stop leaking',
     'it won’t fire up',
     'brake light not working',
     'आगे से आवाज़',

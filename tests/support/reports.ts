@@ -41,6 +41,6 @@ export async function pdfOf(...pages: (string[] | Uint8Array)[]): Promise<Uint8A
 
 export function formWith(bytes: Uint8Array, name = 'upload'): FormData {
   const form = new FormData();
-  form.append('file', new Blob([bytes]), name);
+  form.append('file', new Blob([new Uint8Array(bytes)]), name);
   return form;
 }

@@ -48,7 +48,7 @@ export const symptoms: readonly Symptom[] = [
   {
     name: 'Flat tyre',
     sign: cue(
-      anyOf('punct*, puncher, punchar, punchur*, panchar, pankchar, पंक्चर, पंचर, blowout'),
+      anyOf('hawa nikal*, punct*, puncher, punchar, punchur*, panchar, pankchar, पंक्चर, पंचर, blowout'),
       near(tyre, anyOf('flat, burst, blew, air, nail, hawa, hava, phat*, हवा, फट*, फुट*')),
     ),
     advice:
@@ -85,6 +85,17 @@ export const symptoms: readonly Symptom[] = [
     advice:
       'A steady light means that a fault is stored; a flashing one means a misfire, so stop. Check that the fuel cap is tight. Any OBD scanner can read the code: send it here, or a photo of the report.',
     verdict: 'gently',
+  },
+  {
+    name: 'Dashboard light',
+    sign: cue(
+      near(
+        anyOf('dashboard, warning, red, amber, yellow, blinking, flashing'),
+        anyOf('light, lights, symbol'),
+      ),
+    ),
+    advice:
+      'A red or flashing light means stop and switch off; a steady amber one means have it checked soon. Tell me which symbol it is: engine, oil, battery, temperature or ABS.',
   },
   {
     name: 'Brake noise',
