@@ -37,10 +37,10 @@ const updateRequest = sql`
     where id = ${value('id')} and version = ${value('version')} and (
       ${value('newMechanicId')}::uuid is null
       or exists (select from mechanics where profile_id = ${value('newMechanicId')} and ${isEligible} for share))
-    returning id, version, status, mechanic_id, rating
+    returning id, version, status, eta_min, mechanic_id, rating
   ), event as (
-    insert into status_events (request_id, version, status, actor_id, released_mechanic_id, reason, at)
-    select id, version, status, ${value('actorId')}, ${value('releasedId')}, ${value('reason')}, step.at
+    insert into status_events (request_id, version, status, eta_min, actor_id, released_mechanic_id, reason, at)
+    select id, version, status, eta_min, ${value('actorId')}, ${value('releasedId')}, ${value('reason')}, step.at
     from changed, (select ${value('stepAt')}::timestamptz as at) step where step.at is not null
   ), rated as (
     update mechanics set rating_sum = rating_sum + rating, rating_count = rating_count + 1

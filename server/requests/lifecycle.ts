@@ -4,16 +4,17 @@ import type { Pin, RequestDetail, StatusChange } from '@shared/api/requests';
 import { iso, SECOND_MS } from '@shared/rules/india-time';
 import { canFollow } from '@shared/rules/status';
 import type { Core } from '../core/core';
-import { rowsOf } from '../core/database/statement';
-import { found, notFound } from '../core/errors';
+import { prepare, rowsOf } from '../core/database/statement';
 import type { Coverage } from '../coverage/coverage';
 import type { Sightings } from '../mechanics/sightings';
 import type { Notifier } from '../notifications/notifier';
 import type { Travel } from '../routing/travel';
-import { committer, isEligible, type Commit } from './commit';
+import { changer, type Decide } from './changer';
+import { isEligible } from './commit';
 import { requestCreator, type Submission } from './create';
 import * as edits from './edits';
-import { isPartyTo, type RequestReader, type StoredRequest } from './reader';
+import { mechanicJson } from './projection';
+import type { RequestReader, StoredRequest } from './reader';
 import { notEligible, otherRegion } from './refusals';
 
 const SWEEP_MS = 5 * SECOND_MS;
@@ -38,24 +39,18 @@ interface Needs extends Core {
   travel: Travel;
 }
 
-type Decision = Parameters<Commit>[1] | undefined;
-type Decide = (request: StoredRequest, now: number) => Decision | Promise<Decision>;
-
 export function createLifecycle(needs: Needs): Lifecycle {
   const { driver, clock, chores, coverage, reader, sightings, travel } = needs;
-  const commit = committer(needs);
+  const change = changer(needs);
   const create = requestCreator(needs);
-
-  /** Reads, decides and writes; when another change got in between, decides again on the new state. */
-  async function change(id: string, actor: Profile | null, decide: Decide): Promise<StoredRequest> {
-    for (;;) {
-      const request = found(await reader.load(id));
-      if (actor && !isPartyTo(request, actor)) throw notFound();
-      const edit = await decide(request, clock.now());
-      const changed = edit ? await commit(request, edit, actor) : request;
-      if (changed) return changed;
-    }
-  }
+  const findEligible = prepare<{ id: string; mechanicId: string }, Pick<StoredRequest, 'mechanic'>>(
+    driver,
+    'find_eligible',
+    sql`select ${mechanicJson(sql`chosen.id`)} as mechanic from (
+          select profile_id as id from service_requests r, mechanics
+          where r.id = ${sql.placeholder('id')} and profile_id = ${sql.placeholder('mechanicId')} and ${isEligible}
+        ) chosen`,
+  );
 
   const changeAs = async (id: string, actor: Profile, decide: Decide): Promise<RequestDetail> =>
     reader.present(await change(id, actor, decide), actor);
@@ -123,21 +118,15 @@ export function createLifecycle(needs: Needs): Lifecycle {
     acknowledge: (id, mechanic) => changeAs(id, mechanic, edits.acknowledgement),
     rate: (id, customer, stars) => changeAs(id, customer, (request) => edits.rating(request, stars)),
 
-    async assign(id, operator, assignment) {
-      await change(id, operator, async (request, now) => {
+    assign: (id, operator, assignment) =>
+      changeAs(id, operator, async (request, now) => {
         const edit = edits.assignment(request, assignment, now);
         if (!edit) return undefined;
-        const [mechanic] = await rowsOf<NonNullable<StoredRequest['mechanic']>>(
-          driver,
-          sql`select profiles.id, name from service_requests r, mechanics join profiles on profiles.id = profile_id
-              where r.id = ${id} and profile_id = ${assignment.mechanicId} and ${isEligible}`,
-        );
-        if (!mechanic) throw notEligible();
+        const [eligible] = await findEligible({ id, mechanicId: assignment.mechanicId });
+        if (!eligible) throw notEligible();
         if (request.mechanic) await travel.trips.drop(id);
-        return { ...edit, mechanic };
-      });
-      return reader.read(id, operator);
-    },
+        return { ...edit, ...eligible };
+      }),
 
     movePin: (id, actor, pin) =>
       changeAs(id, actor, async (request) => {

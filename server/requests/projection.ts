@@ -7,6 +7,11 @@ import { averageRating } from '../mechanics/rating';
 
 const time = (name: string): SQL => isoText(sql.raw(name));
 
+export const mechanicJson = (id: SQL): SQL => sql`(select to_json(mechanic) from (
+  select id, name, phone, verified, ${averageRating} as rating, rating_count as "ratingCount"
+  from profiles join mechanics on profile_id = id where id = ${id}
+) mechanic)`;
+
 /** The wire fields of the `service_requests` row named `r`, with both phone numbers. */
 export const requestFields = sql`
   r.id, r.ref, r.version, r.status, r.customer_id as "customerId", r.vehicle_id as "vehicleId",
@@ -15,10 +20,7 @@ export const requestFields = sql`
   ${time('r.created_at')} as "createdAt", ${time('r.updated_at')} as "updatedAt",
   ${time('r.expires_at')} as "expiresAt", ${time('r.assigned_at')} as "assignedAt",
   ${time('r.acknowledged_at')} as "acknowledgedAt",
-  (select to_json(mechanic) from (
-    select id, name, phone, verified, ${averageRating} as rating, rating_count as "ratingCount"
-    from profiles join mechanics on profile_id = id where id = r.mechanic_id
-  ) mechanic) as mechanic,
+  ${mechanicJson(sql`r.mechanic_id`)} as mechanic,
   (select to_json(customer) from (select name, phone from profiles where id = r.customer_id) customer) as customer`;
 
 /** The row `r` as a `ServiceRequest`. One JSON column costs the driver far less than thirty typed ones. */

@@ -1,12 +1,17 @@
 import { sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import type { Profile } from '@shared/api/profiles';
 import type { RequestDetail, ServiceRequest, StatusEvent } from '@shared/api/requests';
+import { isOpen } from '@shared/rules/status';
 import type { Core } from '../core/core';
 import { isoText } from '../core/database/columns';
 import { prepare } from '../core/database/statement';
 import { notFound } from '../core/errors';
 import { positionOf, type Sightings } from '../mechanics/sightings';
+import { profileChanged } from '../profiles/profiles';
 import { queuePlace, requestFields, withContactsFor } from './projection';
+
+const REMEMBERED_JOBS = 10_000;
 
 /** A request as the database holds it, before anything is hidden from its reader. */
 export interface StoredRequest extends ServiceRequest {
@@ -16,6 +21,9 @@ export interface StoredRequest extends ServiceRequest {
 
 export interface RequestReader {
   load: (id: string) => Promise<StoredRequest | undefined>;
+  /** An open job as this instance last read or wrote it. It may be outdated, so it is never shown. */
+  lastSeen: (id: string) => StoredRequest | undefined;
+  remember: (request: StoredRequest) => void;
   /** Adds the live position, and hides what this reader may not see. */
   present: (request: StoredRequest, reader: Profile) => RequestDetail;
   /** Throws 404 unless the reader is its customer, its mechanic or an operator. */
@@ -25,7 +33,7 @@ export interface RequestReader {
 export const isPartyTo = ({ customerId, mechanicId }: ServiceRequest, { id, role }: Profile): boolean =>
   role === 'operator' || id === customerId || (id === mechanicId && role === 'mechanic');
 
-export function createReader({ driver, sightings }: Core & { sightings: Sightings }): RequestReader {
+export function createReader({ driver, bus, sightings }: Core & { sightings: Sightings }): RequestReader {
   const select = prepare<{ id: string }, { request: StoredRequest }>(
     driver,
     'load_request',
@@ -41,7 +49,20 @@ export function createReader({ driver, sightings }: Core & { sightings: Sighting
       from service_requests r where r.id = ${sql.placeholder('id')}
     ) stored`,
   );
-  const load = async (id: string): Promise<StoredRequest | undefined> => (await select({ id }))[0]?.request;
+  const openJobs = new LRUCache<string, StoredRequest>({ max: REMEMBERED_JOBS });
+  // The copies hold people's names, which change without the request's version.
+  bus.subscribe(profileChanged, () => openJobs.clear());
+
+  function remember(request: StoredRequest): void {
+    if (request.mechanicId && isOpen(request.status)) openJobs.set(request.id, request);
+    else openJobs.delete(request.id);
+  }
+
+  async function load(id: string): Promise<StoredRequest | undefined> {
+    const request = (await select({ id }))[0]?.request;
+    if (request) remember(request);
+    return request;
+  }
 
   function present(request: StoredRequest, reader: Profile): RequestDetail {
     const { id, status, mechanicId, events } = request;
@@ -59,6 +80,8 @@ export function createReader({ driver, sightings }: Core & { sightings: Sighting
 
   return {
     load,
+    lastSeen: (id) => openJobs.get(id),
+    remember,
     present,
     async read(id, reader) {
       const request = await load(id);

@@ -7,6 +7,7 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
@@ -94,22 +95,33 @@ export const serviceRequests = pgTable(
   ],
 );
 
-/** People are not foreign keys here: once an account is deleted, its id names no one. */
+/**
+ * No foreign keys: an event is written by the statement that changes its request, requests are never
+ * deleted, and a deleted account's id names no one.
+ */
 export const statusEvents = pgTable(
   'status_events',
   {
-    id: column.id(),
-    requestId: uuid()
-      .notNull()
-      .references(() => serviceRequests.id),
+    id: uuid().notNull().defaultRandom(),
+    requestId: uuid().notNull(),
     /** The request's version after this change. */
     version: integer().notNull(),
     status: text().$type<Status>().notNull(),
+    /** The ETA that the customer was given with this change. */
+    etaMin: integer(),
     actorId: uuid(),
     /** The mechanic from whom this change took the job. */
     releasedMechanicId: uuid(),
     reason: text(),
     at: column.time().notNull(),
   },
-  (table) => [uniqueIndex('one_event_per_version').on(table.requestId, table.version)],
+  (table) => [
+    primaryKey({ columns: [table.requestId, table.version] }),
+    index('reasons_by_actor')
+      .on(table.actorId)
+      .where(sql`reason is not null`),
+    index('reasons_by_released')
+      .on(table.releasedMechanicId)
+      .where(sql`reason is not null`),
+  ],
 );
