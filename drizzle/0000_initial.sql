@@ -224,14 +224,16 @@ CREATE TABLE "service_requests" (
 );
 --> statement-breakpoint
 CREATE TABLE "status_events" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"request_id" uuid NOT NULL,
 	"version" integer NOT NULL,
 	"status" text NOT NULL,
+	"eta_min" integer,
 	"actor_id" uuid,
 	"released_mechanic_id" uuid,
 	"reason" text,
-	"at" timestamp (3) with time zone NOT NULL
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "status_events_request_id_version_pk" PRIMARY KEY("request_id","version")
 );
 --> statement-breakpoint
 CREATE TABLE "trips" (
@@ -298,7 +300,6 @@ ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_customer_id_prof
 ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_mechanic_id_profiles_id_fk" FOREIGN KEY ("mechanic_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_region_id_regions_id_fk" FOREIGN KEY ("region_id") REFERENCES "public"."regions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "status_events" ADD CONSTRAINT "status_events_request_id_service_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."service_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "family_links" ADD CONSTRAINT "family_links_request_id_service_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."service_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallet_transactions" ADD CONSTRAINT "wallet_transactions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -336,5 +337,6 @@ CREATE INDEX "requests_by_customer" ON "service_requests" USING btree ("customer
 CREATE INDEX "requests_by_mechanic" ON "service_requests" USING btree ("mechanic_id","seq") WHERE mechanic_id is not null;--> statement-breakpoint
 CREATE INDEX "open_jobs" ON "service_requests" USING btree ("mechanic_id") WHERE status in ('requested', 'assigned', 'en_route', 'arrived', 'in_progress') and mechanic_id is not null;--> statement-breakpoint
 CREATE INDEX "queue" ON "service_requests" USING btree ("region_id","priority","created_at","seq") WHERE status = 'requested';--> statement-breakpoint
-CREATE UNIQUE INDEX "one_event_per_version" ON "status_events" USING btree ("request_id","version");--> statement-breakpoint
+CREATE INDEX "reasons_by_actor" ON "status_events" USING btree ("actor_id") WHERE reason is not null;--> statement-breakpoint
+CREATE INDEX "reasons_by_released" ON "status_events" USING btree ("released_mechanic_id") WHERE reason is not null;--> statement-breakpoint
 CREATE INDEX "wallet_by_user" ON "wallet_transactions" USING btree ("user_id","seq");
