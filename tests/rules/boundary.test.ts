@@ -2,16 +2,18 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { closeRing, pointOf, type Corner, type Ring } from '@shared/rules/region';
 import { Area } from '../../server/coverage/area';
-import { readBoundary, type Boundary } from '../../server/coverage/boundary/read-boundary';
-import { collection, kmlOf, polygon, rectangle, SOLAPUR, solapurWards, ward } from '../support/boundaries';
-
-const textOf = (file: unknown): string => (typeof file === 'string' ? file : JSON.stringify(file));
-
-function read(file: unknown): Boundary {
-  const result = readBoundary(textOf(file));
-  if (!result.ok) throw new Error(result.problem.en);
-  return result.value;
-}
+import { readBoundary } from '../../server/coverage/boundary/read-boundary';
+import {
+  collection,
+  kmlOf,
+  polygon,
+  read,
+  rectangle,
+  SOLAPUR,
+  solapurWards,
+  textOf,
+  ward,
+} from '../support/boundaries';
 
 const covers = (file: unknown, lng: number, lat: number): boolean =>
   new Area(read(file).exact).contains({ lat, lng });

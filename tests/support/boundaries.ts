@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Point } from '@shared/rules/geo';
 import type { Ring } from '@shared/rules/region';
+import { readBoundary, type Boundary } from '../../server/coverage/boundary/read-boundary';
 
 /** Far from every bundled region. */
 export const SOLAPUR: Point = { lat: 17.66, lng: 75.9 };
@@ -44,6 +45,14 @@ ${Object.entries(wards)
   )
   .join('\n')}
 </Folder></Document></kml>`;
+
+export const textOf = (file: unknown): string => (typeof file === 'string' ? file : JSON.stringify(file));
+
+export function read(file: unknown): Boundary {
+  const result = readBoundary(textOf(file));
+  if (!result.ok) throw new Error(result.problem.en);
+  return result.value;
+}
 
 export const realDataDir = process.env.REAL_DATA_DIR;
 

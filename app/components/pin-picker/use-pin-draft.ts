@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { onSocket } from '@/lib/socket';
 import { createPinStore, type PinStart, type PinState } from './pin-store';
 
 export type PinDraft = PinState;
@@ -12,5 +13,10 @@ export function usePinDraft(start: PinStart = 'device'): PinDraft {
     if (device === 'locating') locate();
     else recheck();
   }, [store]);
+  // A region may open or close while the pin stands still.
+  useEffect(
+    () => onSocket('changed', ({ topic }) => topic === 'regions' && store.getState().recheck()),
+    [store],
+  );
   return useStore(store);
 }
