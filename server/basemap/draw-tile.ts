@@ -69,6 +69,8 @@ export function drawTile(
       };
     });
 
+  // From afar, a tile without streets is only countryside between those that have them.
+  const isBare = !roads || (tile.zoom >= STREET_STYLES.lane.fromZoom && layers.every(({ data }) => !data));
   const placeLabels = places.labelsOn(tile);
   const streetLabels = layOutStreets(
     layers.flatMap(({ named }) => named),
@@ -78,7 +80,7 @@ export function drawTile(
     [
       `<rect width="${TILE_PX}" height="${TILE_PX}" fill="${land}"/>`,
       drawTowns(tile, places, palette),
-      layers.some(({ data }) => data) ? '' : drawGrid(palette),
+      isBare ? drawGrid(palette) : '',
       // All casings go beneath all fills, so that streets join at junctions.
       ...layers.map(({ data, casing, width }) => (width < 2 ? '' : stroke(data, casing, width + CASING_PX))),
       ...layers.map(({ data, fill, width }) => stroke(data, fill, width)),

@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { basemapRoutes } from '@shared/api/routing';
 import type { MapTheme, Tile } from '@shared/map/tiles';
+import { unavailable } from '../core/errors';
 import type { Handlers } from '../core/http/handlers';
 import type { Coverage } from '../coverage/coverage';
 import type { Roads } from '../routing/roads';
@@ -12,6 +13,7 @@ import { drawTile } from './draw-tile';
 
 /** Raise this when the drawing changes, since phones keep a version's tiles for good. */
 const STYLE = 1;
+const LONGEST_QUEUE = 500;
 const CACHE_BYTES = 16 * 1024 * 1024;
 
 export function basemapFeature({
@@ -41,14 +43,16 @@ export function basemapFeature({
     `${currentVersion()} ${theme} ${zoom} ${x} ${y}`;
 
   /** One tile to a turn of the event loop, so that a burst of them cannot hold up live tracking. */
-  const draw = (tile: Tile, theme: MapTheme): Promise<Buffer> =>
-    oneAtATime(async () => {
+  function draw(tile: Tile, theme: MapTheme): Promise<Buffer> {
+    if (oneAtATime.pendingCount >= LONGEST_QUEUE) throw unavailable();
+    return oneAtATime(async () => {
       await setImmediate();
       const key = keyOf(tile, theme);
       const body = zipped.get(key) ?? gzipSync(drawTile(tile, theme, placeNames(), roads.streets()));
       zipped.set(key, body);
       return body;
     });
+  }
 
   return {
     'GET /map': () => ({ version: currentVersion(), streets: roads.streets() !== undefined }),

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { toPixel } from '@shared/map/projection';
 import { TILE_PX, type Tile } from '@shared/map/tiles';
 import type { Box } from '@shared/rules/box';
-import type { Point } from '@shared/rules/geo';
+import { distanceM, type Point } from '@shared/rules/geo';
 import { createLabelRoom, shortened, widthOf, type Label } from './label';
 
 export interface Place extends Point {
@@ -19,6 +19,7 @@ export interface PlaceNames {
   labelsOn(tile: Tile): Label[];
 }
 
+const TOWN_REACH_M = 10_000;
 const STYLE_OF_RANK = [
   { fromZoom: 0, toZoom: 12.5, fontPx: 15, bold: true },
   { fromZoom: 10.5, toZoom: Infinity, fontPx: 12, bold: true },
@@ -36,8 +37,18 @@ const layOut = (ranked: readonly Place[], zoom: number): Label[] =>
     })
     .filter(createLabelRoom());
 
+/** Among towns, one with more localities around it comes first, so that Mumbai is not hidden by a neighbour. */
+function byImportance(places: readonly Place[]): Place[] {
+  const sizeOf = (town: Place): number =>
+    places.filter((place) => place.rank === 1 && distanceM(town, place) < TOWN_REACH_M).length;
+  return places
+    .map((place) => ({ place, size: place.rank === 0 ? sizeOf(place) : 0 }))
+    .sort((a, b) => a.place.rank - b.place.rank || b.size - a.size)
+    .map(({ place }) => place);
+}
+
 export function openPlaceNames(places: readonly Place[]): PlaceNames {
-  const ranked = places.toSorted((a, b) => a.rank - b.rank);
+  const ranked = byImportance(places);
   const layouts = new Map<number, Label[]>();
   return {
     version: createHash('sha256').update(JSON.stringify(ranked)).digest('hex').slice(0, 8),

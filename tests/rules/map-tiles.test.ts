@@ -72,6 +72,15 @@ test('a locality wins its room from a ward', () => {
   ).toEqual(['Deccan']);
 });
 
+test('of two towns that compete for room, the one with localities around it is named', () => {
+  const places = [
+    { ...junction(0, 70), name: 'Neighbouring town', rank: 0 },
+    { ...middle, name: 'City', rank: 0 },
+    { ...junction(9, 9), name: 'Deccan', rank: 1 },
+  ];
+  expect(namesOn(draw(tileAt(8), places))).toEqual(['City']);
+});
+
 test('no two place names overlap', () => {
   const step = fc.integer({ min: 0, max: 400 }).map((steps) => steps / 20);
   const place = fc

@@ -87,8 +87,8 @@ export function PhoneMap(props: SurfaceProps): ReactNode {
   const { camera, size, move } = view;
   const { colors, dark } = useTheme();
   const reducedMotion = useReducedMotion();
-  // Markers a screen away are mounted too, since the camera is only reported when a pan ends.
-  const markers = useShownMarkers(props.markers, view, size.width);
+  // Markers half a screen away are mounted too, since the camera is only reported when a pan ends.
+  const markers = useShownMarkers(props.markers, view, size.width / 2);
 
   const map = useRef<NativeMap>(null);
   const reported = useRef<Camera>(null);
