@@ -1,28 +1,56 @@
-import { sql } from 'drizzle-orm';
-import type { dispatchRoutes } from '@shared/api/dispatch';
-import type { ServiceRequest } from '@shared/api/requests';
-import type { Core } from '../core/core';
+import type { dispatchRoutes, PlanResult } from '@shared/api/dispatch';
 import { offsetOf, pageByOffset } from '../core/database/paging';
-import { rowsOf } from '../core/database/statement';
+import { Refusal } from '../core/errors';
 import type { Handlers } from '../core/http/handlers';
-import type { Lifecycle } from '../requests/lifecycle';
-import { queueOrder, requestJson } from '../requests/projection';
+import { listRequests, liveMap, summarise } from './board';
+import { findCaller, findCustomer } from './callers';
+import { excludedFrom } from './crew';
+import { createDispatcher, type DispatchNeeds } from './dispatcher';
+import { todaysFigures } from './figures';
 
-export const dispatchFeature = ({
-  driver,
-  lifecycle,
-}: Core & { lifecycle: Lifecycle }): Handlers<typeof dispatchRoutes> => ({
-  async 'GET /operator/queue'({ query }) {
-    const rows = await rowsOf<{ request: ServiceRequest }>(
-      driver,
-      sql`select ${requestJson} as request from service_requests r where status = 'requested'
-          order by ${queueOrder} offset ${offsetOf(query)} limit ${query.limit + 1}`,
-    );
-    return pageByOffset(
-      rows.map(({ request }) => request),
-      query,
-    );
-  },
-  'POST /operator/requests/:id/assign': ({ caller, params, body }) =>
-    lifecycle.assign(params.id, caller, { ...body, etaMin: null }),
-});
+export function dispatchFeature(needs: DispatchNeeds): Handlers<typeof dispatchRoutes> {
+  const { db, lifecycle } = needs;
+  const dispatcher = createDispatcher(needs);
+
+  return {
+    'GET /operator/queue': ({ query }) => listRequests(needs, 'queue', query),
+    'GET /operator/active': ({ query }) => listRequests(needs, 'active', query),
+    'GET /operator/alerts': ({ query }) => listRequests(needs, 'alerts', query),
+    'GET /operator/expired': ({ query }) => listRequests(needs, 'expired', query),
+    'GET /operator/summary': ({ query }) => summarise(needs, query.regionId),
+    'GET /operator/map': ({ query }) => liveMap(needs, query.regionId),
+    'GET /operator/figures': ({ query }) => todaysFigures(needs, query.regionId),
+
+    async 'GET /operator/requests/:id/candidates'({ params: { id }, query }) {
+      const ranked = await dispatcher.candidates(id);
+      return {
+        ...pageByOffset(ranked.slice(offsetOf(query)), query),
+        excluded: await excludedFrom(needs, id),
+      };
+    },
+
+    'POST /operator/requests/:id/assign': ({ caller, params, body }) =>
+      dispatcher.assign(params.id, caller, body),
+    'POST /operator/requests/:id/assign-best': ({ caller, params }) =>
+      dispatcher.assignBest(params.id, caller),
+    'GET /operator/queue/plan': ({ query }) => dispatcher.plan(query.regionId),
+
+    async 'POST /operator/queue/plan'({ caller, body: { assignments }, language }) {
+      const refused: PlanResult['refused'] = [];
+      for (const { requestId, mechanicId } of assignments) {
+        await dispatcher.assign(requestId, caller, { mechanicId }).catch((error: unknown) => {
+          if (!(error instanceof Refusal)) throw error;
+          refused.push({ requestId, code: error.code, message: error.phrase[language] });
+        });
+      }
+      return { assigned: assignments.length - refused.length, refused };
+    },
+
+    'POST /operator/callers/find': ({ body }) => findCaller(db, body.phone),
+
+    async 'POST /operator/requests'({ caller, body: { customerId, reason, ...details }, idempotencyKey }) {
+      await findCustomer(db, 'id', customerId);
+      return lifecycle.create({ customerId, details, actor: caller, reason, idempotencyKey });
+    },
+  };
+}
