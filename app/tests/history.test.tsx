@@ -10,27 +10,16 @@ import { signOut } from '@/lib/session';
 import { updateSignIn, useSession } from '@/lib/session-store';
 import { onSocket, useSocketReady } from '@/lib/socket';
 import { fill, openApp, reopenApp, tap } from './support/app';
-import { OPERATOR_PHONE, signIn, withServer, type Person } from './support/server';
+import { people, withServer, type Person } from './support/server';
 
 withServer();
 
-const PIN = { lat: 18.5204, lng: 73.8567 };
 let operator: Person;
 let mechanic: Person;
-let people = 0;
 
 beforeAll(async () => {
-  operator = await signIn(OPERATOR_PHONE);
-  const { regionId } = await operator.call('GET /geo/address', { query: PIN });
-  const body = {
-    phone: '+919100000001',
-    name: 'Sample Mechanic',
-    regionId: regionId!,
-    vehicleTypes: ['bike' as const],
-  };
-  const { id } = await operator.call('POST /operator/mechanics', { body });
-  await operator.call('PATCH /operator/mechanics/:id', { params: { id }, body: { verified: true } });
-  mechanic = await signIn(body.phone);
+  operator = await people().operator();
+  mechanic = await people().mechanic();
 });
 
 afterEach(() => {
@@ -39,57 +28,32 @@ afterEach(() => {
   jest.clearAllMocks();
 });
 
-const newCustomer = () => signIn(`+91810000${1000 + people++}`);
+const newCustomer = () => people().customer();
 const connected = () => waitFor(() => expect(useSocketReady.getState()).toBe(true));
 const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-
-async function breakDown(customer: Person) {
-  const bike = { type: 'bike', make: 'Honda', model: 'Activa', year: 2020, regNo: 'MH12AB1234' } as const;
-  const vehicle = await customer.call('POST /vehicles', { body: bike });
-  const problem = {
-    category: 'flat_tyre',
-    description: 'The rear tyre is flat',
-    address: 'Shivajinagar',
-  } as const;
-  const { id } = await customer.call('POST /requests', {
-    body: { ...PIN, ...problem, vehicleId: vehicle.id },
-  });
-  const params = { id };
-  return {
-    id,
-    assign: () =>
-      operator.call('POST /operator/requests/:id/assign', {
-        params,
-        body: { mechanicId: mechanic.profile.id },
-      }),
-    async finish() {
-      for (const status of ['en_route', 'arrived', 'completed'] as const) {
-        await mechanic.call('POST /requests/:id/status', { params, body: { status } });
-      }
-    },
-  };
-}
 
 describe('the lists', () => {
   test('History and the inbox follow a job live, with a buzz and an announcement for each step', async () => {
     const vibrate = jest.spyOn(Vibration, 'vibrate');
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     const customer = await newCustomer();
-    const job = await breakDown(customer);
+    const request = await customer.ask();
     await openApp(customer);
     await tap(/History/, 'tab');
     await screen.findByRole('button', { name: /Requested/ });
     await connected();
 
-    await job.assign();
+    await people().assign(request, mechanic);
     await screen.findByRole('button', { name: /Assigned/ });
     await waitFor(() => expect(vibrate).toHaveBeenCalledTimes(1));
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      expect.stringContaining('Sample Mechanic'),
+      expect.stringContaining('Test Mechanic'),
     );
     await waitFor(async () => expect(await stored()).toContain(mechanic.profile.phone));
 
-    await job.finish();
+    for (const status of ['en_route', 'arrived', 'completed'] as const) {
+await mechanic.call('POST /requests/:id/status', { params: request, body: { status } });
+}
     await waitFor(async () => expect(await stored()).not.toContain(mechanic.profile.phone));
     await tap(/Rate this job/);
     await tap('4 out of 5 stars', 'radio');
@@ -97,7 +61,7 @@ describe('the lists', () => {
     await screen.findByText('Thank you for your rating');
     await tap('Share summary');
     expect(share.mock.calls[0]?.[0].message).toMatch(
-      /MH12AB1234.*Mechanic: Sample Mechanic.*Outcome: Fixed/s,
+      /MH12AB1234.*Mechanic: Test Mechanic.*Outcome: Fixed/s,
     );
 
     act(() => navigate('inbox'));
@@ -122,7 +86,7 @@ describe('the lists', () => {
 
     await openApp(operator);
     await tap(/Calls/, 'tab');
-    await tap('Call Sample Customer');
+    await tap('Call Test Customer');
     await waitFor(() => expect(openUrl).toHaveBeenCalledWith(`tel:${customer.profile.phone}`));
     await tap('Record result');
     await tap('Save');
@@ -134,7 +98,7 @@ describe('the lists', () => {
 describe('the cache', () => {
   async function cacheHistory() {
     const customer = await newCustomer();
-    await breakDown(customer);
+    await customer.ask();
     await openApp(customer);
     await tap(/History/, 'tab');
     await waitFor(async () => expect(await stored()).toMatch(/GET \/requests \[\].*Shivajinagar/));
@@ -188,7 +152,7 @@ describe('the sign-in', () => {
     await openApp(await newCustomer());
     const renewals = await spoilToken();
     const profiles = await Promise.all(Array.from({ length: 5 }, () => api('GET /me')));
-    expect(profiles.map(({ name }) => name)).toEqual(Array(5).fill('Sample Customer'));
+    expect(profiles.map(({ name }) => name)).toEqual(Array(5).fill('Test Customer'));
     expect(renewals).toHaveBeenCalledTimes(1);
   });
 
