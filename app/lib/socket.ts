@@ -12,7 +12,7 @@ import { useSession } from './session-store';
 import { createSignal, stopAll } from './signal';
 import { onWake } from './wake';
 
-export const HEARTBEAT_MS = 15 * SECOND_MS;
+const HEARTBEAT_MS = 15 * SECOND_MS;
 const MISSED_BEATS_ALLOWED = 2;
 /** After so many failures while calls still work, the network is taken to block sockets. */
 const BLOCKED_AFTER_FAILURES = 3;

@@ -5,6 +5,7 @@ import axios, { AxiosError } from 'axios';
 import { AccessibilityInfo, AppState, Linking, Share, Vibration } from 'react-native';
 import { api, type ApiError } from '@/lib/api';
 import { navigate } from '@/lib/navigation';
+import { writeEntry } from '@/lib/resources/store';
 import { serverAddress } from '@/lib/server-address';
 import { signOut } from '@/lib/session';
 import { updateSignIn, useSession } from '@/lib/session-store';
@@ -52,17 +53,15 @@ describe('the lists', () => {
     await waitFor(async () => expect(await stored()).toContain(mechanic.profile.phone));
 
     for (const status of ['en_route', 'arrived', 'completed'] as const) {
-await mechanic.call('POST /requests/:id/status', { params: request, body: { status } });
-}
+      await mechanic.call('POST /requests/:id/status', { params: request, body: { status } });
+    }
     await waitFor(async () => expect(await stored()).not.toContain(mechanic.profile.phone));
     await tap(/Rate this job/);
     await tap('4 out of 5 stars', 'radio');
     await tap('Send rating');
     await screen.findByText('Thank you for your rating');
     await tap('Share summary');
-    expect(share.mock.calls[0]?.[0].message).toMatch(
-      /MH12AB1234.*Mechanic: Test Mechanic.*Outcome: Fixed/s,
-    );
+    expect(share.mock.calls[0]?.[0].message).toMatch(/MH12AB1234.*Mechanic: Test Mechanic.*Outcome: Fixed/s);
 
     act(() => navigate('inbox'));
     await waitFor(() => expect(screen.getAllByText('New')).toHaveLength(4));
@@ -122,6 +121,19 @@ describe('the cache', () => {
     } finally {
       process.env.EXPO_PUBLIC_API_URL = address;
     }
+  });
+
+  test('stays within its bounds, keeping the newest', async () => {
+    await cacheHistory();
+    act(() => {
+      for (let count = 1; count <= 100; count++) {
+        const data = { id: `call-${count}-`, note: 'x'.repeat(30_000) };
+        writeEntry(data.id, { route: 'GET /calls/:id', cached: true, data });
+      }
+    });
+    await waitFor(async () => expect((await stored()).includes('call-100-')).toBe(true));
+    expect((await stored()).length).toBeLessThan(410_000);
+    expect(await stored()).toContain('Shivajinagar');
   });
 
   test('is dropped when damaged', async () => {

@@ -1,13 +1,14 @@
-import { and, desc, eq, lt, not, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, not, sql, type SQL } from 'drizzle-orm';
 import type { InboxItem, notificationRoutes } from '@shared/api/notifications';
 import type { Language } from '@shared/phrase';
+import { iso } from '@shared/rules/india-time';
 import type { Core } from '../core/core';
 import { pageBySeq, seqBefore } from '../core/database/paging';
 import { found } from '../core/errors';
 import type { Handlers } from '../core/http/handlers';
 import { profiles } from '../profiles/tables';
 import type { Hub } from '../realtime/hub';
-import { NEWS_MS } from './kinds';
+import { isNews } from './news';
 import { render } from './render';
 import { notifications } from './tables';
 
@@ -78,10 +79,19 @@ export function serveInbox({ db, clock, hub }: Core & { hub: Hub }): Handlers<ty
     },
 
     async 'GET /notifications/missed'({ caller, language }) {
-      const latest = await newest(caller.id, undefined, MOST_CAUGHT_UP);
-      const missed = latest.filter(
-        ({ stored }) => !stored.shown && clock.now() - stored.createdAt.getTime() < NEWS_MS,
+      // Only the latest few are looked at, so that a connect never walks a long inbox.
+      const latest = db
+        .select({ seq: notifications.seq })
+        .from(notifications)
+        .where(eq(notifications.userId, caller.id))
+        .orderBy(desc(notifications.seq))
+        .limit(MOST_CAUGHT_UP);
+      const isMissed = and(
+        inArray(notifications.seq, latest),
+        not(notifications.shown),
+        isNews(iso(clock.now())),
       );
+      const missed = await newest(caller.id, isMissed, MOST_CAUGHT_UP);
       return { items: missed.reverse().map((row) => toItem(language, row)) };
     },
 

@@ -1,4 +1,3 @@
-import { HOUR_MS } from '@shared/rules/india-time';
 import type { Outcome } from '@shared/rules/request';
 
 export type NotificationKind =
@@ -36,6 +35,3 @@ export const keyKinds: readonly NotificationKind[] = [
   'job_removed',
   'job_cancelled',
 ];
-
-/** An older notification is left to the inbox: it raises no alert and no text. */
-export const NEWS_MS = HOUR_MS;

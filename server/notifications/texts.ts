@@ -63,9 +63,9 @@ export const bodies = phrases({
     hi: '{name} नहीं आ सकते। कतार में आपकी जगह बनी हुई है।',
   },
   job_assigned: {
-    en: 'Job #{ref} is yours. Open the app for the place and the problem.',
-    mr: 'काम #{ref} तुम्हाला दिले आहे. ठिकाण आणि अडचण पाहण्यासाठी ॲप उघडा.',
-    hi: 'काम #{ref} आपको दिया गया है। जगह और समस्या देखने के लिए ऐप खोलें।',
+    en: 'Job #{ref} is yours. Its place and problem are in your Jobs list.',
+    mr: 'काम #{ref} तुम्हाला दिले आहे. ठिकाण आणि अडचण कामांच्या यादीत पाहा.',
+    hi: 'काम #{ref} आपको दिया गया है। जगह और समस्या काम की सूची में देखें।',
   },
   job_removed: {
     en: 'Job #{ref} is no longer yours. Do not go there.',

@@ -25,7 +25,7 @@ export const notificationRoutes = routeTable({
     reply: page(notification),
   },
   'GET /notifications/missed': {
-    summary: 'The last hour’s latest notifications that no app has shown, oldest first',
+    summary: 'The last hour’s notifications that no app has shown and that are still true, oldest first',
     access: roles,
     reply: z.object({ items: z.array(notification) }),
   },

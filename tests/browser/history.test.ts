@@ -13,14 +13,24 @@ async function regular() {
     body: { type: 'car', make: 'Maruti', model: 'Swift', year: 2018, regNo: 'MH14XY9876' },
   });
   for (let count = 1; count <= 24; count++) {
-    const params = await customer.ask({ vehicleId: car.id, category: 'battery', address: `Lane ${count}, Kothrud` });
+    const params = await customer.ask({
+      vehicleId: car.id,
+      category: 'battery',
+      address: `Lane ${count}, Kothrud`,
+    });
     await customer.call('POST /requests/:id/status', { params, body: { status: 'cancelled' } });
   }
   async function finish(category: 'engine' | 'flat_tyre', outcome: 'needs_tow' | 'fixed') {
-    const params = await server.assign(await customer.ask({ category, landmark: 'Opposite the petrol pump' }), mechanic);
+    const params = await server.assign(
+      await customer.ask({ category, landmark: 'Opposite the petrol pump' }),
+      mechanic,
+    );
     for (const status of ['en_route', 'arrived', 'completed'] as const) {
       await server.setClock(server.clock.now() + 6 * 60_000);
-      await mechanic.call('POST /requests/:id/status', { params, body: { status, outcome: status === 'completed' ? outcome : null } });
+      await mechanic.call('POST /requests/:id/status', {
+        params,
+        body: { status, outcome: status === 'completed' ? outcome : null },
+      });
     }
     return params;
   }
@@ -33,13 +43,19 @@ async function regular() {
 const { customer, mechanic, repaired } = await regular();
 
 test('History filters, searches and pages, and a row opens a detail that can be rated and shared', async () => {
-  const page = await openApp(server, { as: customer, path: 'history', permissions: ['clipboard-read', 'clipboard-write'] });
+  const page = await openApp(server, {
+    as: customer,
+    path: 'history',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
   await control(page, /^All\s*26$/, 'radio').waitFor();
   await see(page, 'Needs a tow');
   await expectAccessible(page, 'history');
 
   await page.mouse.move(180, 500);
-  await expect.poll(() => page.mouse.wheel(0, 1500).then(() => shown(page, 'Lane 1, Kothrud').count())).toBe(1);
+  await expect
+    .poll(() => page.mouse.wheel(0, 1500).then(() => shown(page, 'Lane 1, Kothrud').count()))
+    .toBe(1);
   await page.mouse.wheel(0, -9000);
 
   await tap(page, 'MH12AB1234', 'radio');
@@ -108,7 +124,9 @@ test('acceptance 10: a call request shows as pending in the Calls tab, and a sec
   await fill(page, 'Topic', 'Another matter');
   await tap(page, 'Request Call');
   await see(page, 'You already have a pending call request');
-  expect((await customer.call('GET /calls')).items).toMatchObject([{ status: 'pending', requestId: repaired.id }]);
+  expect((await customer.call('GET /calls')).items).toMatchObject([
+    { status: 'pending', requestId: repaired.id },
+  ]);
 
   await tap(page, 'View');
   await see(page, 'Timeline');
@@ -136,7 +154,10 @@ test('a call reaches the queue live, and its result reaches the customer', async
   await fill(desk, 'Private note (optional)', 'Rang twice');
   await expectAccessible(desk, 'call-result');
   await tap(desk, 'Save');
-  await page.getByRole('alert').getByRole('button', { name: /We could not reach you/ }).click();
+  await page
+    .getByRole('alert')
+    .getByRole('button', { name: /We could not reach you/ })
+    .click();
   await see(page, 'Taken up by support');
   await tap(desk, 'Handled', 'tab');
   await see(desk, 'Rang twice');
@@ -148,7 +169,10 @@ test('acceptance 12: offline, History shows its cached copy and Get Help cannot 
   await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).toContain('needs_tow');
 
   // A cold start: only the app's own files can still be fetched.
-  await page.route((url) => !url.pathname.startsWith('/app/'), (route) => route.abort());
+  await page.route(
+    (url) => !url.pathname.startsWith('/app/'),
+    (route) => route.abort(),
+  );
   await page.routeWebSocket(/\/ws$/, (socket) => socket.close());
   await page.reload();
   await see(page, 'Needs a tow');

@@ -35,12 +35,19 @@ test('acceptance 7: the mechanic’s three taps give three notifications, and th
   const steps = page.getByRole('list', { name: 'Timeline' }).getByRole('listitem');
   await expect
     .poll(() => steps.allInnerTexts())
-    .toEqual(['Requested', 'Assigned', 'En route', 'Arrived', 'Completed'].map((step) => expect.stringMatching(`${step}\\s+10:\\d\\d AM`)));
+    .toEqual(
+      ['Requested', 'Assigned', 'En route', 'Arrived', 'Completed'].map((step) =>
+        expect.stringMatching(`${step}\\s+10:\\d\\d AM`),
+      ),
+    );
   await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).not.toContain(mechanic.phone);
 
   await expect.poll(() => shown(otherDevice, /^New$/).count()).toBe(3);
   await expectAccessible(otherDevice, 'inbox');
-  await otherDevice.getByRole('main').getByRole('button', { name: /Mechanic arrived/ }).click();
+  await otherDevice
+    .getByRole('main')
+    .getByRole('button', { name: /Mechanic arrived/ })
+    .click();
   await see(otherDevice, 'Request details');
   await tap(otherDevice, 'Back');
   await expect.poll(() => shown(otherDevice, /^New$/).count()).toBe(2);
@@ -74,7 +81,10 @@ test('a socket that dies silently is replaced after two missed heartbeats, and n
 
   for (let beat = 0; beat < 3; beat++) await page.clock.fastForward(15_000);
   await alertSaying(page, 'Test Mechanic has arrived').waitFor();
-  await page.getByRole('listitem').filter({ hasText: /Arrived\s*10:/ }).waitFor();
+  await page
+    .getByRole('listitem')
+    .filter({ hasText: /Arrived\s*10:/ })
+    .waitFor();
   expect(sockets).toHaveLength(2);
   await expect.poll(() => missed(customer)).toEqual([]);
   await gone(page, 'You are offline');
@@ -92,7 +102,8 @@ test('the switch in Settings, and the browser’s refusal, each silence alerts b
   const blocked = await openApp(server, {
     as: customer,
     path: 'settings',
-    prepare: (page) => page.addInitScript(`Object.defineProperty(Notification, 'permission', { value: 'denied' })`),
+    prepare: (page) =>
+      page.addInitScript(`Object.defineProperty(Notification, 'permission', { value: 'denied' })`),
   });
   await see(blocked, 'Blocked by your browser');
   await expectAccessible(blocked, 'alerts-blocked');
@@ -111,13 +122,17 @@ test('the switch in Settings, and the browser’s refusal, each silence alerts b
 
 test('two devices in two languages do not overrule each other', async () => {
   const { customer, step } = await assignedJob();
-  let changes = 0;
-  const prepare = (page: Page) => page.on('request', (request) => request.method() === 'PATCH' && changes++);
+  const profileCalls: string[] = [];
+  const prepare = (page: Page) =>
+    page.on(
+      'requestfinished',
+      (request) => request.url().endsWith('/me') && profileCalls.push(request.method()),
+    );
   const english = await openApp(server, { as: customer, prepare });
-  await english.waitForResponse(/\/me$/);
+  await expect.poll(() => profileCalls).toContain('GET');
   await openApp(server, { as: customer, locale: 'mr-IN', prepare });
   await expect.poll(() => customer.call('GET /me')).toMatchObject({ language: 'mr' });
   await step('en_route');
   await english.getByRole('alert').waitFor();
-  expect(changes).toBe(1);
+  expect(profileCalls.filter((method) => method === 'PATCH')).toHaveLength(1);
 });

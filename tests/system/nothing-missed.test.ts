@@ -15,7 +15,9 @@ const REQUESTS_EACH = 10;
 const STEPS = ['assigned', 'en_route', 'arrived', 'in_progress', 'completed'] as const;
 const CHANGES = CUSTOMERS * REQUESTS_EACH * STEPS.length;
 const KILLS_AFTER = [230, 510, 990];
-const cutsSocket = fc.sample(fc.integer({ min: 0, max: 4 }), { seed: 4, numRuns: CHANGES }).map((roll) => roll === 0);
+const cutsSocket = fc
+  .sample(fc.integer({ min: 0, max: 4 }), { seed: 4, numRuns: CHANGES })
+  .map((roll) => roll === 0);
 
 /** Repeats a call that the network failed, as an app does. A refusal is a real failure. */
 async function untilAnswered<Result>(attempt: () => Promise<Result>): Promise<Result> {
@@ -55,7 +57,14 @@ function openDevice(url: string, customer: Person) {
 
   connect();
   onTestFinished(() => ((open = false), socket.terminate()));
-  return { alerts, cut: () => socket.terminate(), statuses: () => Object.values(held).flatMap(copiesIn).map(({ status }) => status) };
+  return {
+    alerts,
+    cut: () => socket.terminate(),
+    statuses: () =>
+      Object.values(held)
+        .flatMap(copiesIn)
+        .map(({ status }) => status),
+  };
 }
 
 test('1,000 status changes with sockets cut and the server killed: true statuses, and one inbox row each', async () => {
@@ -71,7 +80,11 @@ test('1,000 status changes with sockets cut and the server killed: true statuses
   );
 
   let changes = 0;
-  async function advance({ mechanic, device }: (typeof pairs)[number], params: RequestDetail, status: Status) {
+  async function advance(
+    { mechanic, device }: (typeof pairs)[number],
+    params: RequestDetail,
+    status: Status,
+  ) {
     await untilAnswered(() =>
       status === 'assigned'
         ? operator.call('POST /operator/requests/:id/assign', { params, body: { mechanicId: mechanic.id } })
@@ -96,7 +109,9 @@ test('1,000 status changes with sockets cut and the server killed: true statuses
   expect(changes).toBe(1000);
   for (const { customer, device } of pairs) {
     await expect.poll(device.statuses).toEqual(Array(REQUESTS_EACH).fill('completed'));
-    const { items } = await untilAnswered(() => customer.call('GET /notifications', { query: { limit: 100 } }));
+    const { items } = await untilAnswered(() =>
+      customer.call('GET /notifications', { query: { limit: 100 } }),
+    );
     expect(items.map(({ kind }) => kind).reverse()).toEqual(Array(REQUESTS_EACH).fill(STEPS).flat());
     expect(new Set(device.alerts).size).toBe(device.alerts.length);
   }

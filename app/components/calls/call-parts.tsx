@@ -41,12 +41,12 @@ export function CallExpectation(): ReactNode {
   const language = useLanguage();
   const service = useService().data;
   if (!service) return null;
-  const { open, now, opensAt, closesAt } = service;
+  const { open, closingSoon, now, opensAt, closesAt } = service;
   const opening = { day: formatDay(language, opensAt, now), time: formatTime(language, opensAt) };
   return (
     <Banner
       icon="schedule"
-      title={open ? say(texts.today) : say(texts.later, opening)}
+      title={open && !closingSoon ? say(texts.today) : say(open ? texts.todayOrLater : texts.later, opening)}
       message={open ? say(texts.soon, { time: formatTime(language, closesAt) }) : say(texts.closedNow)}
     />
   );

@@ -36,6 +36,11 @@ export const callTexts = phrases({
     mr: 'आमचा कॉल {day} {time} नंतर येईल',
     hi: 'हमारी कॉल {day} {time} के बाद आएगी',
   },
+  todayOrLater: {
+    en: 'Expect our call today, or else {day} after {time}',
+    mr: 'आमचा कॉल आज, नाहीतर {day} {time} नंतर येईल',
+    hi: 'हमारी कॉल आज, नहीं तो {day} {time} के बाद आएगी',
+  },
   closedNow: { en: 'Support is closed now.', mr: 'सपोर्ट आत्ता बंद आहे.', hi: 'सपोर्ट अभी बंद है।' },
   sent: { en: 'Call requested', mr: 'कॉलची विनंती पाठवली', hi: 'कॉल का अनुरोध भेजा गया' },
   alreadyPending: {

@@ -9,7 +9,6 @@ export const historyTexts = phrases({
   open: { en: 'Open', mr: 'चालू', hi: 'जारी' },
   vehicle: { en: 'Vehicle', mr: 'वाहन', hi: 'वाहन' },
   allVehicles: { en: 'All vehicles', mr: 'सर्व वाहने', hi: 'सभी वाहन' },
-  search: { en: 'Search requests', mr: 'विनंत्या शोधा', hi: 'अनुरोध खोजें' },
   searchHint: {
     en: 'Reference, plate, place or problem',
     mr: 'संदर्भ, गाडी नंबर, ठिकाण किंवा अडचण',
@@ -29,7 +28,6 @@ export const historyTexts = phrases({
   },
   clearFilters: { en: 'Clear filters', mr: 'फिल्टर काढा', hi: 'फ़िल्टर हटाएँ' },
   rate: { en: 'Rate this job', mr: 'या कामाला रेटिंग द्या', hi: 'इस काम को रेटिंग दें' },
-  finishedJobs: { en: 'Finished jobs', mr: 'संपलेली कामे', hi: 'पूरे हुए काम' },
   noJobs: { en: 'No finished jobs yet', mr: 'अजून एकही काम संपलेले नाही', hi: 'अभी कोई काम पूरा नहीं हुआ' },
   noJobsWhy: {
     en: 'Jobs that you complete are kept here, with their ratings.',

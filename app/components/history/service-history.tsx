@@ -11,6 +11,7 @@ import { useSay } from '@/hooks/use-say';
 import { useTypedSearch } from '@/hooks/use-typed-search';
 import { useVehicles } from '@/hooks/use-vehicles';
 import { commonTexts } from '@/lib/common.texts';
+import { destinations } from '@/lib/destinations';
 import { navigate } from '@/lib/navigation';
 import { HistoryRow } from './history-row';
 import { historyTexts as texts } from './history.texts';
@@ -60,7 +61,7 @@ export function ServiceHistory(): ReactNode {
   const filters = (
     <Stack gap="sm">
       <SearchField
-        label={say(texts.search)}
+        label={say(destinations.search.title)}
         placeholder={say(texts.searchHint)}
         value={typed}
         onChangeText={setTyped}

@@ -6,7 +6,7 @@ import { useEntries, type Entries, type Entry } from './store';
 
 const NAME = 'cache';
 /** Well under the 2 MB that Android reads as one row, even at three bytes a letter. */
-export const CACHE_CHARACTERS = 400_000;
+const CACHE_CHARACTERS = 400_000;
 const ROWS_PER_LIST = 60;
 const WRITE_DELAY_MS = 200;
 

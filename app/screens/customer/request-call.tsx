@@ -18,6 +18,7 @@ import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { usePagedResource } from '@/hooks/use-resource';
 import { useSay } from '@/hooks/use-say';
 import { api, newIdempotencyKey } from '@/lib/api';
+import { destinations } from '@/lib/destinations';
 import { navigate, type ScreenProps } from '@/lib/navigation';
 import { useOnline } from '@/lib/online';
 import { useSession } from '@/lib/session';
@@ -61,7 +62,7 @@ export default function RequestCall({ route }: ScreenProps<'request-call'>): Rea
   );
 
   return (
-    <Screen title={say(texts.requestCall)} footer={footer}>
+    <Screen title={say(destinations['request-call'].title)} footer={footer}>
       {waiting && !submit.pending ? (
         <Banner
           tone="amber"

@@ -6,12 +6,13 @@ import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { usePagedResource } from '@/hooks/use-resource';
 import { useSay } from '@/hooks/use-say';
+import { destinations } from '@/lib/destinations';
 
 export default function FinishedJobs(): ReactNode {
   const say = useSay();
   const list = usePagedResource('GET /requests', { query: { status: 'ended' } });
   return (
-    <Screen title={say(texts.finishedJobs)} scroll={false} padded={false}>
+    <Screen title={say(destinations['finished-jobs'].title)} scroll={false} padded={false}>
       <PagedList
         list={list}
         empty={<EmptyState icon="task-alt" title={say(texts.noJobs)} message={say(texts.noJobsWhy)} />}

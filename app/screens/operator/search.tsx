@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/ui/states';
 import { usePagedResource } from '@/hooks/use-resource';
 import { useSay } from '@/hooks/use-say';
 import { useTypedSearch } from '@/hooks/use-typed-search';
+import { destinations } from '@/lib/destinations';
 
 export default function Search(): ReactNode {
   const say = useSay();
@@ -15,7 +16,7 @@ export default function Search(): ReactNode {
   const list = usePagedResource('GET /requests', { query: { search } }, { cached: false });
   const field = (
     <SearchField
-      label={say(texts.search)}
+      label={say(destinations.search.title)}
       placeholder={say(texts.staffSearchHint)}
       value={typed}
       onChangeText={setTyped}
@@ -27,7 +28,7 @@ export default function Search(): ReactNode {
     <EmptyState icon="history" title={say(texts.empty)} />
   );
   return (
-    <Screen title={say(texts.search)} scroll={false} padded={false}>
+    <Screen title={say(destinations.search.title)} scroll={false} padded={false}>
       <PagedList
         list={list}
         header={field}
