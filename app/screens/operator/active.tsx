@@ -1,5 +1,84 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { BoardCard } from '@/components/console/board-card';
+import { BoardPanes } from '@/components/console/board-panes';
+import { boardTexts as texts } from '@/components/console/board.texts';
+import { LiveMap } from '@/components/console/live-map';
+import { RegionChips } from '@/components/console/region-chips';
+import { Shortcut } from '@/components/console/shortcut';
+import { boardHints, usePolling, useRegionFilter, useSummary } from '@/components/console/use-board';
+import { describeLoad } from '@/components/console/wording';
+import { PagedList } from '@/components/paged-list';
+import { Stack } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { Segments } from '@/components/ui/segments';
+import { EmptyState } from '@/components/ui/states';
+import { space } from '@/constants/tokens';
+import { usePagedResource } from '@/hooks/use-resource';
+import { useSay } from '@/hooks/use-say';
+import { useWideScreen } from '@/hooks/use-wide-screen';
+import { useLanguage } from '@/lib/language';
+import { navigate } from '@/lib/navigation';
+
+const VIEWS = ['list', 'map'] as const;
 
 export default function Active(): ReactNode {
-  return null;
+  const say = useSay();
+  const language = useLanguage();
+  const isWide = useWideScreen();
+  const summary = useSummary();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('list');
+  const list = usePagedResource('GET /operator/active', { query: useRegionFilter() }, { hints: boardHints });
+  usePolling(list);
+
+  const header = (
+    <>
+      {!isWide && (
+        <Segments
+          label={say(texts.show)}
+          options={VIEWS.map((value) => ({ value, label: say(texts[value]) }))}
+          value={view}
+          onChange={setView}
+        />
+      )}
+      <RegionChips counting="active" />
+    </>
+  );
+  const empty = (
+    <EmptyState
+      icon="engineering"
+      title={say(texts.noJobs)}
+      message={say(texts.noJobsWhy)}
+      action={{ label: say(texts.openQueue), onPress: () => navigate('queue') }}
+    />
+  );
+
+  return (
+    <Screen
+      title={say(texts.activeTitle)}
+      subtitle={
+        summary &&
+        `${describeLoad(language, summary.active)} · ${say(texts.onDutyCount, { count: summary.onDuty })}`
+      }
+      action={<Shortcut to="figures" />}
+      scroll={false}
+      padded={false}
+      wide={isWide}
+    >
+      {view === 'map' && !isWide ? (
+        <Stack grow style={{ paddingHorizontal: space.lg, paddingVertical: space.md }}>
+          {header}
+          <LiveMap />
+        </Stack>
+      ) : (
+        <BoardPanes>
+          <PagedList
+            list={list}
+            header={header}
+            empty={empty}
+            renderItem={(job) => <BoardCard request={job} />}
+          />
+        </BoardPanes>
+      )}
+    </Screen>
+  );
 }
