@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { serverForFile, serverForTest } from '../support';
 import { control, expectAccessible, fill, gone, openApp, see, shown, tap } from './support';
 
-const server = await serverForFile();
+const server = await serverForFile({ parts: { demo: { clockMoved: true } } });
 
 async function askForCode(page: Page, phone: string): Promise<void> {
   await fill(page, 'Mobile number', phone);
@@ -31,6 +31,7 @@ test('acceptance 1: a new user signs in, and Home shows an empty state and a ref
 
   await see(page, 'Hello, Sample');
   await see(page, 'No vehicles yet');
+  await see(page, 'Demo: the clock was moved');
   const { profile } = await server.signIn('+918123456789');
   await see(page, profile.referralCode);
   await expectAccessible(page, 'home-new');

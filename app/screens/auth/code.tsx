@@ -9,18 +9,17 @@ import { Text } from '@/components/ui/text';
 import { useSay } from '@/hooks/use-say';
 import { useService } from '@/hooks/use-service';
 import { navigate } from '@/lib/navigation';
-import { signIn } from '@/lib/session';
 import { toast } from '@/lib/toast';
 import { AttemptFooter } from './attempt-footer';
 import { texts } from './auth.texts';
-import { requestCode, useCodeRequest } from './code-request';
+import { requestCode, useCodeRequest, verifyCode } from './code-request';
 import { useAttempt } from './use-attempt';
 
 function CodeForm({ phone, resendAt }: { phone: string; resendAt: number }): ReactNode {
   const say = useSay();
   const demo = useService().data?.demo;
   const { control, handleSubmit, reset } = useForm({ defaultValues: { code: '' } });
-  const verify = useAttempt((code: string) => signIn(phone, code));
+  const verify = useAttempt((code: string) => verifyCode(phone, code));
   const resend = useAttempt(async () => {
     await requestCode(phone);
     reset();

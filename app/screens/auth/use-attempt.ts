@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@shared/rules/india-time';
+import { MINUTE_MS, SECOND_MS } from '@shared/rules/india-time';
 import { useEffect, useState } from 'react';
 import { useAction, type Action } from '@/hooks/use-action';
 import { ApiError } from '@/lib/api';
@@ -29,8 +29,9 @@ export function useAttempt<Args extends unknown[]>(
     }
   });
 
-  const seconds = Math.ceil((Math.max(notBefore, action.error ? retryAt : 0) - now) / SECOND_MS);
-  const waiting = seconds > 0;
+  const leftMs = Math.max(notBefore, action.error ? retryAt : 0) - now;
+  const unitMs = leftMs > MINUTE_MS ? MINUTE_MS : SECOND_MS;
+  const waiting = leftMs > 0;
   useEffect(() => {
     if (!waiting) return;
     const timer = setInterval(() => setNow(Date.now()), SECOND_MS);
@@ -40,6 +41,6 @@ export function useAttempt<Args extends unknown[]>(
   return {
     ...action,
     error: action.error?.retryAfter && !waiting ? undefined : action.error,
-    wait: waiting ? formatDuration(language, seconds * SECOND_MS) : undefined,
+    wait: waiting ? formatDuration(language, Math.ceil(leftMs / unitMs) * unitMs) : undefined,
   };
 }

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { AccountSummary } from '@/components/account-summary';
 import { EmergencyButton } from '@/components/emergency-button';
 import { RequestCard } from '@/components/request-card';
-import { Section } from '@/components/ui/layout';
+import { Icon } from '@/components/ui/icon';
+import { Divider, Inline, Section } from '@/components/ui/layout';
 import { Row, RowGroup } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
 import { vehicleTexts } from '@/components/vehicle.texts';
 import { useOpenRequest } from '@/hooks/use-open-request';
 import { useSay } from '@/hooks/use-say';
@@ -25,7 +27,15 @@ function HelpOrOpenRequest({ closed }: { closed: boolean }): ReactNode {
   if (request) {
     return (
       <Section title={say(texts.yourRequest)}>
-        <RequestCard request={request} onPress={() => navigate('tracking', { requestId: request.id })} />
+        <RequestCard request={request} onPress={() => navigate('tracking', { requestId: request.id })}>
+          <Divider />
+          <Inline justify="space-between">
+            <Text bold color="orange">
+              {say(texts.track)}
+            </Text>
+            <Icon name="chevron-right" color="orange" />
+          </Inline>
+        </RequestCard>
       </Section>
     );
   }

@@ -35,6 +35,7 @@ export const texts = phrases({
     hi: 'अभी बंद है। फिर भी कॉल का अनुरोध कर सकते हैं।',
   },
   yourRequest: { en: 'Your open request', mr: 'तुमची चालू विनंती', hi: 'आपका चालू अनुरोध' },
+  track: { en: 'Track live', mr: 'थेट प्रगती पाहा', hi: 'लाइव ट्रैक करें' },
   askAssistant: { en: 'Ask Assistant', mr: 'सहायकाला विचारा', hi: 'सहायक से पूछें' },
   askAssistantHint: {
     en: 'Warning lights, codes and noises',
