@@ -78,6 +78,10 @@ export const serviceRequests = pgTable(
     ),
     check('open_job_keeps_mechanic', sql`not ${isOpenSql} or (mechanic_id is null) = (status = 'requested')`),
     index('requests_in_order').on(table.seq),
+    // Lets an operator list the rarer endings without walking past every completed request.
+    index('requests_unserved')
+      .on(table.status, table.seq)
+      .where(sql`status in ('cancelled', 'expired')`),
     index('requests_by_time').on(table.createdAt),
     index('requests_by_ref').on(table.ref),
     index('requests_by_plate').on(sql`(vehicle ->> 'regNo')`),
