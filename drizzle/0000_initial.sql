@@ -329,6 +329,7 @@ CREATE UNIQUE INDEX "one_open_request" ON "service_requests" USING btree ("custo
 CREATE UNIQUE INDEX "one_job_under_way" ON "service_requests" USING btree ("mechanic_id") WHERE status in ('en_route', 'arrived', 'in_progress');--> statement-breakpoint
 CREATE UNIQUE INDEX "one_request_per_key" ON "service_requests" USING btree ("customer_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE INDEX "requests_in_order" ON "service_requests" USING btree ("seq");--> statement-breakpoint
+CREATE INDEX "requests_unserved" ON "service_requests" USING btree ("status","seq") WHERE status in ('cancelled', 'expired');--> statement-breakpoint
 CREATE INDEX "requests_by_time" ON "service_requests" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "requests_by_ref" ON "service_requests" USING btree ("ref");--> statement-breakpoint
 CREATE INDEX "requests_by_plate" ON "service_requests" USING btree ((vehicle ->> 'regNo'));--> statement-breakpoint
