@@ -9,11 +9,11 @@ const MAX_OVERLAPS = 5;
 
 const pathsOf = (outline: Polygons): Paths64 => outline.flat().map(toPath);
 
-/** The regions that an outline overlaps, with the share of the smaller of the two; the likest first. */
+/** The regions that an outline overlaps, with the share of the smaller and of the larger of the two; the likest first. */
 export function overlapsOf(
   outline: Polygons,
   regions: readonly LoadedRegion[],
-): { region: LoadedRegion; share: number }[] {
+): { region: LoadedRegion; share: number; likeness: number }[] {
   const paths = pathsOf(outline);
   const size = Clipper.areaPaths(paths);
   return regions

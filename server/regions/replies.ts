@@ -68,7 +68,7 @@ export const toPreview = async (
     ...counts,
     waiting: await countWaitingIn(needs, area),
     overlaps: overlapsOf(columns.outline, needs.coverage.atlas().all.touching(area.box)).map(
-      ({ region, share }) => ({ ...toRegion(region), share }),
+      ({ region, ...shares }) => ({ ...toRegion(region), ...shares }),
     ),
   };
 };

@@ -41,8 +41,13 @@ const boundaryPreview = z.object({
   holes: z.int(),
   waiting: z.int().describe('People inside it who asked to be told'),
   overlaps: z
-    .array(region.extend({ share: z.number().describe('Of the smaller of the two, 0 to 1') }))
-    .describe('Most overlapped first'),
+    .array(
+      region.extend({
+        share: z.number().describe('Of the smaller of the two, 0 to 1'),
+        likeness: z.number().describe('The same, of the larger'),
+      }),
+    )
+    .describe('The likest first'),
 });
 export type BoundaryPreview = z.output<typeof boundaryPreview>;
 

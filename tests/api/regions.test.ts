@@ -164,7 +164,11 @@ describe('an operator’s regions', () => {
     const { overlaps } = await operator.call('POST /operator/regions/preview', {
       body: { polygon: items[0].polygon },
     });
-    expect(overlaps).toMatchObject([{ name: 'Pune', share: 1 }]);
+    expect(overlaps).toMatchObject([{ name: 'Pune', share: 1, likeness: 1 }]);
+    const zone = await operator.call('POST /operator/regions/preview', {
+      body: { polygon: polygon(squareAround(PUNE, 0.01)) },
+    });
+    expect(zone.overlaps).toMatchObject([{ name: 'Pune', share: 1, likeness: expect.closeTo(0.01, 2) }]);
     expect(await stored()).toEqual(before);
   });
 

@@ -24,6 +24,9 @@ interface PinPickerProps {
   error?: string;
 }
 
+/** Someone this far from any region more likely asks for a vehicle that is elsewhere, so the cities come first. */
+const FAR_M = 300_000;
+
 function AddressField({ draft, error }: PinPickerProps): ReactNode {
   const say = useSay();
   const checked = checkAddress(draft.address);
@@ -58,7 +61,16 @@ export function PinPicker({ draft, error }: PinPickerProps): ReactNode {
   const areas = useMemo(() => regions.map(areaOf), [regions]);
   // Goes by the last answer, so that the page holds still while the next is on its way.
   const isOutside = lookup?.regionId === null;
-  const offersCities = regions.length > 0 && (isOutside || !point);
+  const isFar = (lookup?.nearest?.distanceM ?? 0) > FAR_M;
+  const cities = regions.length > 0 && (isOutside || !point) && (
+    <Section title={say(texts.cities)}>
+      <Inline wrap>
+        {regions.map(({ id, name, centre }) => (
+          <Chip key={id} label={name} icon="location-city" onPress={() => jumpTo(centre)} />
+        ))}
+      </Inline>
+    </Section>
+  );
   const locate = (
     <IconButton
       icon="my-location"
@@ -84,16 +96,9 @@ export function PinPicker({ draft, error }: PinPickerProps): ReactNode {
       />
       <Verdict draft={draft} />
       {point && !isOutside && <AddressField draft={draft} error={error} />}
+      {isFar && cities}
       {point && isOutside && isCustomer && <TellMe point={point} />}
-      {offersCities && (
-        <Section title={say(texts.cities)}>
-          <Inline wrap>
-            {regions.map(({ id, name, centre }) => (
-              <Chip key={id} label={name} icon="location-city" onPress={() => jumpTo(centre)} />
-            ))}
-          </Inline>
-        </Section>
-      )}
+      {!isFar && cities}
       {point && isOutside && isCustomer && (
         <Section title={say(texts.otherHelp)}>
           <EmergencyHelp point={point} />
@@ -103,4 +108,4 @@ export function PinPicker({ draft, error }: PinPickerProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 240 } });
+const styles = StyleSheet.create({ map: { height: 200 } });

@@ -54,7 +54,9 @@ export function Verdict({ draft: { verdict, lookup, refused, recheck } }: { draf
     }
     case 'outside': {
       const nearest = lookup?.nearest ?? undefined;
-      const distance = formatDistance(language, Math.max(10, nearest?.distanceM ?? 0));
+      const metres = nearest?.distanceM ?? 0;
+      const step = metres > 10_000 ? 1000 : 10;
+      const distance = formatDistance(language, Math.ceil(metres / step) * step);
       return (
         <Banner
           tone={refused ? 'red' : 'amber'}

@@ -27,8 +27,8 @@ export interface BoundaryFile {
   preview: BoundaryPreview;
 }
 
-/** Sharing more than this, the file is most likely a better outline of the same city. */
-const SAME_CITY_SHARE = 0.5;
+/** Above this, the file is most likely a better outline of the same city, and not a zone within it. */
+const SAME_CITY_LIKENESS = 0.3;
 
 function Facts({ preview }: { preview: BoundaryPreview }): ReactNode {
   const say = useSay();
@@ -54,7 +54,7 @@ export function ImportPreview({ file, children }: { file: BoundaryFile; children
   const { preview, text: polygon } = file;
   const { overlaps } = preview;
   const { control, handleSubmit, formState } = useForm({ defaultValues: { name: '' } });
-  const [replaced, setReplaced] = useState(overlaps.find(({ share }) => share > SAME_CITY_SHARE));
+  const [replaced, setReplaced] = useState(overlaps.find(({ likeness }) => likeness > SAME_CITY_LIKENESS));
   const allowLeaving = useLeaveGuard(formState.isDirty);
   const areas = useMemo(
     (): MapArea[] => [
