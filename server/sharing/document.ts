@@ -8,7 +8,7 @@ import { texts } from './texts';
 const REFRESH_S = 10;
 
 const style = markup`
-:root{color-scheme:light dark;--page:#FAFAFA;--card:#FFF;--text:#1A1A1A;--muted:#69707E;--line:#E5E7EB;--tint:#EEF5FF;--ink:#0B60EB;--land:${landColors.light}}
+:root{color-scheme:light dark;--place:#0B60EB;--mechanic:#FF6A00;--page:#FAFAFA;--card:#FFF;--text:#1A1A1A;--muted:#69707E;--line:#E5E7EB;--tint:#EEF5FF;--ink:#0B60EB;--land:${landColors.light}}
 @media(prefers-color-scheme:dark){:root{--page:#111315;--card:#1C1F22;--text:#E5E7EB;--muted:#B4B9C1;--line:#303338;--tint:#243043;--ink:#5E98F8;--land:${landColors.dark}}}
 body{margin:0;background:var(--page);color:var(--text);font:1rem/1.5 system-ui,sans-serif;overflow-wrap:anywhere}
 main{display:grid;gap:12px;max-width:420px;margin:auto;padding:16px}
@@ -18,8 +18,8 @@ section{background:var(--tint)}dt,small,time{color:var(--muted);font-size:.85rem
 li{display:flex;justify-content:space-between;align-items:baseline;gap:12px}li:last-child{font-weight:700}
 .map{position:relative;height:240px;padding:0;overflow:hidden;background:var(--land)}
 .map img,.map span{position:absolute;left:50%;top:50%}
-.map span{transform:translate(-50%,-50%);width:16px;height:16px;border:3px solid #FFF;border-radius:50%;background:#FF6A00}
-.map .mechanic{background:#0B60EB}.map .stale{opacity:.5}
+.map span{transform:translate(-50%,-50%);width:16px;height:16px;border:3px solid #FFF;border-radius:50%;background:var(--place)}
+.map .mechanic{background:var(--mechanic)}.map .stale{opacity:.5}
 dt::before{content:'● ';color:var(--dot,var(--muted))}`;
 
 // A failed fetch leaves the last state in view, with its time. A 404 is shown, and is the last.

@@ -62,8 +62,8 @@ export function trackingPage(language: Language, request: RequestDetail, now: nu
   );
   const content = markup`<h1>${say(language, texts.helpFor, { name: customer?.name.split(' ')[0] ?? '' })}</h1>
 ${statusOf(language, request, now)}${mapOf(language, request, now)}
-<dl><dt style="--dot:#FF6A00">${say(language, texts.place)}</dt><dd>${withoutPhones(address)}</dd>
-${mechanicName && markup`<dt style="--dot:#0B60EB">${say(language, texts.mechanic)}</dt><dd>${mechanicName}</dd>`}
+<dl><dt style="--dot:var(--place)">${say(language, texts.place)}</dt><dd>${withoutPhones(address)}</dd>
+${mechanicName && markup`<dt style="--dot:var(--mechanic)">${say(language, texts.mechanic)}</dt><dd>${mechanicName}</dd>`}
 <dt>${say(language, texts.vehicle)}</dt><dd>${vehicle.make} ${vehicle.model} · ${say(language, categoryNames[category])}</dd></dl>
 <ol>${steps}</ol><small>${say(language, texts.asOf, { time: formatTime(language, now) })} ${STREETS_CREDIT}</small>`;
   return documentOf(language, 200, content);

@@ -1,4 +1,5 @@
-import type { NewRequest, ServiceRequest } from '@shared/api/requests';
+import type { NewRequest, Pin, ServiceRequest } from '@shared/api/requests';
+import { checkLandmark } from '@shared/rules/request';
 import { api } from '@/lib/api';
 import { toApiError } from '@/lib/api-error';
 
@@ -15,4 +16,15 @@ export async function sendRequest(body: NewRequest, idempotencyKey: string): Pro
     const { items } = await api('GET /requests', { query: { status: 'open' } });
     return items[0] ?? null;
   }
+}
+
+/** The pin or landmark may have been changed while an attempt that was in fact saved looked lost. */
+export async function carryOverPlace(request: ServiceRequest, place: Pin): Promise<void> {
+  const landmark = checkLandmark(place.landmark ?? '');
+  const isSame =
+    request.lat === place.lat &&
+    request.lng === place.lng &&
+    landmark.ok &&
+    landmark.value === (request.landmark ?? '');
+  if (!isSame) await api('POST /requests/:id/pin', { params: { id: request.id }, body: place });
 }

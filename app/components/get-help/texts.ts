@@ -39,5 +39,10 @@ export const helpTexts = phrases({
     mr: 'तुमची एक विनंती आधीच सुरू आहे.',
     hi: 'आपका एक अनुरोध पहले से चालू है।',
   },
+  placeNotSent: {
+    en: 'Your last change of location was not sent. Use “Correct the pin”.',
+    mr: 'ठिकाणातला शेवटचा बदल पाठवला गेला नाही. “पिन दुरुस्त करा” वापरा.',
+    hi: 'जगह का आख़िरी बदलाव नहीं भेजा गया। “पिन ठीक करें” इस्तेमाल करें।',
+  },
   otherHelp: { en: 'Other ways to get help', mr: 'मदतीचे इतर मार्ग', hi: 'मदद के दूसरे तरीक़े' },
 });

@@ -1,3 +1,4 @@
+import type { ServiceRequest } from '@shared/api/requests';
 import type { Vehicle } from '@shared/api/vehicles';
 import { SECOND_MS } from '@shared/rules/india-time';
 import { checkDescription, checkLandmark } from '@shared/rules/request';
@@ -14,7 +15,7 @@ import { replace } from '@/lib/navigation';
 import { useOnline } from '@/lib/online';
 import { toast } from '@/lib/toast';
 import { discardDraft, saveDraft, type Draft, type Step } from './draft';
-import { sendRequest } from './send-request';
+import { carryOverPlace, sendRequest } from './send-request';
 import { helpTexts } from './texts';
 
 const RESEND_MS = 2 * SECOND_MS;
@@ -30,6 +31,8 @@ export interface Wizard {
   change: (change: Partial<Draft>) => void;
   proceed: () => void;
   submit: Action<[]>;
+  /** The last submit got no answer from the server, which may or may not have saved it. */
+  unconfirmed: boolean;
 }
 
 export function useWizard(start: Draft): Wizard {
@@ -40,8 +43,8 @@ export function useWizard(start: Draft): Wizard {
   const [draft, setDraft] = useState(start);
   const [incomplete, setIncomplete] = useState(false);
   const [attempted, setAttempted] = useState(false);
-  const [sentId, setSentId] = useState<string>();
-  const openId = useOpenRequest().data?.id;
+  const [sent, setSent] = useState<ServiceRequest | null>(null);
+  const open = useOpenRequest().data;
 
   // The list may lag behind a vehicle that was just added, so only a restored choice is doubted.
   const chosen = vehicles.items.find(({ id }) => id === draft.vehicleId);
@@ -63,14 +66,15 @@ export function useWizard(start: Draft): Wizard {
         setDraft((held) => ({ ...held, key }));
         request = await sendRequest(body, key);
       }
-      setSentId(request?.id);
+      setSent(request);
     } catch (thrown) {
       if (toApiError(thrown).code === 'not_covered') pin.recheck();
       throw thrown;
     }
   });
 
-  const trackedId = sentId ?? openId;
+  const tracked = sent ?? open;
+  const trackedId = tracked?.id;
   const { point, address } = pin;
   const keepsPin = pin.touched || attempted;
   useEffect(() => {
@@ -80,6 +84,10 @@ export function useWizard(start: Draft): Wizard {
 
   const track = useEffectEvent((requestId: string) => {
     if (!attempted) toast(say(helpTexts.alreadyOpen));
+    else if (tracked && point) {
+      const place = { ...point, address, landmark: draft.landmark };
+      carryOverPlace(tracked, place).catch(() => toast(say(helpTexts.placeNotSent)));
+    }
     void discardDraft();
     replace('tracking', { requestId });
   });
@@ -88,7 +96,8 @@ export function useWizard(start: Draft): Wizard {
   }, [trackedId]);
 
   const resend = useEffectEvent(() => void submit.run());
-  const lostReply = submit.error?.isNetwork ? submit.error : undefined;
+  const lostReply =
+    submit.error?.isNetwork || submit.error?.code === 'unavailable' ? submit.error : undefined;
   useEffect(() => {
     if (!lostReply || !online) return;
     const timer = setTimeout(resend, RESEND_MS);
@@ -109,5 +118,16 @@ export function useWizard(start: Draft): Wizard {
     else setIncomplete(true);
   }
 
-  return { draft, step, vehicles, vehicle, pin, incomplete, change, proceed, submit };
+  return {
+    draft,
+    step,
+    vehicles,
+    vehicle,
+    pin,
+    incomplete,
+    change,
+    proceed,
+    submit,
+    unconfirmed: Boolean(lostReply),
+  };
 }

@@ -26,6 +26,7 @@ export function SubmitFooter({
   draft: { category },
   vehicle,
   submit,
+  unconfirmed,
   closed,
 }: Wizard & { closed: boolean }): ReactNode {
   const say = useSay();
@@ -36,7 +37,7 @@ export function SubmitFooter({
     .join(' · ');
   return (
     <>
-      {error?.isNetwork ? (
+      {unconfirmed ? (
         <Banner tone="amber" icon="sync" title={say(texts.unconfirmed)} message={say(texts.unconfirmedWhy)} />
       ) : (
         <>

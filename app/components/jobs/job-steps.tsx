@@ -1,7 +1,8 @@
 import { SECOND_MS } from '@shared/rules/india-time';
 import { canFollow, nextSteps } from '@shared/rules/status';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { Button } from '@/components/ui/button';
 import { Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -12,8 +13,15 @@ import { tapJob, type Move } from '@/lib/mechanic/taps';
 import { DeclineSheet, OutcomeSheet } from './job-sheets';
 import { stepTexts as texts } from './texts';
 
-/** The next step's button takes the place of the last, and a double tap must not take both steps. */
 const REST_MS = 0.6 * SECOND_MS;
+
+/** After a tap, another step's or job's button takes its place, and a double tap must not press both. */
+const useResting = create<boolean>(() => false);
+
+function rest(): void {
+  useResting.setState(true, true);
+  setTimeout(() => useResting.setState(false, true), REST_MS);
+}
 
 interface JobStepsProps {
   job: Job;
@@ -27,13 +35,7 @@ interface JobStepsProps {
 export function JobSteps({ job, underWay, brief }: JobStepsProps): ReactNode {
   const say = useSay();
   const [asking, setAsking] = useState<Move['step']>();
-  const [resting, setResting] = useState(false);
-  useEffect(() => {
-    if (!resting) return;
-    const timer = setTimeout(() => setResting(false), REST_MS);
-    return () => clearTimeout(timer);
-  }, [resting]);
-
+  const resting = useResting();
   const isNew = job.status === 'assigned' && !job.acknowledgedAt;
   const blocker = job.status === 'assigned' ? underWay : undefined;
   const steps = blocker ? [] : nextSteps(job.status);
@@ -41,7 +43,7 @@ export function JobSteps({ job, underWay, brief }: JobStepsProps): ReactNode {
   const close = (): void => setAsking(undefined);
   const done = (move: Move): void => {
     close();
-    setResting(true);
+    rest();
     tapJob(job, move);
   };
 

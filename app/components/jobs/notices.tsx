@@ -1,6 +1,7 @@
 import { isStale } from '@shared/rules/fix';
+import { SECOND_MS } from '@shared/rules/india-time';
 import { statusNames } from '@shared/texts/request';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { AGE_TICK_MS } from '@/components/tracking/status-card';
 import { Banner } from '@/components/ui/banner';
 import { useDuty } from '@/hooks/use-jobs';
@@ -9,14 +10,27 @@ import { useSay } from '@/hooks/use-say';
 import type { Job } from '@/lib/mechanic/job-view';
 import { useOwnPosition } from '@/lib/mechanic/own-position';
 import { dismissRefusal, useTaps } from '@/lib/mechanic/taps';
+import { useOnline } from '@/lib/online';
 import { useSocketReady } from '@/lib/socket';
 import { dutyTexts, tapTexts } from './texts';
 
 const stepNames = { ...statusNames, acknowledged: tapTexts.acknowledged, requested: tapTexts.requested };
 
-export function WaitingTaps({ job: { waiting } }: { job: Job }): ReactNode {
+/** On a good connection a tap is sent within this time, and a notice would only flicker. */
+const QUICK_SEND_MS = SECOND_MS;
+
+export const WaitingTaps = ({ job: { waiting } }: { job: Job }): ReactNode =>
+  waiting.length > 0 && <WaitingNotice waiting={waiting} />;
+
+function WaitingNotice({ waiting }: Pick<Job, 'waiting'>): ReactNode {
   const say = useSay();
-  if (waiting.length === 0) return null;
+  const online = useOnline();
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), QUICK_SEND_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (online && !isSlow) return null;
   const steps = waiting.map(({ step }) => say(stepNames[step])).join(', ');
   return <Banner tone="amber" icon="cloud-upload" message={say(tapTexts.waiting, { steps })} />;
 }

@@ -46,13 +46,13 @@ export default function JobScreen({ route }: ScreenProps<'job'>): ReactNode {
   const inHand = isOpen(job.status) && job.status !== 'requested';
   const footer = (
     <>
+      <Refusals />
       <WaitingTaps job={job} />
       {inHand ? <JobSteps job={job} underWay={jobs.find(isUnderWay)} /> : toJobs}
     </>
   );
   return (
     <Screen title={say(texts.job)} subtitle={`#${job.ref}`} footer={footer}>
-      <Refusals />
       {job.status === 'cancelled' && <Banner tone="red" title={say(texts.cancelled)} />}
       {job.status === 'en_route' && <SharingNotice enRoute />}
       <Card>

@@ -15,6 +15,7 @@ import { isUnderWay, useJobs } from '@/hooks/use-jobs';
 import { useSay } from '@/hooks/use-say';
 import { destinations } from '@/lib/destinations';
 import type { Job } from '@/lib/mechanic/job-view';
+import { useTaps } from '@/lib/mechanic/taps';
 import { navigate } from '@/lib/navigation';
 
 function JobCard({ job, underWay }: { job: Job; underWay: Job | undefined }): ReactNode {
@@ -32,18 +33,21 @@ function JobCard({ job, underWay }: { job: Job; underWay: Job | undefined }): Re
 export default function Jobs(): ReactNode {
   const say = useSay();
   const jobs = useJobs();
+  const hasRefusals = useTaps(({ refusals }) => refusals.length > 0);
   const pull = useAction(jobs.refresh);
   const underWay = jobs.items.find(isUnderWay);
   const finished = destinations['finished-jobs'];
   return (
     <Screen
+      // A job that is started moves to the top, and the list follows it there.
+      key={underWay?.id}
+      footer={hasRefusals && <Refusals />}
       title={say(texts.jobs)}
       action={
         <IconButton icon="history" label={say(finished.title)} onPress={() => navigate('finished-jobs')} />
       }
       refresh={{ refreshing: pull.pending, onRefresh: pull.run }}
     >
-      <Refusals />
       <DutySwitch />
       <SharingNotice enRoute={underWay?.status === 'en_route'} />
       <Loaded resource={jobs}>
