@@ -21,7 +21,7 @@ test('acceptance 3: a flat tyre is submitted in five taps with no typing, and re
   const [request] = (await customer.call('GET /requests', { query: {} })).items;
   expect(request).toMatchObject({ status: 'requested', category: 'flat_tyre', ...PUNE });
   await expectAccessible(page, 'tracking-waiting');
-  //DESK await see(desk, request.ref);
+  await see(desk, request.ref);
 
   await tap(page, 'Cancel request');
   await tap(page, 'Yes, cancel it');
@@ -41,15 +41,16 @@ test('acceptance 7: en route, arrived and completed give three notifications and
     server.mechanic(),
   ]);
   const request = await customer.ask({ landmark: 'Opposite the petrol pump' });
-  const [rider, worker] = await Promise.all([
+  const [rider, worker, desk] = await Promise.all([
     openApp(server, { as: customer, path: `tracking/${request.id}` }),
     openApp(server, { as: mechanic, at: NORTH }),
+    openApp(server, { as: await server.operator() }),
   ]);
   await see(worker, 'No jobs right now');
   await tap(worker, /^On duty/, 'switch');
   await see(worker, 'Dispatch sees your position until 6:00 PM.');
   await expectAccessible(worker, 'jobs-empty');
-  await server.assign(request, mechanic); //DESK
+  await tap(desk, `Assign best, #${request.ref}`);
   await see(rider, 'A mechanic is assigned');
   await see(rider, 'Verified');
   const inbox = async () => (await customer.call('GET /notifications', { query: {} })).items;

@@ -45,8 +45,8 @@ export const jobTexts = phrases({
 
 export const stepTexts = phrases({
   acknowledged: { en: 'Acknowledge', mr: 'स्वीकारा', hi: 'स्वीकार करें' },
-  en_route: { en: 'Mark en route', mr: 'मी निघालो', hi: 'मैं निकल गया' },
-  arrived: { en: 'Mark arrived', mr: 'मी पोहोचलो', hi: 'मैं पहुँच गया' },
+  en_route: { en: 'Mark en route', mr: 'निघाल्याचे कळवा', hi: 'निकलना दर्ज करें' },
+  arrived: { en: 'Mark arrived', mr: 'पोहोचल्याचे कळवा', hi: 'पहुँचना दर्ज करें' },
   in_progress: { en: 'Mark working', mr: 'काम सुरू केले', hi: 'काम शुरू किया' },
   completed: { en: 'Mark completed', mr: 'काम संपवा', hi: 'काम पूरा करें' },
   requested: { en: 'Decline job', mr: 'काम नाकारा', hi: 'काम मना करें' },
@@ -86,7 +86,7 @@ export const tapTexts = phrases({
     mr: 'तुमचे अपडेट पोहोचण्याआधीच हे झाले, म्हणून त्याची नोंद झाली नाही.',
     hi: 'यह आपका अपडेट पहुँचने से पहले हुआ, इसलिए वह दर्ज नहीं हुआ।',
   },
-  dismiss: { en: 'Got it', mr: 'समजले', hi: 'समझ गया' },
+  dismiss: { en: 'Got it', mr: 'समजले', hi: 'ठीक है' },
 });
 
 export const dutyTexts = phrases({

@@ -60,7 +60,7 @@ export const trackingTexts = phrases({
     hi: 'मैकेनिक नहीं आएगा। नया अनुरोध कतार में आख़िर में लगेगा।',
   },
   cancelYes: { en: 'Yes, cancel it', mr: 'हो, रद्द करा', hi: 'हाँ, रद्द करें' },
-  cancelNo: { en: 'Keep waiting', mr: 'वाट पाहतो', hi: 'इंतज़ार जारी रखें' },
+  cancelNo: { en: 'Keep waiting', mr: 'वाट पाहत राहा', hi: 'इंतज़ार जारी रखें' },
   home: { en: 'Back to Home', mr: 'होमवर जा', hi: 'होम पर जाएँ' },
 });
 

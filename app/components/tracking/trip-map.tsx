@@ -1,7 +1,7 @@
 import { isStale } from '@shared/rules/fix';
 import { distanceM, type Point } from '@shared/rules/geo';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MapMarker } from '@/components/map/map-types';
 import { MapView } from '@/components/map/map-view';
 import { useRouteLine } from '@/components/map/use-route-line';
@@ -33,6 +33,7 @@ export function TripMap({
   const say = useSay();
   const language = useLanguage();
   const now = useNow(AGE_TICK_MS);
+  const hasLargeText = useWindowDimensions().fontScale > 1.3;
   const seenAt = mechanic ? new Date(mechanic.at).getTime() : now;
   const faded = isStale(seenAt, now);
   const markers = useMemo((): MapMarker[] => {
@@ -56,7 +57,7 @@ export function TripMap({
         style={styles.map}
       />
       {metres !== undefined && (
-        <Inline style={styles.pill}>
+        <Inline style={hasLargeText ? styles.below : styles.pill}>
           <Badge
             tone={faded ? 'amber' : 'green'}
             icon={faded ? 'history' : 'my-location'}
@@ -73,6 +74,8 @@ export function TripMap({
 
 const styles = StyleSheet.create({
   map: { height: 240 },
+  // In large text the pill would hide a marker.
+  below: { marginTop: space.sm },
   // Clear of the map's own buttons on the right.
   pill: { position: 'absolute', top: space.sm, left: space.sm, right: 64, pointerEvents: 'none' },
 });
