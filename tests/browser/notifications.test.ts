@@ -57,24 +57,23 @@ test('acceptance 7: the mechanic’s three taps give three notifications, and th
 
 test('a socket that dies silently is replaced after two missed heartbeats, and nothing is missed', async () => {
   const { customer, step, tracking } = await assignedJob();
-  const sockets: { ready: boolean; dead: boolean }[] = [];
+  const sockets: { dead: boolean }[] = [];
+  let firstCatchUp: Promise<unknown> | undefined;
   const page = await openApp(server, {
     as: customer,
     path: tracking,
     async prepare(page) {
+      firstCatchUp = page.waitForResponse(/\/notifications\/missed$/);
       await page.clock.install();
       await page.routeWebSocket(/\/ws$/, (socket) => {
-        const state = { ready: false, dead: false };
+        const state = { dead: false };
         sockets.push(state);
-        socket.connectToServer().onMessage((message) => {
-          if (!state.dead) socket.send(message);
-          state.ready = true;
-        });
+        socket.connectToServer().onMessage((message) => state.dead || socket.send(message));
       });
     },
   });
+  await firstCatchUp;
   await see(page, 'Timeline');
-  await expect.poll(() => sockets[0]?.ready).toBe(true);
   sockets[0]!.dead = true;
   await step('en_route');
   await step('arrived');

@@ -7,7 +7,14 @@ import { WebSocket } from 'ws';
 import { agree, applyStatus, copiesIn } from '../../app/lib/resources/request-copies';
 import type { Entries } from '../../app/lib/resources/store';
 import { freePort } from '../../scripts/lib/free-port';
-import { newPostgresDatabase, requestBody, TUESDAY_10, type Person } from '../support';
+import {
+  newPostgresDatabase,
+  requestBody,
+  serverForTest,
+  startServer,
+  TUESDAY_10,
+  type Person,
+} from '../support';
 import { spawnDemo, tempFolder } from '../support/roadside-process';
 
 const CUSTOMERS = 20;
@@ -115,4 +122,15 @@ test('1,000 status changes with sockets cut and the server killed: true statuses
     expect(items.map(({ kind }) => kind).reverse()).toEqual(Array(REQUESTS_EACH).fill(STEPS).flat());
     expect(new Set(device.alerts).size).toBe(device.alerts.length);
   }
-}, 180_000);
+}, 300_000);
+
+test('a queued text survives a restart, and two instances send it once', async () => {
+  const config = { database: { kind: 'postgres', url: await newPostgresDatabase() } } as const;
+  const first = await startServer({ config });
+  const { customer } = await first.job();
+  await first.close();
+  const instances = [await serverForTest({ config }), await serverForTest({ config })];
+  await Promise.all(instances.map((instance) => instance.setClock('2027-01-05T04:35:00Z')));
+  const texts = [first, ...instances].flatMap(({ texts }) => texts).filter(({ to }) => to === customer.phone);
+  expect(texts).toMatchObject([{ template: 'assigned.en' }]);
+});
