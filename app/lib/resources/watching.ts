@@ -32,7 +32,7 @@ function refreshWhere(isAffected: (watcher: Watcher) => boolean): void {
   for (const watcher of watchers) if (isAffected(watcher)) void refresh(watcher.source);
 }
 
-export const refreshWatched = (): void => refreshWhere(() => true);
+const refreshWatched = (): void => refreshWhere(() => true);
 
 const takeHint = (hint: Hint): void => refreshWhere(({ hints }) => hints.includes(hint));
 
