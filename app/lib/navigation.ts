@@ -49,7 +49,7 @@ export const stackOf = {
 
 export type TabName = (typeof tabsOf)[Role][number];
 export type StackName = (typeof stackOf)[Role][number];
-export type ScreenName = TabName | StackName | 'phone' | 'code' | 'profile-setup';
+type ScreenName = TabName | StackName | 'phone' | 'code' | 'profile-setup';
 
 /** Parameters show in the web app's address, so they are strings and never personal. */
 interface Params {
