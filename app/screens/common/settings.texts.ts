@@ -16,5 +16,10 @@ export const texts = phrases({
     mr: 'परत येण्यासाठी इंटरनेट आणि नवीन कोड लागेल.',
     hi: 'वापस आने के लिए इंटरनेट और नया कोड लगेगा।',
   },
+  unsentTaps: {
+    en: 'Some job updates have not been sent yet. Signing out now loses them.',
+    mr: 'कामाचे काही अपडेट अजून पाठवले गेलेले नाहीत. आत्ता साइन आउट केल्यास ते जातील.',
+    hi: 'काम के कुछ अपडेट अभी भेजे नहीं गए हैं। अभी साइन आउट करने पर वे खो जाएँगे।',
+  },
   deleteAccount: { en: 'Delete account', mr: 'खाते हटवा', hi: 'खाता हटाएँ' },
 });

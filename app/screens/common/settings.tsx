@@ -16,6 +16,7 @@ import { useSay } from '@/hooks/use-say';
 import { commonTexts } from '@/lib/common.texts';
 import { confirm } from '@/lib/confirm';
 import { destinations } from '@/lib/destinations';
+import { useTaps } from '@/lib/mechanic/taps';
 import { navigate } from '@/lib/navigation';
 import { signOut, updateProfile, useSession } from '@/lib/session';
 import { texts as authTexts } from '../auth/auth.texts';
@@ -65,7 +66,7 @@ export default function Settings(): ReactNode {
   async function askToSignOut(): Promise<void> {
     const question = {
       title: say(texts.signOutQuestion),
-      message: say(texts.signOutNote),
+      message: say(useTaps.getState().waiting.length > 0 ? texts.unsentTaps : texts.signOutNote),
       confirmLabel: say(texts.signOutAnswer),
     };
     if (await confirm(question)) await signOut();
