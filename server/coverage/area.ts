@@ -5,7 +5,7 @@ import Flatbush from 'flatbush';
 
 /** About 2 cm. A point on a slanting edge has no exact coordinates, and the edge is inside. */
 export const EDGE_DEGREES = 2e-7;
-const NEAREST_EDGES = 16;
+const NEAREST_RUNS = 8;
 
 type Edge = [fromLng: number, fromLat: number, toLng: number, toLat: number];
 
@@ -25,42 +25,43 @@ const crossingLng = ([fromLng, fromLat, toLng, toLat]: Edge, lat: number): numbe
     ? undefined
     : fromLng + ((lat - fromLat) / (toLat - fromLat)) * (toLng - fromLng);
 
-/** An area's edges and their index, as plain buffers that can come from a worker. */
+/** An area's corners and their index, as plain buffers that can come from a worker. */
 export interface PackedArea {
-  ends: Float64Array;
+  corners: Float64Array;
   index: ArrayBufferLike;
 }
 
+/** Indexing runs of edges, not each edge, takes a quarter of the memory, and so misses the cache less. */
+const RUN_EDGES = 16;
+const RUN_LENGTH = 2 * (RUN_EDGES + 1);
+
+/** A ring's last run is filled up with its first corner, which also closes an open ring. */
 export function packArea(polygons: Polygons): PackedArea {
-  const rings = polygons.flat();
-  const count = rings.reduce((sum, ring) => sum + ring.length, 0);
-  const ends = new Float64Array(4 * count);
-  const index = new Flatbush(count);
-  for (const ring of rings) {
-    ring.forEach(([lng, lat], position) => {
-      const [fromLng, fromLat] = ring.at(position - 1) ?? [lng, lat];
-      const id = index.add(
-        Math.min(fromLng, lng),
-        Math.min(fromLat, lat),
-        Math.max(fromLng, lng),
-        Math.max(fromLat, lat),
-      );
-      ends.set([fromLng, fromLat, lng, lat], 4 * id);
-    });
+  const runs = polygons
+    .flat()
+    .flatMap((ring) =>
+      Array.from({ length: Math.ceil(ring.length / RUN_EDGES) }, (_, run) =>
+        Array.from({ length: RUN_EDGES + 1 }, (_, step) => ring[run * RUN_EDGES + step] ?? ring[0] ?? []),
+      ),
+    );
+  const index = new Flatbush(runs.length);
+  for (const run of runs) {
+    const [lngs, lats] = [run.map(([lng = 0]) => lng), run.map(([, lat = 0]) => lat)];
+    index.add(Math.min(...lngs), Math.min(...lats), Math.max(...lngs), Math.max(...lats));
   }
   index.finish();
-  return { ends, index: index.data };
+  return { corners: Float64Array.from(runs.flat(2)), index: index.data };
 }
 
 /** Polygons with their edges indexed, so that a check costs much the same for 20 corners as for 20,000. */
 export class Area {
   readonly box: Box;
-  private readonly ends: Float64Array;
+  private readonly corners: Float64Array;
   private readonly index: Flatbush;
 
   constructor(source: Polygons | PackedArea) {
-    const { ends, index } = Array.isArray(source) ? packArea(source) : source;
-    this.ends = ends;
+    const { corners, index } = Array.isArray(source) ? packArea(source) : source;
+    this.corners = corners;
     this.index = Flatbush.from(index);
     const { minX: west, minY: south, maxX: east, maxY: north } = this.index;
     this.box = { west, south, east, north };
@@ -69,14 +70,13 @@ export class Area {
   /** The edge is inside, and a hole is outside. */
   contains(point: Point): boolean {
     const { lat, lng } = point;
+    const [south, north] = [lat - EDGE_DEGREES, lat + EDGE_DEGREES];
     let inside = false;
-    for (const id of this.index.search(
-      lng - EDGE_DEGREES,
-      lat - EDGE_DEGREES,
-      Infinity,
-      lat + EDGE_DEGREES,
+    for (const edge of this.edges(
+      this.index.search(lng - EDGE_DEGREES, south, Infinity, north),
+      south,
+      north,
     )) {
-      const edge = this.edge(id);
       const nearest = nearestOn(edge, point);
       if (Math.hypot(nearest.lng - lng, nearest.lat - lat) <= EDGE_DEGREES) return true;
       if ((crossingLng(edge, lat) ?? -Infinity) > lng) inside = !inside;
@@ -87,20 +87,18 @@ export class Area {
   /** 0 inside. */
   distanceM(point: Point): number {
     if (this.contains(point)) return 0;
-    const edges = this.index.neighbors(point.lng, point.lat, NEAREST_EDGES);
-    return Math.min(...edges.map((id) => distanceM(point, nearestOn(this.edge(id), point))));
+    const edges = this.edges(this.index.neighbors(point.lng, point.lat, NEAREST_RUNS));
+    return Math.min(...edges.map((edge) => distanceM(point, nearestOn(edge, point))));
   }
 
   /** The middle of the widest stretch on a few lines across. A centroid may fall in a hole or a bay. */
   innerPoint(): Point {
     const { west, south, east, north } = this.box;
-    const [firstLng, firstLat] = this.edge(0);
-    let widest = { lng: firstLng, lat: firstLat, width: 0 };
+    let widest = { lng: this.corners[0] ?? west, lat: this.corners[1] ?? south, width: 0 };
     for (const share of [0.5, 0.4, 0.6]) {
       const lat = south + share * (north - south);
-      const crossings = this.index
-        .search(west, lat, east, lat)
-        .flatMap((id) => crossingLng(this.edge(id), lat) ?? [])
+      const crossings = this.edges(this.index.search(west, lat, east, lat))
+        .flatMap((edge) => crossingLng(edge, lat) ?? [])
         .sort((a, b) => a - b);
       for (let entry = 0; entry < crossings.length; entry += 2) {
         const [from = 0, to = from] = crossings.slice(entry, entry + 2);
@@ -110,8 +108,18 @@ export class Area {
     return { lat: widest.lat, lng: widest.lng };
   }
 
-  private edge(id: number): Edge {
-    const { ends } = this;
-    return [ends[4 * id] ?? 0, ends[4 * id + 1] ?? 0, ends[4 * id + 2] ?? 0, ends[4 * id + 3] ?? 0];
+  /** The edges of these runs that reach between two latitudes. */
+  private edges(runs: readonly number[], south = -Infinity, north = Infinity): Edge[] {
+    const { corners } = this;
+    const edges: Edge[] = [];
+    for (const run of runs) {
+      for (let at = run * RUN_LENGTH; at < (run + 1) * RUN_LENGTH - 2; at += 2) {
+        const fromLat = corners[at + 1] ?? 0;
+        const toLat = corners[at + 3] ?? 0;
+        if ((fromLat < south && toLat < south) || (fromLat > north && toLat > north)) continue;
+        edges.push([corners[at] ?? 0, fromLat, corners[at + 2] ?? 0, toLat]);
+      }
+    }
+    return edges;
   }
 }
