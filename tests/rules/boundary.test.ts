@@ -155,6 +155,12 @@ describe('wards', () => {
     expect(covers(holed, 75.905, 17.65)).toBe(true);
   });
 
+  test('a part listed as a hole is covered, and a hole listed first is not', () => {
+    expect(covers(polygon(square, rectangle(76, 17.61, 76.1, 17.71)), 76.05, 17.66)).toBe(true);
+    const holeFirst = polygon(rectangle(75.9, 17.65, 75.91, 17.66), square);
+    expect([covers(holeFirst, 75.86, 17.62), covers(holeFirst, 75.905, 17.655)]).toEqual([true, false]);
+  });
+
   test('give their names, without numbering or capitals, from whichever property holds them', () => {
     const names = (...properties: object[]): string[] =>
       read(collection(...properties.map((each) => ward(square, each)))).wards.map(({ name }) => name);

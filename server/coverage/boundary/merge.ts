@@ -58,7 +58,8 @@ export function mergeShapes(shapes: readonly Shape[]): Paths64 {
     const untangled = rings.map((ring) => untangle(toPath(ring)));
     for (const ring of untangled) twistedM2 += ring.twistedM2;
     const [outer = [], ...holes] = untangled.map(({ paths }) => paths);
-    return holes.length ? Clipper.difference(outer, holes.flat(), FillRule.NonZero) : outer;
+    // Some files list a ward's other parts as its holes, or a hole first. Like a map, fill what one ring encloses.
+    return holes.length ? Clipper.xor(outer, holes.flat(), FillRule.NonZero) : outer;
   });
   const merged = unite(pieces);
   const isLone = polygons.length === 1;
