@@ -47,6 +47,8 @@ export interface Parts {
   extraApi?: (services: Services) => Api;
   /** Runs before any feature reads the database or the clock. */
   onDatabaseOpen?: (core: Core) => Promise<void>;
+  /** Uses the API on a port of its own, before anyone else can. */
+  rehearse?: (url: string, services: Services) => Promise<void>;
 }
 
 export interface RunningServer {
@@ -90,10 +92,14 @@ async function serve(core: Core, parts: Parts): Promise<RunningServer> {
   followMechanics(services);
   // What fell due while no server ran, such as the 18:00 expiry, happens before the first request.
   await core.chores.runAll();
-  const { server, url, drain } = await listen(core, services.sessions.identify, {
-    routes: { ...routes, ...extra?.routes },
-    handlers: { ...handlers, ...extra?.handlers },
-  });
+  const api = { routes: { ...routes, ...extra?.routes }, handlers: { ...handlers, ...extra?.handlers } };
+  const listenAt = (place: Partial<Config>) =>
+    listen({ ...core, config: { ...core.config, ...place } }, services.sessions.identify, api);
+  if (parts.rehearse) {
+    const backstage = await listenAt({ host: '127.0.0.1', port: 0 });
+    await parts.rehearse(backstage.url, services).finally(backstage.drain);
+  }
+  const { server, url, drain } = await listenAt({});
   const dismissSockets = serveSockets(server, services);
   return {
     url,

@@ -3,6 +3,8 @@ import { Command } from 'commander';
 import { version } from '../../package.json';
 import { demoCommand } from './demo';
 import { explain } from './explain';
+import { regionsCommand } from './regions';
+import { roadsCommand } from './roads';
 import { serveCommand } from './serve';
 
 await new Command('roadside')
@@ -10,6 +12,8 @@ await new Command('roadside')
   .version(version)
   .addCommand(demoCommand)
   .addCommand(serveCommand)
+  .addCommand(regionsCommand)
+  .addCommand(roadsCommand)
   .parseAsync()
   .catch((error: unknown) => {
     console.error(explain(error));

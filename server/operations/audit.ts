@@ -11,7 +11,7 @@ import { auditEntries } from './tables';
 const KEPT_FIELDS = new Set(
   'status outcome mechanicId replaces verified regionId vehicleTypes active role now'.split(' '),
 );
-const READING_OR_OWN_AFFAIRS = /^GET | \/(me|notifications)\b|\/preview$/;
+const READING_OR_OWN_AFFAIRS = /^GET | \/(me|notifications?)\b|\/preview$/;
 
 type Action = Pick<AuditEntry, 'actorId' | 'action' | 'subjectId'> & { input: unknown };
 
