@@ -14,7 +14,7 @@ describe('each route answers those whom its rule names, and no one else', () => 
     const routeCase = routeCases[route as RouteKey];
     expect(routeCase, 'State who may use this route in route-cases.ts').toBeDefined();
     const [allowed, inputOf] = routeCase!;
-    const world = route.startsWith('GET') && !inputOf ? sharedWorld : await worldOf(server);
+    const world = route.startsWith('GET') && !inputOf?.length ? sharedWorld : await worldOf(server);
     const input = await inputOf?.(world);
 
     async function attempt(who: Who) {
@@ -37,4 +37,12 @@ describe('each route answers those whom its rule names, and no one else', () => 
       if (status < 300) expect(spec.reply?.safeParse(body).error, 'the reply fits its schema').toBeUndefined();
     }
   });
+});
+
+test('a stranger cannot end someone else’s wait for coverage', async () => {
+  const params = await sharedWorld.owner.call('POST /waitlist', { body: { lat: 17.66, lng: 75.9 } });
+  const demand = () => sharedWorld.operator.call('GET /operator/demand');
+  const before = await demand();
+  await sharedWorld.stranger.call('DELETE /waitlist/:id', { params });
+  expect(await demand()).toEqual(before);
 });

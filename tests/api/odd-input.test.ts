@@ -8,6 +8,7 @@ import { routeCases } from './support/route-cases';
 import { photo, uploadOf, worldOf } from './support/world';
 
 const server = await serverForFile();
+const sharedWorld = await worldOf(server);
 const seed = 7;
 const numRuns = Number(process.env.ODD_INPUT_RUNS ?? 15);
 
@@ -48,7 +49,7 @@ describe('a good request with one odd value never gives a 500', () => {
 
   test.for(takingInput)('%s', async ([route, spec]) => {
     const [[who = 'nobody'], inputOf] = routeCases[route as RouteKey]!;
-    const world = await worldOf(server);
+    const world = route.startsWith('GET') && !inputOf?.length ? sharedWorld : await worldOf(server);
     const input = await inputOf?.(world);
     const places = placesOf(route, spec);
     const examples = places.flatMap((place) => alwaysTried.map((value): [Place, unknown] => [place, value]));

@@ -15,7 +15,7 @@ const hearers: Record<ServerMessage['type'], readonly string[]> = {
   ready: members,
   pong: members,
   'request.status': ['owner', 'mechanic'],
-  'mechanic.position': ['owner', 'mechanic'],
+  'mechanic.position': ['owner'],
   notification: ['owner'],
   changed: ['owner'],
   'queue.changed': ['operator'],

@@ -1,0 +1,77 @@
+import { Command, Option } from 'commander';
+import { checkPhone, formatPhone } from '@shared/rules/phone';
+import { checkName } from '@shared/rules/profile';
+import { vehicleTypes, type VehicleType } from '@shared/rules/vehicle';
+import type { Db } from '../core/database/driver';
+import { regions } from '../coverage/tables';
+import { audit } from '../operations/audit';
+import { profileByPhone } from '../profiles/profiles';
+import { addStaff, removeStaff } from '../team/staff';
+import { ruledArgument } from './arguments';
+import { dataOption, withData, type DataFlag } from './with-data';
+
+interface AddFlags extends DataFlag {
+  phone: string;
+  name: string;
+  role: 'operator' | 'mechanic';
+  region?: string;
+  vehicleTypes: VehicleType[];
+}
+
+const phoneOption = (): Option =>
+  new Option('--phone <number>', 'their mobile number')
+    .argParser(ruledArgument(checkPhone))
+    .makeOptionMandatory();
+
+/** A mechanic starts unverified, so a guessed region sends nobody anywhere before an operator has looked. */
+async function regionFor(db: Db, wanted?: string): Promise<{ id: string; name: string }> {
+  const all = await db
+    .select({ id: regions.id, name: regions.name, active: regions.active })
+    .from(regions)
+    .orderBy(regions.seq);
+  const region =
+    wanted === undefined
+      ? (all.find(({ active }) => active) ?? all[0])
+      : all.find(({ name }) => name.toLowerCase() === wanted.trim().toLowerCase());
+  if (region) return region;
+  throw new Error(`--region must be one of: ${all.map(({ name }) => name).join(', ')}.`);
+}
+
+export const staffCommand = new Command('staff').description('add and remove operators and mechanics');
+
+staffCommand
+  .command('add')
+  .description('give a number a staff role')
+  .addOption(phoneOption())
+  .requiredOption('--name <name>', 'their name', ruledArgument(checkName))
+  .addOption(new Option('--role <role>').choices(['operator', 'mechanic']).makeOptionMandatory())
+  .option('--region <name>', 'a mechanic’s region (default: the first active one)')
+  .addOption(
+    new Option('--vehicle-types <type...>', 'what a mechanic repairs').choices(vehicleTypes).default(vehicleTypes),
+  )
+  .addOption(dataOption())
+  .action((flags: AddFlags) =>
+    withData(flags, async (core) => {
+      const { phone, name, role } = flags;
+      const region = role === 'mechanic' ? await regionFor(core.db, flags.region) : undefined;
+      const posting = region && { regionId: region.id, vehicleTypes: [...new Set(flags.vehicleTypes)] };
+      const subjectId = await addStaff(core, { phone, name, role, ...posting });
+      await audit(core, { actorId: null, action: 'staff add', subjectId, input: { role, ...posting } });
+      console.log(`${name} can sign in with ${formatPhone(phone)} as ${role}.`);
+      if (region) console.log(`They get jobs in ${region.name} once an operator verifies them.`);
+    }),
+  );
+
+staffCommand
+  .command('remove')
+  .description('take a staff role away; the account stays, as a customer’s')
+  .addOption(phoneOption())
+  .addOption(dataOption())
+  .action((flags: DataFlag & { phone: string }) =>
+    withData(flags, async (core) => {
+      const profile = await profileByPhone(core.db, flags.phone);
+      await removeStaff(core, flags.phone);
+      await audit(core, { actorId: null, action: 'staff remove', subjectId: profile?.id ?? null, input: profile });
+      console.log(`${formatPhone(flags.phone)} is no longer staff.`);
+    }),
+  );
