@@ -3,6 +3,7 @@ import type { Service } from '@shared/api/service';
 import { accountFeature } from './account/feature';
 import { assistantFeature } from './assistant/feature';
 import { authFeature } from './auth/feature';
+import { basemapFeature } from './basemap/feature';
 import { billingFeature } from './billing/feature';
 import type { ReceiptVerifier } from './billing/receipt-verifier';
 import { callFeature } from './calls/feature';
@@ -69,7 +70,8 @@ const handlersOf = async (
   ...requestFeature(needs),
   ...historyFeature(needs),
   ...(await regionFeature(needs)),
-  ...(await routingFeature(needs)),
+  ...routingFeature(needs),
+  ...basemapFeature(needs),
   ...dispatchFeature(needs),
   ...teamFeature(needs),
   ...sharingFeature(needs),

@@ -13,7 +13,9 @@ interface Flags extends DataFlag {
 }
 
 function report({ name, active, areaKm2, wards, replaced, overlaps }: ImportedRegion): void {
-  console.log(`${replaced ? 'Redrew' : 'Added'} ${name}: ${Math.round(areaKm2)} km², from ${wards} shape(s).`);
+  console.log(
+    `${replaced ? 'Redrew' : 'Added'} ${name}: ${Math.round(areaKm2)} km², from ${wards} shape(s).`,
+  );
   if (!active) console.log('It is switched off until an operator switches it on in the console.');
   if (overlaps.length > 0)
     console.log(`It overlaps ${overlaps.join(', ')}. To redraw one of those, give its name with --replace.`);

@@ -2,7 +2,8 @@ import { Command, Option } from 'commander';
 import { checkPhone, formatPhone } from '@shared/rules/phone';
 import { checkName } from '@shared/rules/profile';
 import { vehicleTypes, type VehicleType } from '@shared/rules/vehicle';
-import type { Db } from '../core/database/driver';
+import type { Core } from '../core/core';
+import { seedRegions } from '../coverage/seed';
 import { regions } from '../coverage/tables';
 import { audit } from '../operations/audit';
 import { profileByPhone } from '../profiles/profiles';
@@ -24,8 +25,9 @@ const phoneOption = (): Option =>
     .makeOptionMandatory();
 
 /** A mechanic starts unverified, so a guessed region sends nobody anywhere before an operator has looked. */
-async function regionFor(db: Db, wanted?: string): Promise<{ id: string; name: string }> {
-  const all = await db
+async function regionFor(core: Core, wanted?: string): Promise<{ id: string; name: string }> {
+  await seedRegions(core);
+  const all = await core.db
     .select({ id: regions.id, name: regions.name, active: regions.active })
     .from(regions)
     .orderBy(regions.seq);
@@ -47,13 +49,15 @@ staffCommand
   .addOption(new Option('--role <role>').choices(['operator', 'mechanic']).makeOptionMandatory())
   .option('--region <name>', 'a mechanic’s region (default: the first active one)')
   .addOption(
-    new Option('--vehicle-types <type...>', 'what a mechanic repairs').choices(vehicleTypes).default(vehicleTypes),
+    new Option('--vehicle-types <type...>', 'what a mechanic repairs')
+      .choices(vehicleTypes)
+      .default(vehicleTypes),
   )
   .addOption(dataOption())
   .action((flags: AddFlags) =>
     withData(flags, async (core) => {
       const { phone, name, role } = flags;
-      const region = role === 'mechanic' ? await regionFor(core.db, flags.region) : undefined;
+      const region = role === 'mechanic' ? await regionFor(core, flags.region) : undefined;
       const posting = region && { regionId: region.id, vehicleTypes: [...new Set(flags.vehicleTypes)] };
       const subjectId = await addStaff(core, { phone, name, role, ...posting });
       await audit(core, { actorId: null, action: 'staff add', subjectId, input: { role, ...posting } });
@@ -71,7 +75,12 @@ staffCommand
     withData(flags, async (core) => {
       const profile = await profileByPhone(core.db, flags.phone);
       await removeStaff(core, flags.phone);
-      await audit(core, { actorId: null, action: 'staff remove', subjectId: profile?.id ?? null, input: profile });
+      await audit(core, {
+        actorId: null,
+        action: 'staff remove',
+        subjectId: profile?.id ?? null,
+        input: profile,
+      });
       console.log(`${formatPhone(flags.phone)} is no longer staff.`);
     }),
   );

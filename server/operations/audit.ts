@@ -9,9 +9,9 @@ import { auditEntries } from './tables';
 
 // The log outlives deleted accounts, so it keeps only fields that say nothing of a person.
 const KEPT_FIELDS = new Set(
-  'status outcome mechanicId replaces verified regionId vehicleTypes active role now'.split(' '),
+  'status outcome mechanicId replaces verified regionId vehicleTypes active role now assignments'.split(' '),
 );
-const READING_OR_OWN_AFFAIRS = /^GET | \/(me|notifications?)\b|\/preview$/;
+const READING_OR_OWN_AFFAIRS = /^GET | \/(me|notifications?)\b|\/(preview|find)$/;
 
 type Action = Pick<AuditEntry, 'actorId' | 'action' | 'subjectId'> & { input: unknown };
 

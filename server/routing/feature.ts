@@ -1,9 +1,7 @@
-import type { routingRoutes } from '@shared/api/routing';
+import type { travelRoutes } from '@shared/api/routing';
 import { toSteps } from '@shared/map/path-steps';
-import { basemapFeature } from '../basemap/feature';
 import type { Handlers } from '../core/http/handlers';
 import type { Coverage } from '../coverage/coverage';
-import type { Roads } from './roads';
 import type { Journey, Travel } from './travel';
 
 type Trip = Record<'fromLat' | 'fromLng' | 'toLat' | 'toLng', number>;
@@ -11,20 +9,16 @@ type Trip = Record<'fromLat' | 'fromLng' | 'toLat' | 'toLng', number>;
 export function routingFeature({
   travel,
   coverage,
-  roads,
 }: {
   travel: Travel;
-  roads: Roads;
   coverage: Coverage;
-}): Handlers<typeof routingRoutes> {
+}): Handlers<typeof travelRoutes> {
   function journey({ fromLat, fromLng, toLat, toLng }: Trip): Promise<Journey> {
     const to = { lat: toLat, lng: toLng };
     return travel.journey({ lat: fromLat, lng: fromLng }, to, coverage.regionAt(to)?.id);
   }
 
   return {
-    ...basemapFeature({ roads, coverage }),
-
     async 'GET /eta'({ query }) {
       const { etaMin, source } = await journey(query);
       return { etaMin, source };

@@ -34,7 +34,8 @@ describe('each route answers those whom its rule names, and no one else', () => 
       const { status, body } = await attempt(who);
       // Someone before may have used up the action.
       expect([200, 201, 204, ...(turn > 0 ? [409] : [])], `${who}: ${body.error?.message}`).toContain(status);
-      if (status < 300) expect(spec.reply?.safeParse(body).error, 'the reply fits its schema').toBeUndefined();
+      if (status < 300)
+        expect(spec.reply?.safeParse(body).error, 'the reply fits its schema').toBeUndefined();
     }
   });
 });

@@ -15,19 +15,27 @@ async function rawSocket() {
 }
 
 test('a body over 32 KB is refused, naming the limit', async () => {
-  const reply = await server.nobody.attempt('POST /auth/otp/request', { body: { phone: '9'.repeat(33_000) } });
-  expect(reply).toMatchObject({ status: 413, body: { error: { message: expect.stringContaining('32 KB') } } });
+  const reply = await server.nobody.attempt('POST /auth/otp/request', {
+    body: { phone: '9'.repeat(33_000) },
+  });
+  expect(reply).toMatchObject({
+    status: 413,
+    body: { error: { message: expect.stringContaining('32 KB') } },
+  });
 });
 
-test.for(['/vehicles', '/assistant/attachments'])('a huge body for %s is refused before it is sent', async (path) => {
-  const { accessToken } = await server.customer();
-  const headers = { Authorization: `Bearer ${accessToken}`, 'Content-Length': 50_000_000 };
-  const request = httpRequest(server.url + path, { method: 'POST', headers }).on('error', () => undefined);
-  request.flushHeaders();
-  const [response] = await once(request, 'response');
-  request.destroy();
-  expect(response.statusCode).toBe(413);
-});
+test.for(['/vehicles', '/assistant/attachments'])(
+  'a huge body for %s is refused before it is sent',
+  async (path) => {
+    const { accessToken } = await server.customer();
+    const headers = { Authorization: `Bearer ${accessToken}`, 'Content-Length': 50_000_000 };
+    const request = httpRequest(server.url + path, { method: 'POST', headers }).on('error', () => undefined);
+    request.flushHeaders();
+    const [response] = await once(request, 'response');
+    request.destroy();
+    expect(response.statusCode).toBe(413);
+  },
+);
 
 test('broken JSON and a broken path get their own errors', async () => {
   const post = await fetch(`${server.url}/auth/refresh`, { method: 'POST', body: '{"refreshToken":' });

@@ -68,10 +68,15 @@ describe('a good request with one odd value never gives a 500', () => {
 test('a damaged upload with an odd name never gives a 500', async () => {
   const customer = await server.customer();
   await fc.assert(
-    fc.asyncProperty(fc.nat(photo.length), fc.uint8Array(), fc.string({ unit: 'binary' }), async (cut, tail, name) => {
-      const body = uploadOf(Buffer.concat([photo.subarray(0, cut), tail]), name);
-      expect((await customer.attempt('POST /assistant/attachments', { body })).status).toBeLessThan(500);
-    }),
+    fc.asyncProperty(
+      fc.nat(photo.length),
+      fc.uint8Array(),
+      fc.string({ unit: 'binary' }),
+      async (cut, tail, name) => {
+        const body = uploadOf(Buffer.concat([photo.subarray(0, cut), tail]), name);
+        expect((await customer.attempt('POST /assistant/attachments', { body })).status).toBeLessThan(500);
+      },
+    ),
     { seed, numRuns },
   );
 });
@@ -79,7 +84,12 @@ test('a damaged upload with an odd name never gives a 500', async () => {
 test('odd socket messages leave a signed-in socket working', async () => {
   const { mechanic, customer } = await server.job('en_route');
   const [socket, watcher] = await Promise.all([mechanic.socket(), customer.socket()]);
-  const fix = () => ({ type: 'position', ...PUNE, accuracyM: 5, at: new Date(server.clock.now()).toISOString() });
+  const fix = () => ({
+    type: 'position',
+    ...PUNE,
+    accuracyM: 5,
+    at: new Date(server.clock.now()).toISOString(),
+  });
   const field = fc.constantFrom('type', 'lat', 'lng', 'accuracyM', 'at');
   for (const [name, value] of fc.sample(fc.tuple(field, oddValue), { seed, numRuns: 200 })) {
     const message = { ...fix(), [name]: value };

@@ -33,7 +33,9 @@ test('metrics need their own token, and count routes, sockets and the queue', as
     expect((await client.attempt('GET /metrics')).status).toBe(401);
 
   const text = String((await clientOf(server.url, metricsToken).attempt('GET /metrics')).body);
-  expect(text).toMatch(/^roadside_http_request_duration_seconds_count{route="POST \/requests",status="201"} \d/m);
+  expect(text).toMatch(
+    /^roadside_http_request_duration_seconds_count{route="POST \/requests",status="201"} \d/m,
+  );
   expect(text).toMatch(/^roadside_queue_length 1$/m);
   expect(text).toMatch(/^roadside_sockets 1$/m);
 });

@@ -11,7 +11,8 @@ const ask = (phone: string, headers?: object) =>
   server.nobody.attempt('POST /auth/otp/request', { body: { phone }, headers });
 const verify = (phone: string, code: string) =>
   server.nobody.attempt('POST /auth/otp/verify', { body: { phone, code } });
-const refresh = (refreshToken: string) => server.nobody.attempt('POST /auth/refresh', { body: { refreshToken } });
+const refresh = (refreshToken: string) =>
+  server.nobody.attempt('POST /auth/refresh', { body: { refreshToken } });
 const another = (code: string) => (code === '000000' ? '000001' : '000000');
 
 async function codeFor(phone: string) {
@@ -36,7 +37,10 @@ describe('codes', () => {
     for (const secret of [...codes, ...phones]) expect(stored).not.toContain(secret);
 
     await ask(newPhone(), { 'Accept-Language': 'mr' });
-    expect(server.texts.at(-1)).toMatchObject({ template: 'sign_in_code.mr', text: expect.stringContaining('कोड') });
+    expect(server.texts.at(-1)).toMatchObject({
+      template: 'sign_in_code.mr',
+      text: expect.stringContaining('कोड'),
+    });
   });
 
   test('work once, even at the same instant, and only for their own number', async () => {
@@ -50,7 +54,8 @@ describe('codes', () => {
   test('last ten minutes', async () => {
     const [early, late] = [newPhone(), newPhone()];
     const codes = await Promise.all([early, late].map(codeFor));
-    const age = (by: string) => server.sql(`update sign_in_codes set expires_at = expires_at - $1::interval`, by);
+    const age = (by: string) =>
+      server.sql(`update sign_in_codes set expires_at = expires_at - $1::interval`, by);
     await age('9 minutes');
     expect((await verify(early, codes[0]!)).status).toBe(200);
     await age('1 minute');
@@ -68,7 +73,14 @@ describe('codes', () => {
 
   test('five sends are counted however the number is typed', async () => {
     const statuses = [];
-    for (const typed of ['7123456789', '07123456789', '+91 71234 56789', '917123456789', '७१२३४५६७८९', '71234-56789'])
+    for (const typed of [
+      '7123456789',
+      '07123456789',
+      '+91 71234 56789',
+      '917123456789',
+      '७१२३४५६७८९',
+      '71234-56789',
+    ])
       statuses.push((await ask(typed)).status);
     expect(statuses).toEqual([200, 200, 200, 200, 200, 429]);
   });
@@ -83,7 +95,10 @@ describe('codes', () => {
   });
 
   test('a daily cap bounds the bill', async () => {
-    const capped = await serverForTest({ ...realCodes, config: { rateLimits: true, dailyTexts: { codes: 2, alerts: 0 } } });
+    const capped = await serverForTest({
+      ...realCodes,
+      config: { rateLimits: true, dailyTexts: { codes: 2, alerts: 0 } },
+    });
     const send = () => capped.nobody.attempt('POST /auth/otp/request', { body: { phone: newPhone() } });
     expect([await send(), await send(), await send()].map(({ status }) => status)).toEqual([200, 200, 429]);
     expect(capped.texts).toHaveLength(2);
@@ -129,6 +144,8 @@ describe('tokens', () => {
     const mint = await createTokenMint({ ...server.config, accessTokenSeconds: 3 });
     const { accessToken } = await mint.issue(customer.refreshToken.split('.')[0]!, 1);
     expect(await (await openSocket(server.url, accessToken)).closed).toBe(socketCloses.unauthorised);
-    await expect.poll(async () => (await clientOf(server.url, accessToken).attempt('GET /me')).status).toBe(401);
+    await expect
+      .poll(async () => (await clientOf(server.url, accessToken).attempt('GET /me')).status)
+      .toBe(401);
   });
 });

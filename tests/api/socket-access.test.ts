@@ -9,7 +9,8 @@ import { worldOf } from './support/world';
 
 const server = await serverForFile();
 const members = ['owner', 'stranger', 'mechanic', 'former', 'operator'] as const;
-const fixAt = (lat: number) => ({ type: 'position', ...PUNE, lat, accuracyM: 5, at: iso(server.clock.now()) }) as const;
+const fixAt = (lat: number) =>
+  ({ type: 'position', ...PUNE, lat, accuracyM: 5, at: iso(server.clock.now()) }) as const;
 
 const hearers: Record<ServerMessage['type'], readonly string[]> = {
   ready: members,
@@ -67,11 +68,17 @@ const unsigned: Record<string, AppMessage> = {
   position: fixAt(18.5),
 };
 
-test.for(appMessage.options.map(({ shape }) => shape.type.value))('nobody’s %s closes the socket', async (type) => {
-  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/ws`);
-  const heard: unknown[] = [];
-  await once(socket.on('message', (data) => heard.push(data)), 'open');
-  socket.send(JSON.stringify(unsigned[type] ?? expect.fail('State a rule for this message')));
-  expect((await once(socket, 'close'))[0]).toBe(socketCloses.unauthorised);
-  expect(heard).toEqual([]);
-});
+test.for(appMessage.options.map(({ shape }) => shape.type.value))(
+  'nobody’s %s closes the socket',
+  async (type) => {
+    const socket = new WebSocket(`${server.url.replace('http', 'ws')}/ws`);
+    const heard: unknown[] = [];
+    await once(
+      socket.on('message', (data) => heard.push(data)),
+      'open',
+    );
+    socket.send(JSON.stringify(unsigned[type] ?? expect.fail('State a rule for this message')));
+    expect((await once(socket, 'close'))[0]).toBe(socketCloses.unauthorised);
+    expect(heard).toEqual([]);
+  },
+);

@@ -17,7 +17,9 @@ test('a backup restored into an empty database gives the same History, wallet an
   const { path } = await customer.call('POST /assistant/attachments', {
     body: formWith(await leakPhoto(400, 300).jpeg().toBuffer()),
   });
-  await customer.call('POST /assistant/messages', { body: { text: 'what is this leak?', attachmentPaths: [path] } });
+  await customer.call('POST /assistant/messages', {
+    body: { text: 'what is this leak?', attachmentPaths: [path] },
+  });
   const friend = await original.signIn(newPhone(), 'Test Friend', customer.profile.referralCode);
   const { storeProductId } = (await friend.call('GET /plans')).items[0]!;
   await friend.call('POST /subscriptions/verify', { body: { storeProductId, receipt: 'local:1' } });

@@ -22,67 +22,79 @@ const breaches = {
        <> (select count(*) from notifications where request_id = r.id and user_id = r.customer_id)`,
 };
 
-test('under load, killing an instance and then PostgreSQL loses no acknowledged write', { timeout: 180_000 }, async () => {
-  const postgres = await startPostgres({ durable: true });
-  onTestFinished(postgres.stop);
-  const databaseUrl = await newPostgresDatabase(postgres.url);
-  const start = () => spawnDemo('--empty', '--no-rate-limit', '--clock', TUESDAY_10, '--database-url', databaseUrl);
-  const [doomed, survivor] = await Promise.all([start(), start()]);
-  const operator = await survivor.operator();
-  const crews = await Promise.all(
-    Array.from({ length: CREWS }, () => Promise.all([survivor.customer(), survivor.mechanic()])),
-  );
-  const socket = await (await survivor.customer()).socket();
+test(
+  'under load, killing an instance and then PostgreSQL loses no acknowledged write',
+  { timeout: 180_000 },
+  async () => {
+    const postgres = await startPostgres({ durable: true });
+    onTestFinished(postgres.stop);
+    const databaseUrl = await newPostgresDatabase(postgres.url);
+    const start = () =>
+      spawnDemo('--empty', '--no-rate-limit', '--clock', TUESDAY_10, '--database-url', databaseUrl);
+    const [doomed, survivor] = await Promise.all([start(), start()]);
+    const operator = await survivor.operator();
+    const crews = await Promise.all(
+      Array.from({ length: CREWS }, () => Promise.all([survivor.customer(), survivor.mechanic()])),
+    );
+    const socket = await (await survivor.customer()).socket();
 
-  const acknowledged: RequestDetail[] = [];
-  const faults: string[] = [];
-  let turn = 0;
-  let working = true;
-  onTestFinished(() => void (working = false));
+    const acknowledged: RequestDetail[] = [];
+    const faults: string[] = [];
+    let turn = 0;
+    let working = true;
+    onTestFinished(() => void (working = false));
 
-  /** As a client behind a balancer would: either instance, and again until one answers. */
-  async function write(person: Person, route: string, input: object): Promise<RequestDetail | undefined> {
-    while (working) {
-      const { url } = turn++ % 2 ? doomed : survivor;
-      const reply = await clientOf(url, person.accessToken).attempt(route, input).catch(() => undefined);
-      if (reply && reply.status < 300) return (acknowledged.push(reply.body), reply.body);
-      if (reply && reply.status !== 503) faults.push(`${route}: ${JSON.stringify(reply.body)}`);
-      await sleep(20);
-    }
-  }
-
-  const load = Promise.all(
-    crews.map(async ([customer, mechanic]) => {
+    /** As a client behind a balancer would: either instance, and again until one answers. */
+    async function write(person: Person, route: string, input: object): Promise<RequestDetail | undefined> {
       while (working) {
-        const body = requestBody(customer.vehicle.id);
-        const params = await write(customer, 'POST /requests', { body, idempotencyKey: randomUUID() });
-        await write(operator, 'POST /operator/requests/:id/assign', { params, body: { mechanicId: mechanic.id } });
-        for (const status of STEPS) await write(mechanic, 'POST /requests/:id/status', { params, body: { status } });
+        const { url } = turn++ % 2 ? doomed : survivor;
+        const reply = await clientOf(url, person.accessToken)
+          .attempt(route, input)
+          .catch(() => undefined);
+        if (reply && reply.status < 300) return (acknowledged.push(reply.body), reply.body);
+        if (reply && reply.status !== 503) faults.push(`${route}: ${JSON.stringify(reply.body)}`);
+        await sleep(20);
       }
-    }),
-  );
-  async function moreWrites() {
-    const goal = acknowledged.length + 200;
-    await expect.poll(() => faults[0] ?? acknowledged.length >= goal, { timeout: 50_000 }).toBe(true);
-  }
+    }
 
-  await moreWrites();
-  await doomed.kill('SIGKILL');
-  // The survivor tells its apps to fetch again, since the other may have died before announcing a change.
-  await socket.next('ready');
-  await moreWrites();
-  await postgres.restart();
-  await socket.next('ready');
-  await moreWrites();
-  working = false;
-  await load;
+    const load = Promise.all(
+      crews.map(async ([customer, mechanic]) => {
+        while (working) {
+          const body = requestBody(customer.vehicle.id);
+          const params = await write(customer, 'POST /requests', { body, idempotencyKey: randomUUID() });
+          await write(operator, 'POST /operator/requests/:id/assign', {
+            params,
+            body: { mechanicId: mechanic.id },
+          });
+          for (const status of STEPS)
+            await write(mechanic, 'POST /requests/:id/status', { params, body: { status } });
+        }
+      }),
+    );
+    async function moreWrites() {
+      const goal = acknowledged.length + 200;
+      await expect.poll(() => faults[0] ?? acknowledged.length >= goal, { timeout: 50_000 }).toBe(true);
+    }
 
-  const database = new pg.Client(databaseUrl);
-  await database.connect();
-  onTestFinished(() => database.end());
-  const { rows } = await database.query(`select request_id || status as event from status_events`);
-  const stored = new Set(rows.map(({ event }) => event));
-  expect(acknowledged.filter(({ id, status }) => !stored.has(id + status))).toEqual([]);
-  expect(faults).toEqual([]);
-  for (const [breach, query] of Object.entries(breaches)) expect((await database.query(query)).rows, breach).toEqual([]);
-});
+    await moreWrites();
+    await doomed.kill('SIGKILL');
+    // The survivor tells its apps to fetch again, since the other may have died before announcing a change.
+    await socket.next('ready');
+    await moreWrites();
+    await postgres.restart();
+    await socket.next('ready');
+    await moreWrites();
+    working = false;
+    await load;
+
+    const database = new pg.Client(databaseUrl);
+    await database.connect();
+    onTestFinished(() => database.end());
+    const { rows } = await database.query(`select request_id || status as event from status_events`);
+    const stored = new Set(rows.map(({ event }) => event));
+    expect(acknowledged.filter(({ id, status }) => !stored.has(id + status))).toEqual([]);
+    expect(faults).toEqual([]);
+    for (const [breach, query] of Object.entries(breaches))
+      expect((await database.query(query)).rows, breach).toEqual([]);
+  },
+);

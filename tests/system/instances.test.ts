@@ -22,7 +22,10 @@ test('timed work happens once, however many instances run it', async () => {
 test('sends and wrong tries are counted across instances', async () => {
   const instances = await twoInstances({ config: { rateLimits: true } });
   const body = { phone: newPhone(), code: '000000' };
-  for (const [route, usual] of [['POST /auth/otp/request', 200], ['POST /auth/otp/verify', 400]] as const) {
+  for (const [route, usual] of [
+    ['POST /auth/otp/request', 200],
+    ['POST /auth/otp/verify', 400],
+  ] as const) {
     const replies = await Promise.all(
       Array.from({ length: 8 }, (_, turn) => instances[turn % 2]!.nobody.attempt(route, { body })),
     );

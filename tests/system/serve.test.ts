@@ -14,11 +14,26 @@ describe('roadside serve refuses to start', () => {
 
   test('on a demo’s database, as the demo does on a live one', async () => {
     const [live, demo] = await Promise.all([liveService(), liveService()]);
-    const demoOn = (url: string) => ['demo', '--empty', '--port', '0', '--data', tempFolder(), '--database-url', url];
-    await runRoadside(['staff', 'add', '--phone', OPERATOR_PHONE, '--name', 'A', '--role', 'operator'], live.env);
+    const demoOn = (url: string) => [
+      'demo',
+      '--empty',
+      '--port',
+      '0',
+      '--data',
+      tempFolder(),
+      '--database-url',
+      url,
+    ];
+    await runRoadside(
+      ['staff', 'add', '--phone', OPERATOR_PHONE, '--name', 'A', '--role', 'operator'],
+      live.env,
+    );
     await (await spawnDemo('--empty', '--database-url', demo.env.DATABASE_URL)).kill();
 
-    const refusals = await Promise.all([runRoadside(demoOn(live.env.DATABASE_URL)), runRoadside(['serve'], demo.env)]);
+    const refusals = await Promise.all([
+      runRoadside(demoOn(live.env.DATABASE_URL)),
+      runRoadside(['serve'], demo.env),
+    ]);
     expect(refusals).toEqual([
       { code: 1, output: expect.stringContaining('This is a live database') },
       { code: 1, output: expect.stringContaining('This is a demo database') },
@@ -53,13 +68,22 @@ test('two instances that start together carry a whole job over HTTPS and WSS, an
   const [operator, customer] = await Promise.all([b.signIn(operatorPhone), a.signIn(customerPhone)]);
   const pune = (await operator.call('GET /operator/regions')).items.find(({ name }) => name === 'Pune')!;
   await operator.call('PATCH /operator/regions/:id', { params: pune, body: { active: true } });
-  await expect.poll(async () => (await customer.call('GET /geo/address', { query: PUNE })).regionId).toBe(pune.id);
+  await expect
+    .poll(async () => (await customer.call('GET /geo/address', { query: PUNE })).regionId)
+    .toBe(pune.id);
   const { id: mechanicId } = await operator.call('POST /operator/mechanics', {
     body: { phone: mechanicPhone, name: 'Test Mechanic', regionId: pune.id, vehicleTypes: ['bike'] },
   });
-  await operator.call('PATCH /operator/mechanics/:id', { params: { id: mechanicId }, body: { verified: true } });
+  await operator.call('PATCH /operator/mechanics/:id', {
+    params: { id: mechanicId },
+    body: { verified: true },
+  });
   const mechanic = await b.signIn(mechanicPhone);
-  const [watching, driving, dispatching] = await Promise.all([customer.socket(), mechanic.socket(), operator.socket()]);
+  const [watching, driving, dispatching] = await Promise.all([
+    customer.socket(),
+    mechanic.socket(),
+    operator.socket(),
+  ]);
 
   const vehicle = await customer.call('POST /vehicles', {
     body: { type: 'bike', make: 'Honda', model: 'Activa', year: 2021, regNo: 'MH12AB1234' },
@@ -80,7 +104,10 @@ test('two instances that start together carry a whole job over HTTPS and WSS, an
   await b.nobody.call('POST /auth/sign-out', { body: customer });
   expect(await watching.closed).toBe(socketCloses.unauthorised);
   expect((await customer.attempt('GET /me')).status).toBe(401);
-  await runRoadside(['staff', 'add', '--phone', newPhone(), '--name', 'B', '--role', 'operator'], service.env);
+  await runRoadside(
+    ['staff', 'add', '--phone', newPhone(), '--name', 'B', '--role', 'operator'],
+    service.env,
+  );
   expect((await staff('remove')).code).toBe(0);
   await dispatching.next('ready');
   expect((await operator.attempt('GET /operator/queue')).status).toBe(403);
@@ -88,7 +115,10 @@ test('two instances that start together carry a whole job over HTTPS and WSS, an
   expect(await Promise.all([a.kill('SIGTERM'), b.kill('SIGTERM')])).toEqual([0, 0]);
   expect(await driving.closed).toBe(socketCloses.restarting);
   const log = a.text() + b.text();
-  const lines = log.trim().split('\n').map((line) => JSON.parse(line));
+  const lines = log
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
   expect(lines).toContainEqual(
     expect.objectContaining({ route: 'POST /requests', status: 201, requestId: expect.any(String) }),
   );

@@ -24,6 +24,7 @@ const about = (make: (world: World) => unknown, value?: object) => async (world:
 });
 
 const request = (world: World) => world.request;
+const queued = (world: World) => world.stranger.ask();
 const call = (world: World) => world.owner.call('POST /calls', { body: { topic: 'Billing' } });
 const claimedCall = async (world: World) =>
   world.operator.call('POST /operator/calls/:id/claim', { params: await call(world) });
@@ -36,8 +37,9 @@ async function finished(world: World) {
   for (const status of ['en_route', 'arrived', 'completed'] as const) await world.advance(status);
   return world.request;
 }
-async function queued(world: World) {
-  return world.stranger.ask();
+async function queuedWithMechanicOnDuty(world: World) {
+  await world.former.call('POST /duty', { body: { onDuty: true } });
+  return queued(world);
 }
 async function thread({ owner }: World) {
   return { id: (await owner.call('POST /assistant/messages', { body: { text: 'P0301' } })).threadId };
@@ -146,7 +148,20 @@ export const routeCases: Partial<Record<RouteKey, RouteCase>> = {
   'GET /operator/queue': [operator],
   'GET /operator/requests/:id/candidates': [operator, about(queued)],
   'POST /operator/requests/:id/assign': [operator, async (world) => ({ params: await queued(world), body: { mechanicId: world.former.id } })],
+  'POST /operator/requests/:id/assign-best': [operator, about(queuedWithMechanicOnDuty)],
+  'GET /operator/active': [operator],
+  'GET /operator/alerts': [operator],
+  'GET /operator/expired': [operator],
+  'GET /operator/summary': [operator],
+  'GET /operator/map': [operator],
+  'GET /operator/figures': [operator],
+  'GET /operator/queue/plan': [operator],
+  'POST /operator/queue/plan': [operator, async (world) => ({ body: { assignments: [{ requestId: (await queued(world)).id, mechanicId: world.former.id }] } })],
+  'POST /operator/callers/find': [operator, ({ owner }) => ({ body: { phone: owner.phone } })],
+  'POST /operator/requests': [operator, ({ stranger }) => ({ body: { ...requestBody(stranger.vehicle.id), customerId: stranger.id } })],
   'GET /operator/mechanics': [operator],
+  'GET /operator/mechanics/:id': [operator, about((world) => world.former)],
+  'DELETE /operator/mechanics/:id': [operator, about((world) => world.former)],
   'POST /operator/mechanics': [operator, newMechanic],
   'PATCH /operator/mechanics/:id': [operator, about((world) => world.former, { verified: true })],
   'GET /operator/regions': [operator],
