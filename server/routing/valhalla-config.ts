@@ -71,7 +71,8 @@ export const serviceConfig = (versionDir: string): object => ({
     },
   },
   thor: {
-    source_to_target_algorithm: 'select_optimal',
+    // Within a city this is three times as quick as the default, which also keeps 80 MB on each thread.
+    source_to_target_algorithm: 'timedistancematrix',
     max_reserved_labels_count_astar: RESERVED_LABELS,
     max_reserved_labels_count_bidir_astar: RESERVED_LABELS,
     max_reserved_labels_count_dijkstras: RESERVED_LABELS,
