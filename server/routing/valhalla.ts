@@ -74,22 +74,25 @@ export async function openValhalla(versionDir: string): Promise<RoadGraph | unde
     async matrix(froms, tos) {
       const sources = await onGraph(froms);
       const targets = await onGraph(tos);
-      if (sources.size === 0 || targets.size === 0) return [];
-      const query = {
-        sources: [...sources.keys()].map(location),
-        targets: [...targets.keys()].map(location),
-        costing: 'auto',
-        verbose: false,
-      };
-      const reply = (await actor.matrix(query).catch(noRoute)) as MatrixReply | undefined;
-      return froms.map((from) =>
-        tos.map((to) => {
-          const [source, target] = [sources.get(from), targets.get(to)];
-          if (!source || !target) return undefined;
-          const seconds = reply?.sources_to_targets.durations[source.at]?.[target.at];
-          return typeof seconds === 'number' ? seconds + source.accessS + target.accessS : undefined;
-        }),
-      );
+      if (targets.size === 0) return [];
+      const query = { targets: [...targets.keys()].map(location), costing: 'auto', verbose: false };
+      const rows: (number | undefined)[][] = [];
+      // With more sources than targets Valhalla searches backwards, and its times run up to 40% over a route's.
+      for (const from of froms) {
+        const source = sources.get(from);
+        const reply = source && (await actor.matrix({ ...query, sources: [location(from)] }).catch(noRoute));
+        const durations = (reply as MatrixReply | undefined)?.sources_to_targets.durations[0];
+        rows.push(
+          tos.map((to) => {
+            const target = targets.get(to);
+            const seconds = target && durations?.[target.at];
+            return source && target && typeof seconds === 'number'
+              ? seconds + source.accessS + target.accessS
+              : undefined;
+          }),
+        );
+      }
+      return rows;
     },
   };
 }
