@@ -38,7 +38,7 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
     });
     if (unlock) {
       await writeFile(holderFile, `${process.pid}@${hostname()}`);
-      return () => rm(holderFile, { force: true }).then(unlock);
+      return () => rm(holderFile, { force: true }).then(() => unlock());
     }
     const renewedAt = (await stat(lockfilePath).catch(() => undefined))?.mtimeMs;
     if (renewedAt !== undefined && renewedAt !== (firstSeen ??= renewedAt))

@@ -47,8 +47,8 @@ function createApp(core: Core, identify: Identify, { routes, handlers }: Api): E
   for (const [route, spec] of Object.entries(routes)) {
     const { method, path } = splitRouteKey(route);
     const handle = handlers[route];
-    if (handle)
-      app[method.toLowerCase() as Lowercase<Method>](path, routeHandler(core, identify, route, spec, handle));
+    if (!handle) throw new Error(`${route} has no handler.`);
+    app[method.toLowerCase() as Lowercase<Method>](path, routeHandler(core, identify, route, spec, handle));
   }
   // Routes answer their own errors. What is left is a path that cannot be decoded, or a missing file.
   const badPath: ErrorRequestHandler = (_error, request, response, _next) =>

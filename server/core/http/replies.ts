@@ -1,7 +1,7 @@
 import type { IncomingMessage, OutgoingHttpHeaders, ServerResponse } from 'node:http';
 import type { ErrorReply } from '@shared/api/routes';
 import { languageOf, phrases } from '@shared/phrase';
-import { Refusal, unavailable } from '../errors';
+import { notFound, Refusal, unavailable } from '../errors';
 import type { Download } from './handlers';
 
 const texts = phrases({
@@ -35,10 +35,18 @@ function isOutage(error: unknown): boolean {
   );
 }
 
+/** A broken foreign key: what the write refers to, such as its account, was deleted a moment before. */
+const lostItsSubject = (error: unknown): boolean =>
+  error instanceof Error && (('code' in error && error.code === '23503') || lostItsSubject(error.cause));
+
+function refusalOf(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  if (lostItsSubject(error)) return notFound();
+  return isOutage(error) ? unavailable() : new Refusal(500, 'internal', texts.internal);
+}
+
 export function refusalAnswer(request: IncomingMessage, error: unknown): Answer {
-  const fault = (): Refusal =>
-    isOutage(error) ? unavailable() : new Refusal(500, 'internal', texts.internal);
-  const { status, code, phrase, detail } = error instanceof Refusal ? error : fault();
+  const { status, code, phrase, detail } = refusalOf(error);
   const { retryAfterSeconds, ...fields } = detail;
   const reply: ErrorReply = {
     error: { code, message: phrase[languageOf(request.headers['accept-language'])], ...fields },
