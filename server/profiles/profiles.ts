@@ -1,12 +1,10 @@
-import { randomInt } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Profile } from '@shared/api/profiles';
 import { busTopic } from '../core/bus';
 import type { Db } from '../core/database/driver';
+import { randomCode } from '../core/random-code';
 import { profiles } from './tables';
 
-// No 0, O, 1, I or L: codes are read aloud and retyped.
-const CODE_SIGNS = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const CODE_LENGTH = 8;
 
 /** Publish with a profile's id after changing or deleting it: tokens and sockets follow at once. */
@@ -29,13 +27,9 @@ export async function insertProfile(
   db: Db,
   values: Omit<typeof profiles.$inferInsert, 'referralCode'>,
 ): Promise<Profile | null> {
-  const referralCode = Array.from(
-    { length: CODE_LENGTH },
-    () => CODE_SIGNS[randomInt(CODE_SIGNS.length)],
-  ).join('');
   const [row] = await db
     .insert(profiles)
-    .values({ ...values, referralCode })
+    .values({ ...values, referralCode: randomCode(CODE_LENGTH) })
     .onConflictDoNothing()
     .returning();
   if (row) return toProfile(row);

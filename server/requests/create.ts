@@ -9,6 +9,7 @@ import { prepare } from '../core/database/statement';
 import { refusing } from '../core/database/violations';
 import { found, Refusal } from '../core/errors';
 import { fingerprint, requireSameBody } from '../core/idempotency';
+import { randomCode } from '../core/random-code';
 import type { Coverage } from '../coverage/coverage';
 import { requireServiceOpen } from '../service/require-open';
 import { changeOf, requestChanged } from './changes';
@@ -26,14 +27,17 @@ export interface Submission {
   idempotencyKey: string | null;
 }
 
+// Random, so that an impostor cannot work it out. Two requests may rarely share one, which harms nothing.
+const REF_LENGTH = 6;
+
 const value = sql.placeholder;
 
 // The place in the queue is left to the next read: counting it here would slow every submit in a rush.
 const insertRequest = sql`
   with r as (
-    insert into service_requests (status, customer_id, vehicle_id, vehicle, region_id, category, description, lat, lng,
+    insert into service_requests (status, ref, customer_id, vehicle_id, vehicle, region_id, category, description, lat, lng,
       address, landmark, priority, idempotency_key, body_fingerprint, created_at, updated_at, expires_at)
-    select 'requested', owner_id, id,
+    select 'requested', ${value('ref')}, owner_id, id,
       jsonb_build_object('type', type, 'make', make, 'model', model, 'year', year, 'regNo', reg_no),
       ${value('regionId')}, ${value('category')}, ${value('description')}, ${value('lat')}, ${value('lng')},
       ${value('address')}, ${value('landmark')}, ${hasPriority(sql`owner_id`, value('now'))},
@@ -73,6 +77,7 @@ export function requestCreator(
     const [row] = await insert({
       ...details,
       customerId,
+      ref: randomCode(REF_LENGTH),
       regionId: region.id,
       actorId: actor.id,
       reason,

@@ -20,8 +20,7 @@ interface Row {
 const ownedBy = ({ id, role }: Profile): SQL =>
   role === 'mechanic' ? sql`mechanic_id = ${id}` : sql`customer_id = ${id}`;
 
-/** References have no I, L or O, so those were meant as digits. */
-const asRef = (signs: string): string => signs.replace('#', '').replace(/[IL]/g, '1').replace(/O/g, '0');
+const asRef = (signs: string): string => signs.replace('#', '');
 
 /** An operator searches every request, so only by what an index can find. */
 function matchingWhole(search: string): SQL {

@@ -16,35 +16,25 @@ import type { VehicleDetails } from '@shared/api/vehicles';
 import type { Category, Outcome } from '@shared/rules/request';
 import { openStatuses, underWayStatuses, type Status } from '@shared/rules/status';
 import { column, constants } from '../core/database/columns';
-import { regions } from '../coverage/tables';
 import { profiles } from '../profiles/tables';
 import { vehicles } from '../vehicles/tables';
 
 export const isOpenSql = sql`status in ${constants(openStatuses)}`;
 export const isUnderWaySql = sql`status in ${constants(underWayStatuses)}`;
 
-// Multiplying by an odd number shuffles 30 bits one to one, so references never collide, yet look unrelated.
-const refFromSeq = [25, 20, 15, 10, 5, 0]
-  .map(
-    (shift) =>
-      `substr('0123456789ABCDEFGHJKMNPQRSTVWXYZ', (((seq * 663608943) >> ${shift}) & 31)::int + 1, 1)`,
-  )
-  .join(' || ');
-
 export const serviceRequests = pgTable(
   'service_requests',
   {
     id: column.id(),
     seq: column.seq(),
-    ref: text().notNull().generatedAlwaysAs(sql.raw(refFromSeq)),
+    ref: text().notNull(),
     version: integer().notNull().default(1),
     status: text().$type<Status>().notNull(),
     customerId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
     vehicleId: uuid().references(() => vehicles.id, { onDelete: 'set null' }),
     mechanicId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
-    regionId: uuid()
-      .notNull()
-      .references(() => regions.id),
+    /** No foreign key: regions are never deleted, and every submit in a city would lock the same row. */
+    regionId: uuid().notNull(),
     /** A copy, so that editing or deleting the vehicle does not rewrite history. */
     vehicle: jsonb().$type<VehicleDetails>().notNull(),
     category: text().$type<Category>().notNull(),
