@@ -3,13 +3,14 @@ import type { HistoryCounts, HistoryFilter, historyRoutes } from '@shared/api/hi
 import type { Profile } from '@shared/api/profiles';
 import type { ServiceRequest } from '@shared/api/requests';
 import { checkPhone } from '@shared/rules/phone';
+import type { Role } from '@shared/rules/profile';
 import { compact } from '@shared/rules/typed-text';
 import type { Core } from '../core/core';
 import { pageBySeq, seqBefore } from '../core/database/paging';
 import { prepare, rowsOf } from '../core/database/statement';
 import { found } from '../core/errors';
 import type { Handlers } from '../core/http/handlers';
-import { requestJson, withContactsFor } from './projection';
+import { requestJsonWhere, withContactsFor } from './projection';
 import { isOpenSql } from './tables';
 
 interface Row {
@@ -53,8 +54,8 @@ function filtered(reader: Profile, { status, vehicleId, search }: HistoryFilter)
   return conditions ?? sql`true`;
 }
 
-const newestFirst = (where: SQL, before: unknown, rows: unknown): SQL =>
-  sql`select seq, ${requestJson} as request from (
+const newestFirst = (role: Role, where: SQL, before: unknown, rows: unknown): SQL =>
+  sql`select seq, ${requestJsonWhere(role === 'operator' ? undefined : isOpenSql)} as request from (
         select * from service_requests where ${where} and seq < ${before} order by seq desc limit ${rows}
       ) r order by seq desc`;
 
@@ -63,7 +64,7 @@ export function historyFeature({ driver }: Core): Handlers<typeof historyRoutes>
   const customersPage = prepare<{ id: string; before: number; rows: number }, Row>(
     driver,
     'customer_history',
-    newestFirst(sql`customer_id = ${value('id')}`, value('before'), value('rows')),
+    newestFirst('customer', sql`customer_id = ${value('id')}`, value('before'), value('rows')),
   );
 
   return {
@@ -73,7 +74,7 @@ export function historyFeature({ driver }: Core): Handlers<typeof historyRoutes>
       const isPlain = caller.role === 'customer' && !query.status && !query.vehicleId && !query.search;
       const page = await (isPlain
         ? customersPage({ id: caller.id, before, rows })
-        : rowsOf<Row>(driver, newestFirst(filtered(caller, query), before, rows)));
+        : rowsOf<Row>(driver, newestFirst(caller.role, filtered(caller, query), before, rows)));
       return pageBySeq(page, query, ({ request }) => withContactsFor(caller, request));
     },
 

@@ -12,8 +12,8 @@ export const mechanicJson = (id: SQL): SQL => sql`(select to_json(mechanic) from
   from profiles join mechanics on profile_id = id where id = ${id}
 ) mechanic)`;
 
-/** The wire fields of the `service_requests` row named `r`, with both phone numbers. */
-export const requestFields = sql`
+/** The wire fields of the `service_requests` row named `r`. The customer is looked up only where it will be shown. */
+export const requestFields = (showsCustomer = sql`true`): SQL => sql`
   r.id, r.ref, r.version, r.status, r.customer_id as "customerId", r.vehicle_id as "vehicleId",
   r.mechanic_id as "mechanicId", r.region_id as "regionId", r.category, r.description, r.lat, r.lng, r.address,
   r.landmark, r.priority, r.eta_min as "etaMin", r.outcome, r.rating, r.vehicle,
@@ -21,19 +21,27 @@ export const requestFields = sql`
   ${time('r.expires_at')} as "expiresAt", ${time('r.assigned_at')} as "assignedAt",
   ${time('r.acknowledged_at')} as "acknowledgedAt",
   ${mechanicJson(sql`r.mechanic_id`)} as mechanic,
-  (select to_json(customer) from (select name, phone from profiles where id = r.customer_id) customer) as customer`;
+  case when ${showsCustomer}
+    then (select to_json(customer) from (select name, phone from profiles where id = r.customer_id) customer)
+  end as customer`;
 
 /** The row `r` as a `ServiceRequest`. One JSON column costs the driver far less than thirty typed ones. */
-export const requestJson = sql`(select to_json(request) from (select ${requestFields}) request)`;
+export const requestJsonWhere = (showsCustomer?: SQL): SQL =>
+  sql`(select to_json(request) from (select ${requestFields(showsCustomer)}) request)`;
+
+export const requestJson = requestJsonWhere();
 
 /** The spec's order, for rows named `r`. */
-export const queueOrder = sql`r.priority desc, r.created_at, r.seq`;
+export const queueOrder = sql`not r.priority, r.created_at, r.seq`;
 
-/** How many waiting requests of its region stand before the row `r`, plus one. */
-export const queuePlace = sql`case when r.status = 'requested' then 1 + (
-  select count(*) from service_requests ahead
-  where ahead.status = 'requested' and ahead.region_id = r.region_id
-    and (not ahead.priority, ahead.created_at, ahead.seq) < (not r.priority, r.created_at, r.seq)
+/** The place of the row `r` among its region's waiting requests. Null beyond 50, which bounds the count. */
+export const queuePlace = sql`case when r.status = 'requested' then (
+  select nullif(count(*), 50) + 1 from (
+    select from service_requests ahead
+    where ahead.status = 'requested' and ahead.region_id = r.region_id
+      and (not ahead.priority, ahead.created_at, ahead.seq) < (not r.priority, r.created_at, r.seq)
+    order by not ahead.priority, ahead.created_at, ahead.seq limit 50
+  ) ahead
 ) end`;
 
 /** Customer and mechanic can reach each other only while the job is open. */

@@ -38,7 +38,7 @@ export function createReader({ driver, bus, sightings }: Core & { sightings: Sig
     driver,
     'load_request',
     sql`select to_json(stored) as request from (
-      select ${requestFields}, ${queuePlace} as "queuePlace", (
+      select ${requestFields()}, ${queuePlace} as "queuePlace", (
         select json_agg(event) from (
           select status, ${isoText(sql`at`)} as at, reason,
             case when reason is not null or status in ('requested', 'assigned', 'cancelled')

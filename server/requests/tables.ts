@@ -84,7 +84,7 @@ export const serviceRequests = pgTable(
       .on(table.mechanicId)
       .where(sql`${isOpenSql} and mechanic_id is not null`),
     index('queue')
-      .on(table.regionId, table.priority, table.createdAt, table.seq)
+      .on(table.regionId, sql`(not priority)`, table.createdAt, table.seq)
       .where(sql`status = 'requested'`),
   ],
 );

@@ -70,7 +70,10 @@ export const requestDetail = serviceRequest.extend({
   events: z.array(statusEvent).describe('Oldest first'),
   position: position.nullable().describe('The mechanic’s, only while en route'),
   etaSource: z.enum(etaSources).nullable().describe('Set with `position`'),
-  queuePlace: z.int().nullable().describe('While waiting: 1 is next in its region'),
+  queuePlace: z
+    .int()
+    .nullable()
+    .describe('While waiting: 1 is next in its region. Null beyond 50, and in the reply to a write'),
 });
 export type RequestDetail = z.output<typeof requestDetail>;
 
