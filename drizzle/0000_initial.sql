@@ -336,7 +336,7 @@ CREATE INDEX "requests_by_vehicle" ON "service_requests" USING btree ("vehicle_i
 CREATE INDEX "requests_by_customer" ON "service_requests" USING btree ("customer_id","seq");--> statement-breakpoint
 CREATE INDEX "requests_by_mechanic" ON "service_requests" USING btree ("mechanic_id","seq") WHERE mechanic_id is not null;--> statement-breakpoint
 CREATE INDEX "open_jobs" ON "service_requests" USING btree ("mechanic_id") WHERE status in ('requested', 'assigned', 'en_route', 'arrived', 'in_progress') and mechanic_id is not null;--> statement-breakpoint
-CREATE INDEX "queue" ON "service_requests" USING btree ("region_id","priority","created_at","seq") WHERE status = 'requested';--> statement-breakpoint
+CREATE INDEX "queue" ON "service_requests" USING btree ("region_id",(not priority),"created_at","seq") WHERE status = 'requested';--> statement-breakpoint
 CREATE INDEX "reasons_by_actor" ON "status_events" USING btree ("actor_id") WHERE reason is not null;--> statement-breakpoint
 CREATE INDEX "reasons_by_released" ON "status_events" USING btree ("released_mechanic_id") WHERE reason is not null;--> statement-breakpoint
 CREATE INDEX "wallet_by_user" ON "wallet_transactions" USING btree ("user_id","seq");
