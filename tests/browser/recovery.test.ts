@@ -38,6 +38,6 @@ test.runIf(postgres.find())(
 
     await database.restart();
     await advance('completed');
-    await control(page, 'Send rating').waitFor();
+    await control(page, '4 out of 5 stars', 'radio').waitFor();
   },
 );
