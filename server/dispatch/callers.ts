@@ -1,8 +1,9 @@
 import { and, desc, eq } from 'drizzle-orm';
 import type { Caller } from '@shared/api/dispatch';
+import type { VehicleDetails } from '@shared/api/vehicles';
 import { phrases } from '@shared/phrase';
 import type { Db } from '../core/database/driver';
-import { notFound } from '../core/errors';
+import { found, notFound } from '../core/errors';
 import { profiles } from '../profiles/tables';
 import { isOpenSql, serviceRequests } from '../requests/tables';
 import { vehicles } from '../vehicles/tables';
@@ -16,6 +17,9 @@ const texts = phrases({
 });
 
 const MOST_VEHICLES = 100;
+
+const { id, type, make, model, year, regNo } = vehicles;
+const vehicleFields = { id, type, make, model, year, regNo };
 
 export async function findCustomer(
   db: Db,
@@ -32,9 +36,8 @@ export async function findCustomer(
 
 export async function findCaller(db: Db, phone: string): Promise<Caller> {
   const customer = await findCustomer(db, 'phone', phone);
-  const { id, type, make, model, year, regNo } = vehicles;
   const owned = await db
-    .select({ id, type, make, model, year, regNo })
+    .select(vehicleFields)
     .from(vehicles)
     .where(eq(vehicles.ownerId, customer.id))
     .orderBy(desc(vehicles.seq))
@@ -44,4 +47,19 @@ export async function findCaller(db: Db, phone: string): Promise<Caller> {
     .from(serviceRequests)
     .where(and(eq(serviceRequests.customerId, customer.id), isOpenSql));
   return { ...customer, vehicles: owned, openRequestId: open?.id ?? null };
+}
+
+export async function saveCallerVehicle(
+  db: Db,
+  ownerId: string,
+  details: VehicleDetails,
+  now: number,
+): Promise<Caller['vehicles'][number]> {
+  await findCustomer(db, 'id', ownerId);
+  const [saved] = await db
+    .insert(vehicles)
+    .values({ ...details, ownerId, createdAt: new Date(now) })
+    .onConflictDoUpdate({ target: [vehicles.ownerId, regNo], set: { ownerId } })
+    .returning(vehicleFields);
+  return found(saved);
 }

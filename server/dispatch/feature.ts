@@ -2,14 +2,15 @@ import type { dispatchRoutes, PlanResult } from '@shared/api/dispatch';
 import { offsetOf, pageByOffset } from '../core/database/paging';
 import { Refusal } from '../core/errors';
 import type { Handlers } from '../core/http/handlers';
+import type { Hub } from '../realtime/hub';
 import { listRequests, liveMap, summarise } from './board';
-import { findCaller, findCustomer } from './callers';
+import { findCaller, findCustomer, saveCallerVehicle } from './callers';
 import { excludedFrom } from './crew';
 import { createDispatcher, type DispatchNeeds } from './dispatcher';
 import { todaysFigures } from './figures';
 
-export function dispatchFeature(needs: DispatchNeeds): Handlers<typeof dispatchRoutes> {
-  const { db, lifecycle } = needs;
+export function dispatchFeature(needs: DispatchNeeds & { hub: Hub }): Handlers<typeof dispatchRoutes> {
+  const { db, clock, hub, lifecycle } = needs;
   const dispatcher = createDispatcher(needs);
 
   return {
@@ -47,6 +48,12 @@ export function dispatchFeature(needs: DispatchNeeds): Handlers<typeof dispatchR
     },
 
     'POST /operator/callers/find': ({ body }) => findCaller(db, body.phone),
+
+    async 'POST /operator/callers/:id/vehicles'({ params: { id }, body }) {
+      const vehicle = await saveCallerVehicle(db, id, body, clock.now());
+      hub.tell(id, { type: 'changed', topic: 'vehicles' });
+      return vehicle;
+    },
 
     async 'POST /operator/requests'({ caller, body: { customerId, reason, ...details }, idempotencyKey }) {
       await findCustomer(db, 'id', customerId);

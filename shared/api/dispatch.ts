@@ -7,7 +7,7 @@ import { statuses } from '../rules/status';
 import { id, instant, optionalText, page, pageQuery, point, ruled } from './fields';
 import { newRequest, position, requestDetail, serviceRequest } from './requests';
 import { routeTable } from './route';
-import { vehicleDetails } from './vehicles';
+import { vehicleDetails, vehicleRoutes } from './vehicles';
 
 const access = ['operator'] as const;
 const inRegion = z.object({ regionId: id.optional() });
@@ -81,11 +81,13 @@ const figures = z.object({
 });
 export type Figures = z.output<typeof figures>;
 
+const callerVehicle = vehicleDetails.extend({ id });
+
 const caller = z.object({
   id,
   name: z.string(),
   phone: z.string(),
-  vehicles: z.array(vehicleDetails.extend({ id })),
+  vehicles: z.array(callerVehicle),
   openRequestId: id.nullable(),
 });
 export type Caller = z.output<typeof caller>;
@@ -143,6 +145,13 @@ export const dispatchRoutes = routeTable({
     access,
     body: z.object({ phone: ruled(checkPhone) }),
     reply: caller,
+  },
+  'POST /operator/callers/:id/vehicles': {
+    summary: 'Save a vehicle for a caller; a plate that they have already gives that vehicle, unchanged',
+    access,
+    body: vehicleRoutes['POST /vehicles'].body,
+    reply: callerVehicle,
+    creates: true,
   },
   'POST /operator/requests': {
     summary: 'Open a request for a registered customer who rings in',

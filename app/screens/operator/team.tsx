@@ -1,5 +1,77 @@
-import type { ReactNode } from 'react';
+import type { TeamFilter } from '@shared/api/team';
+import { useState, type ReactNode } from 'react';
+import { boardTexts } from '@/components/console/board.texts';
+import { dispatchTexts, obstacleNames } from '@/components/console/dispatch.texts';
+import { MemberCard } from '@/components/console/member-card';
+import { RegionChips } from '@/components/console/region-chips';
+import { Shortcut } from '@/components/console/shortcut';
+import { teamTexts as texts } from '@/components/console/team.texts';
+import { boardHints, useRegionFilter } from '@/components/console/use-board';
+import { PagedList } from '@/components/paged-list';
+import { Button } from '@/components/ui/button';
+import { Chips } from '@/components/ui/chips';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { EmptyState } from '@/components/ui/states';
+import { usePagedResource } from '@/hooks/use-resource';
+import { useSay } from '@/hooks/use-say';
+import { useTypedSearch } from '@/hooks/use-typed-search';
+import { navigate } from '@/lib/navigation';
 
 export default function Team(): ReactNode {
-  return null;
+  const say = useSay();
+  const { typed, setTyped, search } = useTypedSearch();
+  const [only, setOnly] = useState<TeamFilter['only']>();
+  const { regionId } = useRegionFilter();
+  const list = usePagedResource(
+    'GET /operator/mechanics',
+    { query: { search, only, regionId } },
+    { hints: boardHints, cached: !search },
+  );
+
+  const header = (
+    <>
+      <SearchField label={say(texts.search)} value={typed} onChangeText={setTyped} />
+      <Chips<TeamFilter['only']>
+        label={say(boardTexts.show)}
+        options={[
+          { value: undefined, label: say(texts.all) },
+          { value: 'on_duty', label: say(dispatchTexts.onDuty) },
+          { value: 'unverified', label: say(obstacleNames.unverified) },
+        ]}
+        value={only}
+        onChange={setOnly}
+      />
+      <RegionChips />
+    </>
+  );
+  const empty =
+    (search ?? only ?? regionId) ? (
+      <EmptyState icon="search-off" title={say(texts.noMatch)} message={say(texts.noMatchWhy)} />
+    ) : (
+      <EmptyState icon="engineering" title={say(texts.none)} message={say(texts.noneWhy)} />
+    );
+
+  return (
+    <Screen
+      title={say(texts.title)}
+      action={<Shortcut to="regions" />}
+      footer={<Button icon="person-add" label={say(texts.add)} onPress={() => navigate('mechanic-form')} />}
+      scroll={false}
+      padded={false}
+    >
+      <PagedList
+        list={list}
+        header={header}
+        empty={empty}
+        renderItem={(member) => (
+          <MemberCard
+            key={member.id}
+            member={member}
+            onPress={() => navigate('mechanic-form', { mechanicId: member.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
 }
