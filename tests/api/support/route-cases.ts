@@ -158,6 +158,7 @@ export const routeCases: Partial<Record<RouteKey, RouteCase>> = {
   'GET /operator/queue/plan': [operator],
   'POST /operator/queue/plan': [operator, async (world) => ({ body: { assignments: [{ requestId: (await queued(world)).id, mechanicId: world.former.id }] } })],
   'POST /operator/callers/find': [operator, ({ owner }) => ({ body: { phone: owner.phone } })],
+  'POST /operator/callers/:id/vehicles': [operator, about((world) => world.owner, { type: 'car', make: 'Tata', model: 'Nexon', year: 2022, regNo: 'MH12CD4321' })],
   'POST /operator/requests': [operator, ({ stranger }) => ({ body: { ...requestBody(stranger.vehicle.id), customerId: stranger.id } })],
   'GET /operator/mechanics': [operator],
   'GET /operator/mechanics/:id': [operator, about((world) => world.former)],
