@@ -48,6 +48,23 @@ const updateRequest = sql`
   ), notified as (${insertDrafts(value('drafts'), sql`exists (select from changed)`)})
   select version from changed`;
 
+/** The fields that the statement reads from `row`. */
+const writtenFields: (keyof StoredRequest)[] = [
+  'status',
+  'mechanicId',
+  'etaMin',
+  'outcome',
+  'rating',
+  'lat',
+  'lng',
+  'address',
+  'landmark',
+  'updatedAt',
+  'expiresAt',
+  'assignedAt',
+  'acknowledgedAt',
+];
+
 const refuse = refusing({ one_job_under_way: mechanicBusy });
 
 /** The one place where a stored request changes. */
@@ -77,41 +94,12 @@ export function committer({ driver, clock, bus, notifier }: Core & { notifier: N
     const actorId = actor?.id ?? null;
     const releasedId = changesHands ? before.mechanicId : null;
     const drafts = noticesOf(before, after, edit, actorId).map(notifier.draft);
-    const {
-      status,
-      mechanicId,
-      etaMin,
-      outcome,
-      rating,
-      lat,
-      lng,
-      address,
-      landmark,
-      updatedAt,
-      expiresAt,
-      assignedAt,
-      acknowledgedAt,
-    } = after;
 
     const [written] = await update({
       id: before.id,
       version: before.version,
-      row: JSON.stringify({
-        status,
-        mechanicId,
-        etaMin,
-        outcome,
-        rating,
-        lat,
-        lng,
-        address,
-        landmark,
-        updatedAt,
-        expiresAt,
-        assignedAt,
-        acknowledgedAt,
-      }),
-      newMechanicId: changesHands ? mechanicId : null,
+      row: JSON.stringify(after, writtenFields),
+      newMechanicId: changesHands ? after.mechanicId : null,
       releasedId,
       actorId,
       reason: step?.reason ?? null,
