@@ -16,6 +16,8 @@ import { Touchable } from './ui/touchable';
 
 const SHOWN_MS = 6 * SECOND_MS;
 const VIBRATION_MS = 200;
+// Back and SOS must stay in reach while an alert shows.
+const BELOW_HEADER = size.header + space.md;
 
 /** Shows the newest notification over any screen. It replaces an older one, which stays in the inbox. */
 export function AlertHost(): ReactNode {
@@ -42,7 +44,7 @@ export function AlertHost(): ReactNode {
     boxShadow: `0 6px 20px -6px ${colors.scrim}`,
   };
   return (
-    <View style={[styles.host, { top: insets.top + space.sm }]}>
+    <View style={[styles.host, { top: insets.top + BELOW_HEADER }]}>
       <Inline key={message.id} role="alert" gap="none" style={[styles.alert, look]}>
         <Touchable
           style={styles.words}
