@@ -32,6 +32,7 @@ const REF_LENGTH = 6;
 
 const value = sql.placeholder;
 
+// The lock on the profile keeps a customer who is being made staff from slipping a request in.
 // The place in the queue is left to the next read: counting it here would slow every submit in a rush.
 const insertRequest = sql`
   with r as (
@@ -43,6 +44,7 @@ const insertRequest = sql`
       ${value('address')}, ${value('landmark')}, ${hasPriority(sql`owner_id`, value('now'))},
       ${value('idempotencyKey')}, ${value('bodyFingerprint')}, ${value('now')}, ${value('now')}, ${value('expiresAt')}
     from vehicles where id = ${value('vehicleId')} and owner_id = ${value('customerId')}
+      and exists (select from profiles where id = owner_id and role = 'customer' for key share)
     returning *
   ), event as (
     insert into status_events (request_id, version, status, actor_id, reason, at)

@@ -48,7 +48,7 @@ export function requestFeature({
             order by ${isUnderWaySql} desc, ${queueOrder} offset ${offsetOf(query)} limit ${query.limit + 1}`,
       );
       return pageByOffset(
-        rows.map(({ request }) => request),
+        rows.map(({ request }) => reader.presentInList(request, caller)),
         query,
       );
     },

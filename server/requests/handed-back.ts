@@ -12,23 +12,40 @@ export async function wasReleasedFrom(db: Db, requestId: string, mechanicId: str
   return (await db.$count(statusEvents, released)) > 0;
 }
 
+const withheld = {
+  description: '',
+  address: '',
+  lat: 0,
+  lng: 0,
+  landmark: null,
+  customerId: null,
+  customer: null,
+  vehicleId: null,
+  mechanicId: null,
+  mechanic: null,
+  etaMin: null,
+  etaSource: null,
+  position: null,
+  queuePlace: null,
+  outcome: null,
+  rating: null,
+  expiresAt: null,
+  assignedAt: null,
+  acknowledgedAt: null,
+};
+
 /** What a former mechanic is told: that the job is handed back, and nothing of the customer or of what came after. */
-export const asHandedBack = ({
-  id,
-  ref,
-  version,
-  regionId,
-  category,
-  priority,
-  createdAt,
-  updatedAt,
-  vehicle,
-}: StoredRequest): RequestDetail => ({
-  ...{ id, ref, version, regionId, category, priority, createdAt, updatedAt },
+export const asHandedBack = (request: StoredRequest): RequestDetail => ({
+  ...withheld,
+  id: request.id,
+  ref: request.ref,
+  version: request.version,
   status: 'requested',
-  vehicle: { ...vehicle, regNo: '' },
-  ...{ description: '', address: '', lat: 0, lng: 0, landmark: null, events: [] },
-  ...{ customerId: null, customer: null, vehicleId: null, mechanicId: null, mechanic: null },
-  ...{ etaMin: null, etaSource: null, position: null, queuePlace: null, outcome: null, rating: null },
-  ...{ expiresAt: null, assignedAt: null, acknowledgedAt: null },
+  regionId: request.regionId,
+  category: request.category,
+  priority: request.priority,
+  vehicle: { ...request.vehicle, regNo: '' },
+  createdAt: request.createdAt,
+  updatedAt: request.updatedAt,
+  events: [],
 });

@@ -10,7 +10,8 @@ import { pageBySeq, seqBefore } from '../core/database/paging';
 import { prepare, rowsOf } from '../core/database/statement';
 import { found } from '../core/errors';
 import type { Handlers } from '../core/http/handlers';
-import { requestJsonWhere, withContactsFor } from './projection';
+import { requestJsonWhere } from './projection';
+import type { RequestReader } from './reader';
 import { isOpenSql } from './tables';
 
 interface Row {
@@ -59,7 +60,10 @@ const newestFirst = (role: Role, where: SQL, before: unknown, rows: unknown): SQ
         select * from service_requests where ${where} and seq < ${before} order by seq desc limit ${rows}
       ) r order by seq desc`;
 
-export function historyFeature({ driver }: Core): Handlers<typeof historyRoutes> {
+export function historyFeature({
+  driver,
+  reader,
+}: Core & { reader: RequestReader }): Handlers<typeof historyRoutes> {
   const value = sql.placeholder;
   const customersPage = prepare<{ id: string; before: number; rows: number }, Row>(
     driver,
@@ -75,7 +79,7 @@ export function historyFeature({ driver }: Core): Handlers<typeof historyRoutes>
       const page = await (isPlain
         ? customersPage({ id: caller.id, before, rows })
         : rowsOf<Row>(driver, newestFirst(caller.role, filtered(caller, query), before, rows)));
-      return pageBySeq(page, query, ({ request }) => withContactsFor(caller, request));
+      return pageBySeq(page, query, ({ request }) => reader.presentInList(request, caller));
     },
 
     async 'GET /request-counts'({ caller, query }) {

@@ -7,7 +7,7 @@ import type { Core } from '../core/core';
 import { isoText } from '../core/database/columns';
 import { prepare } from '../core/database/statement';
 import { notFound } from '../core/errors';
-import { positionOf, type Sightings } from '../mechanics/sightings';
+import { positionOf, type Sighting, type Sightings } from '../mechanics/sightings';
 import { profileChanged } from '../profiles/profiles';
 import { queuePlace, requestFields, withContactsFor } from './projection';
 
@@ -26,6 +26,7 @@ export interface RequestReader {
   remember: (request: StoredRequest) => void;
   /** Adds the live position, and hides what this reader may not see. */
   present: (request: StoredRequest, reader: Profile) => RequestDetail;
+  presentInList: (request: ServiceRequest, reader: Profile) => ServiceRequest;
   /** Throws 404 unless the reader is its customer, its mechanic or an operator. */
   read: (id: string, reader: Profile) => Promise<RequestDetail>;
 }
@@ -64,15 +65,22 @@ export function createReader({ driver, bus, sightings }: Core & { sightings: Sig
     return request;
   }
 
-  function present(request: StoredRequest, reader: Profile): RequestDetail {
-    const { id, status, mechanicId, events } = request;
+  function sightingOn({ id, status, mechanicId, assignedAt }: ServiceRequest): Sighting | undefined {
     const seen = status === 'en_route' && mechanicId ? sightings.latest(mechanicId) : undefined;
-    const heading = seen?.heading?.requestId === id ? seen.heading : undefined;
+    if (seen?.heading?.requestId !== id) return undefined;
+    // An old fix from before this assignment belongs to an earlier attempt at the same job.
+    return sightings.recent(seen.mechanicId) || seen.at >= Date.parse(assignedAt ?? '') ? seen : undefined;
+  }
+
+  function present(request: StoredRequest, reader: Profile): RequestDetail {
+    const { events } = request;
+    const seen = sightingOn(request);
+    const heading = seen?.heading;
     return withContactsFor(reader, {
       ...request,
       events:
         reader.role === 'operator' ? events : events.map((event) => ({ status: event.status, at: event.at })),
-      position: seen && heading ? positionOf(seen) : null,
+      position: seen ? positionOf(seen) : null,
       etaMin: heading?.etaMin ?? request.etaMin,
       etaSource: heading?.etaSource ?? null,
     });
@@ -83,6 +91,10 @@ export function createReader({ driver, bus, sightings }: Core & { sightings: Sig
     lastSeen: (id) => openJobs.get(id),
     remember,
     present,
+    presentInList(request, reader) {
+      const heading = sightingOn(request)?.heading;
+      return withContactsFor(reader, heading ? { ...request, etaMin: heading.etaMin } : request);
+    },
     async read(id, reader) {
       const request = await load(id);
       if (!request || !isPartyTo(request, reader)) throw notFound();

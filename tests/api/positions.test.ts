@@ -104,3 +104,15 @@ test('operators see a mechanic on duty and not one off duty; positions reach the
     { last_lat: PUNE.lat + 0.01 },
   ]);
 });
+
+test('lists give the live ETA, and a second attempt at a job does not show the first one’s position', async () => {
+  const { customer, mechanic, params, watching, report, step } = await ride();
+  report(0.02);
+  await watching.next('mechanic.position');
+  expect((await customer.call('GET /requests')).items).toMatchObject([{ etaMin: 6 }]);
+  expect((await mechanic.call('GET /jobs')).items).toMatchObject([{ etaMin: 6 }]);
+  await mechanic.call('POST /requests/:id/status', { params, body: { status: 'requested' } });
+  await server.setClock(server.clock.now() + 20 * 60_000);
+  await server.assign(params, mechanic);
+  expect(await step('en_route')).toMatchObject({ position: null, etaMin: null });
+});
