@@ -11,7 +11,6 @@ import { describeStatus, StatusBadge } from '@/components/status-badge';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { FailureBanner } from '@/components/ui/failure-banner';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { categoryIcons } from '@/constants/request-looks';
@@ -25,7 +24,7 @@ import { dial } from '@/lib/dial';
 import { formatDuration } from '@/lib/format';
 import { useLanguage } from '@/lib/language';
 import { navigate } from '@/lib/navigation';
-import { announceAssignment } from './assigning';
+import { announceAssignment, AssignmentFailure } from './assigning';
 import { alertNames, boardTexts as texts } from './board.texts';
 
 export function WaitTime({ since }: { since: string }): ReactNode {
@@ -36,8 +35,8 @@ export function WaitTime({ since }: { since: string }): ReactNode {
 
 function Actions({ request: { id, ref, status, mechanic, customer } }: { request: BoardRequest }): ReactNode {
   const say = useSay();
-  const best = useAction(async () =>
-    announceAssignment(await api('POST /operator/requests/:id/assign-best', { params: { id } })),
+  const best = useAction(() =>
+    announceAssignment(id, api('POST /operator/requests/:id/assign-best', { params: { id } })),
   );
   const button = (label: string) => ({
     label,
@@ -62,7 +61,7 @@ function Actions({ request: { id, ref, status, mechanic, customer } }: { request
   }
   return (
     <>
-      <FailureBanner failure={best.error} />
+      <AssignmentFailure failure={best.error} />
       <Inline wrap>
         <Button {...button(say(mechanic ? texts.manage : texts.choose))} variant="secondary" onPress={open} />
         {mechanicPhone ? (

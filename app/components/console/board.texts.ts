@@ -60,6 +60,11 @@ export const boardTexts = phrases({
   manage: { en: 'Manage', mr: 'व्यवस्थापन', hi: 'सँभालें' },
   callMechanic: { en: 'Call mechanic', mr: 'मेकॅनिकला कॉल', hi: 'मैकेनिक को कॉल' },
   callName: { en: 'Call {name}', mr: '{name} यांना कॉल करा', hi: '{name} को कॉल करें' },
+  unconfirmed: {
+    en: 'Not confirmed yet. If it is still here once you are online, assign it again.',
+    mr: 'अजून खात्री झालेली नाही. ऑनलाइन आल्यावरही विनंती इथेच असेल तर पुन्हा नेमा.',
+    hi: 'अभी पुष्टि नहीं हुई। ऑनलाइन होने पर भी अनुरोध यहीं हो तो फिर से सौंपें।',
+  },
   sent: { en: '#{ref} goes to {name}', mr: '#{ref} {name} यांच्याकडे दिले', hi: '#{ref} {name} को सौंपा' },
 });
 

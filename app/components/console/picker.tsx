@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { Loaded } from '@/components/loaded';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { FailureBanner } from '@/components/ui/failure-banner';
 import { Section } from '@/components/ui/layout';
 import { Row, RowGroup } from '@/components/ui/row';
 import { useAction } from '@/hooks/use-action';
@@ -13,7 +12,7 @@ import { useSay } from '@/hooks/use-say';
 import { api } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
 import { navigate } from '@/lib/navigation';
-import { announceAssignment } from './assigning';
+import { announceAssignment, AssignmentFailure } from './assigning';
 import { CandidateCard } from './candidate-card';
 import { dispatchTexts as texts, obstacleNames, usualReasons as usual } from './dispatch.texts';
 import { ReasonSheet } from './reason-sheet';
@@ -34,11 +33,13 @@ export function Picker({
   const [askingWhy, setAskingWhy] = useState(false);
 
   async function send({ mechanicId }: Candidate, replaces: string | null, reason?: string): Promise<void> {
-    announceAssignment(
-      await api('POST /operator/requests/:id/assign', {
+    await announceAssignment(
+      id,
+      api('POST /operator/requests/:id/assign', {
         params: { id },
         body: { mechanicId, replaces, reason },
       }),
+      mechanicId,
     );
     onAssigned();
   }
@@ -63,7 +64,7 @@ export function Picker({
         {({ excluded }) => (
           <>
             <Section title={say(texts.mechanics)}>
-              <FailureBanner failure={assign.error} />
+              <AssignmentFailure failure={assign.error} />
               {candidates.items.map((candidate) => (
                 <CandidateCard
                   key={candidate.mechanicId}
