@@ -10,12 +10,41 @@ const firebasePlugins =
     ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
     : [];
 
+/** What iOS says when it asks for a permission. */
+const reasons = {
+  location: {
+    en: 'Roadside uses your location to send a mechanic to you, and to show a mechanic’s progress on the way.',
+    mr: 'तुमच्याकडे मेकॅनिक पाठवण्यासाठी आणि तो वाटेत कुठे आहे हे दाखवण्यासाठी Roadside तुमचे ठिकाण वापरते.',
+    hi: 'आपके पास मैकेनिक भेजने और वह रास्ते में कहाँ है यह दिखाने के लिए Roadside आपकी लोकेशन इस्तेमाल करता है।',
+  },
+  camera: {
+    en: 'Roadside uses the camera so that you can show the assistant a fault.',
+    mr: 'सहाय्यकाला बिघाड दाखवता यावा म्हणून Roadside कॅमेरा वापरते.',
+    hi: 'Roadside कैमरा इस्तेमाल करता है, ताकि आप सहायक को ख़राबी दिखा सकें।',
+  },
+  photos: {
+    en: 'Roadside opens your photos so that you can send the assistant a fault or a report.',
+    mr: 'सहाय्यकाला बिघाडाचा फोटो किंवा रिपोर्ट पाठवता यावा म्हणून Roadside तुमचे फोटो उघडते.',
+    hi: 'Roadside आपकी फ़ोटो खोलता है, ताकि आप सहायक को ख़राबी की फ़ोटो या रिपोर्ट भेज सकें।',
+  },
+};
+
+const localeOf = (language: keyof typeof reasons.location): object => ({
+  ios: {
+    NSLocationWhenInUseUsageDescription: reasons.location[language],
+    NSCameraUsageDescription: reasons.camera[language],
+    NSPhotoLibraryUsageDescription: reasons.photos[language],
+  },
+});
+
 const config: ExpoConfig = {
   name: 'Roadside',
   slug: 'roadside',
   version: '1.0.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  // iOS tells an app the phone's language only if the app declares that language.
+  locales: { en: localeOf('en'), mr: localeOf('mr'), hi: localeOf('hi') },
   ios: { bundleIdentifier: APP_ID, supportsTablet: true, googleServicesFile: firebaseFiles.ios },
   android: {
     package: APP_ID,
@@ -29,8 +58,7 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Roadside uses your location to send a mechanic to you, and to show a mechanic’s progress on the way.',
+        locationWhenInUsePermission: reasons.location.en,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },
@@ -38,9 +66,8 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Roadside uses the camera so that you can show the assistant a fault.',
-        photosPermission:
-          'Roadside opens your photos so that you can send the assistant a fault or a report.',
+        cameraPermission: reasons.camera.en,
+        photosPermission: reasons.photos.en,
         microphonePermission: false,
       },
     ],

@@ -104,6 +104,18 @@ export function renewTokens(): Promise<void> {
   return renewal;
 }
 
+/** A token that is refused straight after its renewal ends the sign-in. */
+async function sendRenewed(route: RouteKey, input: CallInput): Promise<unknown> {
+  const { credentials } = useSession.getState();
+  try {
+    return await send(route, input, credentials?.accessToken);
+  } catch (thrown) {
+    const isCurrent = credentials && useSession.getState().credentials === credentials;
+    if (toApiError(thrown).code === 'unauthorised' && isCurrent) await endSignIn('server');
+    throw thrown;
+  }
+}
+
 async function sendSignedIn(route: RouteKey, input: CallInput): Promise<unknown> {
   const { credentials, profile } = useSession.getState();
   try {
@@ -112,7 +124,7 @@ async function sendSignedIn(route: RouteKey, input: CallInput): Promise<unknown>
     if (toApiError(thrown).status !== 401 || !credentials) throw thrown;
     if (useSession.getState().credentials === credentials) await renewTokens();
     if (useSession.getState().profile?.id !== profile?.id) throw thrown;
-    return send(route, input, useSession.getState().credentials?.accessToken);
+    return sendRenewed(route, input);
   }
 }
 

@@ -182,11 +182,23 @@ describe('the sign-in', () => {
     expect(await api('GET /me')).toMatchObject({ role: 'customer' });
   });
 
-  test('ends only when the server rejects the refresh token', async () => {
+  test('ends when the server rejects the refresh token', async () => {
     await openApp(await newCustomer());
     await spoilToken('unknown');
     await expect(api('GET /me')).rejects.toMatchObject({ status: 401 });
     expect(useSession.getState()).toMatchObject({ status: 'signed_out', endedByServer: true });
+  });
+
+  test('ends when the renewed token is refused too', async () => {
+    await openApp(await newCustomer());
+    await connected();
+    const spoiling = axios.interceptors.request.use((request) => {
+      if (request.url === '/me') request.headers.Authorization = 'Bearer spoilt';
+      return request;
+    });
+    await expect(api('GET /me')).rejects.toMatchObject({ status: 401 });
+    axios.interceptors.request.eject(spoiling);
+    await waitFor(() => expect(useSession.getState().status).toBe('signed_out'));
   });
 
   test('is renewed before it expires, on the open socket', async () => {
