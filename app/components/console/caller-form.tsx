@@ -25,7 +25,9 @@ import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSay } from '@/hooks/use-say';
 import { api, newIdempotencyKey } from '@/lib/api';
 import { destinations } from '@/lib/destinations';
+import { toApiError } from '@/lib/api-error';
 import { replace } from '@/lib/navigation';
+import { toast } from '@/lib/toast';
 import { CallerVehicles } from './caller-vehicles';
 import { dispatchTexts } from './dispatch.texts';
 import { phoneInTexts as texts } from './phone-in.texts';
@@ -56,15 +58,30 @@ export function CallerForm({ caller }: { caller: Caller }): ReactNode {
   const allowLeaving = useLeaveGuard(formState.isDirty || pin.touched);
   const key = useRef<string>(undefined);
 
+  function dispatch(requestId: string): void {
+    allowLeaving();
+    replace('dispatch', { requestId });
+  }
   const open = useAction(async (values: Values) => {
     const place = await pin.confirm();
     if (!place) return;
-    const { id } = await api('POST /operator/requests', {
-      body: { ...values, ...place, customerId: caller.id },
-      idempotencyKey: (key.current ??= newIdempotencyKey()),
-    });
-    allowLeaving();
-    replace('dispatch', { requestId: id });
+    try {
+      const { id } = await api('POST /operator/requests', {
+        body: { ...values, ...place, customerId: caller.id },
+        idempotencyKey: (key.current ??= newIdempotencyKey()),
+      });
+      dispatch(id);
+    } catch (thrown) {
+      // An attempt that looked lost was saved before the form changed, or the caller has since asked in the app.
+      if (!['idempotency_mismatch', 'open_request'].includes(toApiError(thrown).code)) throw thrown;
+      const { openRequestId } = await api('POST /operator/callers/find', { body: { phone: caller.phone } });
+      if (!openRequestId) {
+        key.current = undefined;
+        throw thrown;
+      }
+      toast(say(texts.hasOpen, { name: caller.name }));
+      dispatch(openRequestId);
+    }
   });
 
   const field = { control, failure: open.error };

@@ -2,6 +2,7 @@ import { categoryNames } from '@shared/texts/request';
 import type { ReactNode } from 'react';
 import { boardTexts } from '@/components/console/board.texts';
 import { planTexts as texts } from '@/components/console/plan.texts';
+import { useRegionFilter, useSummary } from '@/components/console/use-board';
 import { usePlan } from '@/components/console/use-plan';
 import { describeEta } from '@/components/console/wording';
 import { Banner } from '@/components/ui/banner';
@@ -83,6 +84,8 @@ function Proposals({ plan, accepted, result, toggle, propose }: Planning): React
 export default function PlanQueue(): ReactNode {
   const say = useSay();
   const planning = usePlan();
+  const { regionId } = useRegionFilter();
+  const region = useSummary()?.regions.find(({ id }) => id === regionId);
   const { plan, accepted, result, propose, confirm } = planning;
   const footer = result ? (
     <Button label={say(texts.again)} onPress={propose.run} />
@@ -102,6 +105,7 @@ export default function PlanQueue(): ReactNode {
   return (
     <Screen
       title={say(boardTexts.planQueue)}
+      subtitle={region?.name}
       action={
         !result && (
           <IconButton

@@ -8,8 +8,9 @@ import { Shortcut } from '@/components/console/shortcut';
 import { teamTexts as texts } from '@/components/console/team.texts';
 import { boardHints, useRegionFilter } from '@/components/console/use-board';
 import { PagedList } from '@/components/paged-list';
-import { Button } from '@/components/ui/button';
 import { Chips } from '@/components/ui/chips';
+import { IconButton } from '@/components/ui/icon-button';
+import { Inline } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { EmptyState } from '@/components/ui/states';
@@ -17,6 +18,8 @@ import { usePagedResource } from '@/hooks/use-resource';
 import { useSay } from '@/hooks/use-say';
 import { useTypedSearch } from '@/hooks/use-typed-search';
 import { navigate } from '@/lib/navigation';
+
+const add = (): void => navigate('mechanic-form');
 
 export default function Team(): ReactNode {
   const say = useSay();
@@ -49,14 +52,23 @@ export default function Team(): ReactNode {
     (search ?? only ?? regionId) ? (
       <EmptyState icon="search-off" title={say(texts.noMatch)} message={say(texts.noMatchWhy)} />
     ) : (
-      <EmptyState icon="engineering" title={say(texts.none)} message={say(texts.noneWhy)} />
+      <EmptyState
+        icon="engineering"
+        title={say(texts.none)}
+        message={say(texts.noneWhy)}
+        action={{ label: say(texts.add), onPress: add }}
+      />
     );
 
   return (
     <Screen
       title={say(texts.title)}
-      action={<Shortcut to="regions" />}
-      footer={<Button icon="person-add" label={say(texts.add)} onPress={() => navigate('mechanic-form')} />}
+      action={
+        <Inline gap="none">
+          <Shortcut to="regions" />
+          <IconButton icon="person-add" tone="orange" label={say(texts.add)} onPress={add} />
+        </Inline>
+      }
       scroll={false}
       padded={false}
     >
