@@ -76,7 +76,11 @@ function Report({ figures }: { figures: Figures }): ReactNode {
 
 export default function FiguresScreen(): ReactNode {
   const say = useSay();
-  const resource = useResource('GET /operator/figures', { query: useRegionFilter() });
+  const resource = useResource(
+    'GET /operator/figures',
+    { query: useRegionFilter() },
+    { hints: ['requests'] },
+  );
   usePolling(resource);
   return (
     <Screen title={say(destinations.figures.title)} subtitle={say(texts.today)}>
