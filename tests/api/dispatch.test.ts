@@ -34,9 +34,9 @@ async function onDutyAt(km: number, vehicleTypes?: VehicleType[]) {
   await mechanic.call('POST /duty', { body: { onDuty: true } });
   const socket = await mechanic.socket();
   socket.send({ type: 'position', ...north(km), accuracyM: 8, at: new Date(server.clock.now()) });
-  await expect.poll(async () => (await operator.call('GET /operator/map')).mechanics).toContainEqual(
-    expect.objectContaining({ mechanicId: mechanic.id }),
-  );
+  await expect
+    .poll(async () => (await operator.call('GET /operator/map')).mechanics)
+    .toContainEqual(expect.objectContaining({ mechanicId: mechanic.id }));
   socket.close();
   return mechanic;
 }
@@ -54,7 +54,9 @@ test('the queue is priority first, then oldest, across pages and after a hand-ba
   const page = await operator.call('GET /operator/queue', { query: { limit: 2 } });
   const rest = await operator.attempt('GET /operator/queue', { query: { cursor: page.nextCursor } });
   expect(ids([...page.items, ...rest.body.items])).toEqual(ids([urgent, first, second]));
-  expect((await operator.call('GET /operator/queue', { query: { regionId: randomUUID() } })).items).toEqual([]);
+  expect((await operator.call('GET /operator/queue', { query: { regionId: randomUUID() } })).items).toEqual(
+    [],
+  );
 });
 
 test('candidates are ranked by travel plus work in hand, and the others are explained', async () => {
