@@ -81,6 +81,10 @@ export async function outlookOf({ at, jobs }: Worker, now: number, router: Route
   return outlook;
 }
 
+/** The `cost` of an arrival by straight line, for comparing thousands without building a matrix. */
+export const roughCost = ({ from, busyMin }: Outlook, place: Point): number =>
+  busyMin + (from ? fallbackEtaMin(from, place) : UNKNOWN_TRIP_MIN);
+
 /** When each mechanic could be at each place, as `[mechanic][place]`. */
 export async function arrivalsAt(
   outlooks: readonly Outlook[],

@@ -4,6 +4,7 @@ import type { VehicleType } from '@shared/rules/vehicle';
 import {
   arrivalsAt,
   outlookOf,
+  roughCost,
   straightLines,
   WORK_MIN,
   type Arrival,
@@ -41,19 +42,23 @@ const costsOf = (
     hands.map((hand, row) => (suits(hand, request) ? (arrivals[row]?.[place]?.cost ?? Infinity) : Infinity)),
   );
 
-async function shortlist<W extends Worker>(
-  requests: readonly Waiting[],
-  hands: Hand<W>[],
-): Promise<Hand<W>[]> {
-  const costs = costsOf(requests, hands, await arrivalsAt(hands, requests, straightLines));
-  const nearest = costs.flatMap((row) =>
-    row
-      .map((cost, column) => ({ cost, column }))
-      .sort((a, b) => a.cost - b.cost)
-      .slice(0, NEAREST)
-      .map(({ column }) => column),
+/** The columns of the `count` least costs, least first. */
+function leastOf(costs: readonly number[], count: number): number[] {
+  const least: { cost: number; column: number }[] = [];
+  costs.forEach((cost, column) => {
+    if (cost >= (least[count - 1]?.cost ?? Infinity)) return;
+    least.splice(least.findLastIndex((kept) => kept.cost <= cost) + 1, 0, { cost, column });
+    if (least.length > count) least.pop();
+  });
+  return least.map(({ column }) => column);
+}
+
+function shortlist<W extends Worker>(requests: readonly Waiting[], hands: Hand<W>[]): Hand<W>[] {
+  const costs = requests.map((request) =>
+    hands.map((hand) => (suits(hand, request) ? roughCost(hand, request) : Infinity)),
   );
-  const chosen = new Set([...nearest, ...cheapestPairs(costs).map(([, column]) => column)]);
+  const paired = cheapestPairs(costs).map(([, column]) => column);
+  const chosen = new Set([...costs.flatMap((row) => leastOf(row, NEAREST)), ...paired]);
   return hands.filter((_, column) => chosen.has(column));
 }
 
@@ -69,13 +74,10 @@ export async function planQueue<R extends Waiting, W extends Worker>(
 ): Promise<Map<R, Ranked<W>>> {
   const plan = new Map<R, Ranked<W>>();
   const everyone: Hand<W>[] = [];
-  for (const worker of workers.filter(({ onDuty }) => onDuty))
-    everyone.push({
-      ...(await outlookOf(worker, now, straightLines)),
-      worker,
-      jobs: worker.jobs.length,
-      byRoad: false,
-    });
+  for (const worker of workers.filter(({ onDuty }) => onDuty)) {
+    const { from, busyMin, guessed } = await outlookOf(worker, now, straightLines);
+    everyone.push({ from, busyMin, guessed, worker, jobs: worker.jobs.length, byRoad: false });
+  }
 
   for (;;) {
     const waiting = queue.filter((request) => !plan.has(request));
@@ -87,7 +89,7 @@ export async function planQueue<R extends Waiting, W extends Worker>(
     const soonestMin = Math.min(...able.map(({ busyMin }) => busyMin));
     const soonFree = able.filter(({ busyMin }) => busyMin < soonestMin + WORK_MIN);
     const served = firstServable(waiting, soonFree, suits);
-    const hands = await shortlist(served, able);
+    const hands = shortlist(served, able);
     for (const hand of hands.filter(({ byRoad }) => !byRoad))
       Object.assign(hand, await outlookOf(hand.worker, now, router), { byRoad: true });
 
