@@ -24,7 +24,7 @@ import { openNotification } from '@/lib/push/open-notification';
 const texts = phrases({
   title: { en: 'Inbox', mr: 'इनबॉक्स', hi: 'इनबॉक्स' },
   unread: { en: 'New', mr: 'नवीन', hi: 'नया' },
-  readAll: { en: 'Mark all read', mr: 'सर्व वाचले म्हणून खूण करा', hi: 'सभी को पढ़ा हुआ मानें' },
+  readAll: { en: 'Mark all read', mr: 'सर्व वाचले', hi: 'सभी को पढ़ा हुआ मानें' },
   empty: { en: 'No notifications yet', mr: 'अजून सूचना नाहीत', hi: 'अभी कोई सूचना नहीं' },
   emptyWhy: {
     en: 'Each step of a job is reported here as it happens.',

@@ -1,7 +1,7 @@
 import { phrases } from '@shared/phrase';
 
 export const chatTexts = phrases({
-  title: { en: 'Assistant', mr: 'सहाय्यक', hi: 'सहायक' },
+  title: { en: 'Assistant', mr: 'सहायक', hi: 'सहायक' },
   newConversation: { en: 'New conversation', mr: 'नवे संभाषण', hi: 'नई बातचीत' },
   none: { en: 'No conversations yet', mr: 'अजून संभाषण नाही', hi: 'अभी कोई बातचीत नहीं' },
   welcome: {
