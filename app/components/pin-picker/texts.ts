@@ -26,9 +26,9 @@ export const texts = phrases({
   checking: { en: 'Checking this place…', mr: 'हे ठिकाण तपासत आहोत…', hi: 'यह जगह जाँच रहे हैं…' },
   covered: { en: 'Covered: {region}', mr: 'सेवा उपलब्ध: {region}', hi: 'सेवा उपलब्ध: {region}' },
   dragHint: {
-    en: 'Drag the pin to the exact spot.',
-    mr: 'पिन नेमक्या जागी ओढा.',
-    hi: 'पिन को सही जगह पर खींचें।',
+    en: 'Tap the exact spot, or hold and drag the pin.',
+    mr: 'नेमक्या जागी टॅप करा, किंवा पिन धरून ओढा.',
+    hi: 'सही जगह पर टैप करें, या पिन को दबाकर खींचें।',
   },
   unknown: {
     en: 'We could not look up this place',

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space, type Tone } from '@/constants/tokens';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
@@ -21,6 +22,7 @@ const icons: Partial<Record<Tone, IconName>> = { red: 'error', amber: 'warning',
 
 export function Banner({ title, message, tone = 'blue', icon, action, style }: BannerProps): ReactNode {
   const { tints } = useTheme();
+  useAnnouncement(tone === 'red' ? (message ?? title) : undefined);
   return (
     <Inline
       wrap

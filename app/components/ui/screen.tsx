@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/offline-banner';
 import { size, space } from '@/constants/tokens';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useTheme } from '@/hooks/use-theme';
 import { BackHeader, TitleHeader, type HeaderProps } from './screen-header';
 
@@ -31,6 +32,7 @@ export function Screen(props: ScreenProps): ReactNode {
   const navigation = useNavigation();
   const route = useRoute();
   const focused = useIsFocused();
+  useHardwareBack(onBack);
 
   const navigator = navigation.getState();
   const isTab = navigator?.type === 'tab';

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { radius, size, space, typeScale } from '@/constants/tokens';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import { Inline, Stack } from './layout';
 import { Text } from './text';
@@ -19,6 +20,7 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField(props: TextFieldProps): ReactNode {
   const { label, hideLabel, hint, error, leading, trailing, style, onFocus, onBlur, ...input } = props;
   const { colors, tints, dark } = useTheme();
+  useAnnouncement(error);
   const [focused, setFocused] = useState(false);
   const edge = focused ? colors.orange : colors.outline;
   const box = {
