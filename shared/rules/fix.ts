@@ -7,8 +7,8 @@ export interface Fix extends Point {
   at: number;
 }
 
-export const ROUGH_FIX_M = 200;
-export const STALE_FIX_MS = 60 * SECOND_MS;
+const ROUGH_FIX_M = 200;
+const STALE_FIX_MS = 60 * SECOND_MS;
 
 export const isRough = ({ accuracyM }: Pick<Fix, 'accuracyM'>): boolean => accuracyM > ROUGH_FIX_M;
 

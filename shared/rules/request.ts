@@ -6,7 +6,7 @@ export type Category = (typeof categories)[number];
 export const outcomes = ['fixed', 'needs_tow', 'not_fixed', 'customer_absent'] as const;
 export type Outcome = (typeof outcomes)[number];
 
-export const DESCRIPTION_LIMITS = { min: 10, max: 500 } as const;
+const DESCRIPTION_LIMITS = { min: 10, max: 500 } as const;
 
 export const checkDescription = textRule({ ...DESCRIPTION_LIMITS, multiline: true });
 export const checkAddress = textRule({ max: 300 });

@@ -10,7 +10,7 @@ export const statuses = [
 ] as const;
 export type Status = (typeof statuses)[number];
 
-export const endedStatuses: readonly Status[] = ['completed', 'cancelled', 'expired'];
+const endedStatuses: readonly Status[] = ['completed', 'cancelled', 'expired'];
 export const openStatuses: readonly Status[] = statuses.filter((status) => !endedStatuses.includes(status));
 
 /** A mechanic may hold several jobs, but only one in these statuses. */
