@@ -72,12 +72,15 @@ test('in a rush of 40, one tap assigns each once, though the network is slowed, 
   await Promise.all(Array.from({ length: 40 }, () => ask(server)));
   const waiting = (count: number) => control(page, new RegExp(`^Waiting\\D*${count}$`), 'radio').waitFor();
   await waiting(40);
+  expect(await page.getByRole('radiogroup', { name: 'Region' }).innerText()).toMatch(
+    /^All regions\s+Pune\s+40/,
+  );
   const queue = (await operator.call('GET /operator/queue', { query: { limit: 4 } })).items;
   const [slowed, unanswered, cutOff, last] = queue.map(({ ref }) => ref);
   await expectAccessible(page, 'console-rush');
 
   link.slow(150);
-  await control(page, `Assign best, #${slowed}`).click();
+  await tap(page, `Assign best, #${slowed}`);
   await see(page, `#${slowed} goes to Sample Mechanic 1`);
   await waiting(39);
   link.slow(0);

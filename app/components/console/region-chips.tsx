@@ -11,7 +11,9 @@ export function RegionChips({ counting }: { counting?: 'waiting' | 'active' }): 
   const regions =
     useResource('GET /operator/summary', { query: {} }, { hints: boardHints }).data?.regions ?? [];
   if (regions.length < 2 && !regionId) return null;
-  const options = regions.map((region) => ({
+  // The row scrolls, and a region with work must not hide behind idle ones.
+  const busy = regions.filter(({ waiting, active }) => waiting + active > 0);
+  const options = [...new Set([...busy, ...regions])].map((region) => ({
     value: region.id,
     label: region.name,
     count: counting && region[counting],

@@ -81,7 +81,7 @@ export default function Queue(): ReactNode {
         value={view}
         onChange={setView}
       />
-      <RegionChips counting="waiting" />
+      <RegionChips counting={view === 'waiting' ? view : undefined} />
       {waiting > 1 && (
         <Button
           compact
@@ -97,7 +97,7 @@ export default function Queue(): ReactNode {
   return (
     <Screen
       title={say(texts.queueTitle)}
-      subtitle={[countdown, summary && say(texts.onDutyCount, { count: summary.onDuty })]
+      subtitle={[countdown, hours?.open && summary && say(texts.onDutyCount, { count: summary.onDuty })]
         .filter(Boolean)
         .join(' · ')}
       action={
