@@ -29,6 +29,7 @@ function WizardScreen({ start }: { start: Draft }): ReactNode {
   const wizard = useWizard(useState(start)[0]);
   const { step, draft, pin, vehicles, change, submit } = wizard;
   const closed = service?.open === false;
+  const isFailing = [vehicles.error, submit.error].some((error) => (error?.status ?? 0) >= 500);
   const index = steps.indexOf(step);
   const earlier = steps[index - 1];
   const canContinue = step === 'problem' || vehicles.items.length > 0;
@@ -63,7 +64,7 @@ function WizardScreen({ start }: { start: Draft }): ReactNode {
           failure={submit.error}
         />
       )}
-      {(closed || !online) && !(step === 'place' && pin.verdict === 'outside') && (
+      {(closed || !online || isFailing) && !(step === 'place' && pin.verdict === 'outside') && (
         <OtherHelp point={pin.point ?? undefined} />
       )}
     </Screen>

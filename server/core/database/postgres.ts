@@ -11,7 +11,8 @@ const MIGRATION_LOCK = 46_000_001;
 
 export function openPostgres(url: string, log: Log): Driver {
   const settings = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
-  const pool = new pg.Pool({ ...settings, max: POOL_SIZE });
+  // Every query here is short: compiling one would take longer than running it.
+  const pool = new pg.Pool({ ...settings, max: POOL_SIZE, options: '-c jit=off' });
   const noteLoss = (err: Error): void => log.warn({ err }, 'Database connection lost');
   // Unheard, the error of an idle or checked-out connection would end the process.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', noteLoss));
