@@ -1,4 +1,5 @@
 import { phrases } from '@shared/phrase';
+import { formatCoordinates } from '@shared/rules/coordinates';
 import type { Point } from '@shared/rules/geo';
 import { formatPhone } from '@shared/rules/phone';
 import { useState, type ReactNode } from 'react';
@@ -7,7 +8,7 @@ import { useSay } from '@/hooks/use-say';
 import { useService } from '@/hooks/use-service';
 import { locateDevice, type Located } from '@/lib/device-position';
 import { dial } from '@/lib/dial';
-import { formatCoordinates, placeLink } from '@/lib/map-links';
+import { placeLink } from '@/lib/map-links';
 import { shareOrCopy } from '@/lib/share';
 import { Row, RowGroup } from './ui/row';
 

@@ -26,8 +26,7 @@ const FIT_MARGIN: Size = { width: 120, height: 88 };
 const LAST_LATITUDE = 85;
 const RADIANS = Math.PI / 180;
 
-const clamp = (value: number, least: number, most: number): number =>
-  Math.min(most, Math.max(least, value));
+const clamp = (value: number, least: number, most: number): number => Math.min(most, Math.max(least, value));
 
 export const worldPx = (zoom: number): number => 256 * 2 ** zoom;
 

@@ -11,12 +11,13 @@ import { FailureBanner } from '@/components/ui/failure-banner';
 import { Stack } from '@/components/ui/layout';
 import { useNow } from '@/hooks/use-now';
 import { useOnScreen } from '@/hooks/use-on-screen';
+import { usePolling } from '@/hooks/use-polling';
 import { useResource } from '@/hooks/use-resource';
 import { useSay } from '@/hooks/use-say';
 import { navigate } from '@/lib/navigation';
 import { onSocket } from '@/lib/socket';
 import { boardTexts as texts } from './board.texts';
-import { usePolling, useRegionFilter } from './use-board';
+import { useRegionFilter } from './use-board';
 
 const REDRAW_MS = 5 * SECOND_MS;
 

@@ -8,15 +8,10 @@ export const areaOf = ({ id, active, polygon }: Region): MapArea => ({
   kind: active ? 'covered' : 'inactive',
 });
 
-const MAHARASHTRA: readonly Point[] = [
-  { lat: 15.7, lng: 72.6 },
-  { lat: 22, lng: 80.9 },
-];
-
-/** The points that a map must fit to show these areas, or the whole state when there are none. */
+/** The points that a map must fit to show these areas. Given none, it shows the whole state. */
 export function frameOf(areas: readonly Pick<MapArea, 'polygons'>[]): readonly Point[] {
   const corners = areas.flatMap(({ polygons }) => polygons.flat(2));
-  return corners.length ? corners.map(([lng = 0, lat = 0]) => ({ lat, lng })) : MAHARASHTRA;
+  return corners.map(([lng = 0, lat = 0]) => ({ lat, lng }));
 }
 
 const CITY_DEGREES = 0.1;

@@ -20,7 +20,7 @@ import { trackingTexts as texts } from '@/components/tracking/texts';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { useOnScreen } from '@/hooks/use-on-screen';
+import { usePolling } from '@/hooks/use-polling';
 import { useRequest } from '@/hooks/use-request';
 import { useSay } from '@/hooks/use-say';
 import { useService } from '@/hooks/use-service';
@@ -100,12 +100,7 @@ export default function Tracking({ route }: ScreenProps<'tracking'>): ReactNode 
   const say = useSay();
   const resource = useRequest(route.params.requestId);
   const { data: request, error, refresh } = resource;
-  const watchesQueue = useOnScreen() && request?.status === 'requested';
-  useEffect(() => {
-    if (!watchesQueue) return;
-    const timer = setInterval(refresh, QUEUE_REFRESH_MS);
-    return () => clearInterval(timer);
-  }, [watchesQueue, refresh]);
+  usePolling(resource, request?.status === 'requested' ? QUEUE_REFRESH_MS : null);
 
   const ended = request && !isOpen(request.status);
   return (
