@@ -99,7 +99,7 @@ function WayOn({ request }: { request: RequestDetail }): ReactNode {
 export default function Tracking({ route }: ScreenProps<'tracking'>): ReactNode {
   const say = useSay();
   const resource = useRequest(route.params.requestId);
-  const { data: request, error, refresh } = resource;
+  const { data: request, error } = resource;
   usePolling(resource, request?.status === 'requested' ? QUEUE_REFRESH_MS : null);
 
   const ended = request && !isOpen(request.status);
