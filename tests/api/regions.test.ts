@@ -260,9 +260,9 @@ describe('“Tell me when you arrive”', () => {
   });
 });
 
-test.runIf(server.config.database.kind === 'postgres')(
-  'a change reaches another instance and its sockets',
-  async () => {
+// The embedded database has one process.
+if (server.config.database.kind === 'postgres') {
+  test('a change reaches another instance and its sockets', async () => {
     const other = await serverForTest({ config: server.config });
     const customer = await other.customer();
     const socket = await customer.socket();
@@ -270,5 +270,5 @@ test.runIf(server.config.database.kind === 'postgres')(
     const region = await add('Wardha', polygon(squareAround(place)));
     await socket.next('changed', ({ topic }) => topic === 'regions');
     expect(await customer.ask(place)).toMatchObject({ regionId: region.id });
-  },
-);
+  });
+}
