@@ -1,10 +1,12 @@
-import type { billingRoutes } from '@shared/api/billing';
+import type { billingRoutes, Subscription } from '@shared/api/billing';
+import type { Language } from '@shared/phrase';
 import { notOnSale } from '@shared/texts/plan';
 import type { Core } from '../core/core';
 import { conflict } from '../core/errors';
 import type { Handlers } from '../core/http/handlers';
 import type { Notifier } from '../notifications/notifier';
 import { audiences, type Hub } from '../realtime/hub';
+import { translated, translatedPlan } from './first-plans';
 import { addPlan, editPlan, listPlans, seedPlans } from './plans';
 import type { ReceiptVerifier } from './receipt-verifier';
 import { activate, subscriptionOf } from './subscriptions';
@@ -16,6 +18,11 @@ interface Needs extends Core {
   receiptVerifier?: ReceiptVerifier;
 }
 
+const named = (language: Language, subscription: Subscription): Subscription => ({
+  ...subscription,
+  planName: translated(language, subscription.planName),
+});
+
 export async function billingFeature(needs: Needs): Promise<Handlers<typeof billingRoutes>> {
   const { db, clock, hub, notifier, receiptVerifier } = needs;
   await seedPlans(db);
@@ -26,15 +33,21 @@ export async function billingFeature(needs: Needs): Promise<Handlers<typeof bill
   }
 
   return {
-    'GET /plans': async ({ query }) => ({
-      ...(await listPlans(db, query)),
-      onSale: receiptVerifier !== undefined,
-    }),
-    'GET /subscription': async ({ caller }) => ({
-      subscription: await subscriptionOf(db, caller.id, clock.now()),
-    }),
+    async 'GET /plans'({ caller, query, language }) {
+      const { items, nextCursor } = await listPlans(db, query);
+      return {
+        // An operator edits the stored words.
+        items: caller.role === 'operator' ? items : items.map((plan) => translatedPlan(language, plan)),
+        nextCursor,
+        onSale: receiptVerifier !== undefined,
+      };
+    },
+    async 'GET /subscription'({ caller, language }) {
+      const subscription = await subscriptionOf(db, caller.id, clock.now());
+      return { subscription: subscription && named(language, subscription) };
+    },
 
-    async 'POST /subscriptions/verify'({ caller, body }) {
+    async 'POST /subscriptions/verify'({ caller, body, language }) {
       if (!receiptVerifier) throw conflict('not_on_sale', notOnSale);
       const { subscription, reward } = await activate(needs, receiptVerifier, caller, body);
       hub.tell(caller.id, { type: 'changed', topic: 'plans' });
@@ -42,7 +55,7 @@ export async function billingFeature(needs: Needs): Promise<Handlers<typeof bill
         notifier.announce([reward]);
         hub.tell(reward.userId, { type: 'changed', topic: 'wallet' });
       }
-      return subscription;
+      return named(language, subscription);
     },
 
     'POST /operator/plans': ({ body }) => addPlan(db, body).then(announce),

@@ -6,27 +6,9 @@ import type { Db } from '../core/database/driver';
 import { offsetOf, pageByOffset } from '../core/database/paging';
 import { refusing } from '../core/database/violations';
 import { conflict, found, notFound } from '../core/errors';
+import { firstPlans } from './first-plans';
 import { plans } from './tables';
 import { texts } from './texts';
-
-const priorityBenefits = ['Ahead of the queue for a mechanic', 'Ahead of the queue for a call back'];
-
-const firstPlans: (typeof plans.$inferInsert)[] = [
-  {
-    id: 'monthly',
-    name: 'Priority Monthly',
-    period: 'month',
-    benefits: priorityBenefits,
-    storeProductId: 'roadside.monthly',
-  },
-  {
-    id: 'yearly',
-    name: 'Priority Yearly',
-    period: 'year',
-    benefits: [...priorityBenefits, 'One payment covers the whole year'],
-    storeProductId: 'roadside.yearly',
-  },
-];
 
 const toPlan = ({ seq: _, ...plan }: typeof plans.$inferSelect): Plan => ({ ...plan, priority: true });
 

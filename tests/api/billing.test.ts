@@ -126,3 +126,21 @@ test('with no verifier, nothing is on sale and a local receipt is refused', asyn
   expect((await person.call('GET /plans')).onSale).toBe(false);
   expect((await buy(person)).body.error.code).toBe('not_on_sale');
 });
+
+test('customers read the first plans in their language, and an operator’s own words as written', async () => {
+  const service = await serverForTest();
+  const [person, operator] = [await service.customer(), await service.operator()];
+  const inMarathi = async (who: Person, route: string) =>
+    (await who.attempt(route, { headers: { 'Accept-Language': 'mr' } })).body;
+  await buy(person);
+  await operator.call('PATCH /operator/plans/:planId', {
+    params: { planId: 'monthly' },
+    body: { benefits: ['Ahead of the queue for a mechanic', 'Free air'] },
+  });
+  expect((await inMarathi(person, 'GET /plans')).items[0]).toMatchObject({
+    name: 'प्राधान्य मासिक',
+    benefits: ['मेकॅनिकसाठी रांगेत पुढे', 'Free air'],
+  });
+  expect((await inMarathi(person, 'GET /subscription')).subscription.planName).toBe('प्राधान्य मासिक');
+  expect((await inMarathi(operator, 'GET /plans')).items[0].name).toBe('Priority Monthly');
+});
