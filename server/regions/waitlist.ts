@@ -61,9 +61,9 @@ export async function addWait(
   return found(wait);
 }
 
-/** Also succeeds when it has gone already, as after its notification. */
 export async function removeWait({ db }: Core, userId: string, id: string): Promise<void> {
-  await db.delete(waits).where(and(eq(waits.id, id), eq(waits.userId, userId)));
+  const isOwn = and(eq(waits.id, id), eq(waits.userId, userId));
+  found((await db.delete(waits).where(isOwn).returning({ id: waits.id }))[0]);
 }
 
 export async function countWaitingIn({ db }: Core, area: Area): Promise<number> {

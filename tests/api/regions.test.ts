@@ -225,7 +225,7 @@ describe('“Tell me when you arrive”', () => {
     expect(params).toMatchObject({ lat: 18.4, lng: 76.57 });
     const demand = async () =>
       (await operator.call('GET /operator/demand')).items.map(({ name, people }) => [name, people]);
-    await elsewhere.call('DELETE /waitlist/:id', { params });
+    expect((await elsewhere.attempt('DELETE /waitlist/:id', { params })).status).toBe(404);
     expect(await demand()).toEqual([
       ['Latur', 2],
       [null, 1],

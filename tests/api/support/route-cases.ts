@@ -131,8 +131,7 @@ export const routeCases: Partial<Record<RouteKey, RouteCase>> = {
   'GET /eta': [verified, query(trip)],
   'GET /route': [verified, query(trip)],
   'POST /waitlist': [customers, body(uncovered)],
-  // Succeeds for a wait that has gone; the access test shows that another's is left alone.
-  'DELETE /waitlist/:id': [customers, about(waiting)],
+  'DELETE /waitlist/:id': [owner, about(waiting)],
 
   'POST /assistant/messages': [owner, async (world) => ({ body: { threadId: (await thread(world)).id, text: 'P0420' } })],
   'GET /assistant/threads': [customers],
