@@ -1,3 +1,4 @@
+import { sql, type SQL } from 'drizzle-orm';
 import { boolean, doublePrecision, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Point } from '@shared/rules/geo';
 import type { Polygons } from '@shared/rules/region';
@@ -22,3 +23,7 @@ export const regions = pgTable('regions', {
 });
 
 export type RegionRow = typeof regions.$inferSelect;
+
+/** The console's region filter, for any table with a `region_id`. */
+export const inRegion = (regionId: string | undefined): SQL =>
+  regionId ? sql`region_id = ${regionId}` : sql`true`;

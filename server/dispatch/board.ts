@@ -6,16 +6,14 @@ import type { Core } from '../core/core';
 import { offsetOf, pageByOffset } from '../core/database/paging';
 import { rowsOf } from '../core/database/statement';
 import { found } from '../core/errors';
+import { inRegion } from '../coverage/tables';
+import { isOnDutySql } from '../mechanics/duty';
 import { positionOf, type Sightings } from '../mechanics/sightings';
 import { queueOrder, requestJson } from '../requests/projection';
 import { isOpenSql } from '../requests/tables';
 import { alertsSql } from './alerts';
-import { isOnDutySql } from './crew';
 
 const MOST_ON_MAP = 5000;
-
-export const inRegion = (regionId: string | undefined): SQL =>
-  regionId ? sql`region_id = ${regionId}` : sql`true`;
 
 export const madeToday = (now: number): SQL => sql`r.created_at >= ${iso(startOfDay(now))}`;
 

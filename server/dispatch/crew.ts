@@ -1,9 +1,9 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Candidate, Excluded } from '@shared/api/dispatch';
 import type { Position } from '@shared/api/requests';
-import { iso } from '@shared/rules/india-time';
 import type { Core } from '../core/core';
 import { rowsOf } from '../core/database/statement';
+import { isOnDutySql } from '../mechanics/duty';
 import { positionOf, type Sightings } from '../mechanics/sightings';
 import { isEligible } from '../requests/commit';
 import { queueOrder } from '../requests/projection';
@@ -19,8 +19,6 @@ export interface Member extends Worker {
   /** What an operator may see. */
   position: Position | null;
 }
-
-export const isOnDutySql = (now: number): SQL => sql`coalesce(duty_ends_at > ${iso(now)}, false)`;
 
 export const eligibleFor = (requestId: string): SQL =>
   sql`mechanics.region_id = (select region_id from service_requests where id = ${requestId})

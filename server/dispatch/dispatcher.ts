@@ -6,6 +6,7 @@ import { phrases } from '@shared/phrase';
 import { PLAN_LIMIT } from '@shared/rules/dispatch';
 import type { Core } from '../core/core';
 import { conflict, found } from '../core/errors';
+import { isOnDutySql } from '../mechanics/duty';
 import type { Sightings } from '../mechanics/sightings';
 import type { Assignment } from '../requests/edits';
 import type { Lifecycle } from '../requests/lifecycle';
@@ -14,7 +15,7 @@ import { alreadyAssigned, badTransition } from '../requests/refusals';
 import type { Travel } from '../routing/travel';
 import { routerIn } from './arrival';
 import { countWaiting, listRequests } from './board';
-import { describeRanked, eligibleFor, isOnDutySql, loadCrew } from './crew';
+import { describeRanked, eligibleFor, loadCrew } from './crew';
 import { planQueue } from './plan';
 import { rankMechanics } from './rank';
 

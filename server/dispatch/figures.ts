@@ -5,7 +5,8 @@ import { HOUR_MS, iso, startOfDay } from '@shared/rules/india-time';
 import type { Core } from '../core/core';
 import { rowsOf } from '../core/database/statement';
 import { found } from '../core/errors';
-import { inRegion, madeToday } from './board';
+import { inRegion } from '../coverage/tables';
+import { madeToday } from './board';
 
 const noEndings: Figures['endings'] = {
   fixed: 0,

@@ -7,8 +7,9 @@ import { found } from '../core/errors';
 import type { Handlers } from '../core/http/handlers';
 import { regions } from '../coverage/tables';
 import { profileByPhone } from '../profiles/profiles';
-import { audiences, type Hub } from '../realtime/hub';
+import type { Hub } from '../realtime/hub';
 import { requireServiceOpen } from '../service/require-open';
+import { tellOfMechanic } from './duty';
 import { averageRating } from './rating';
 import { mechanics } from './tables';
 
@@ -40,8 +41,7 @@ export function mechanicFeature({
 
   async function setDuty(mechanicId: string, dutyEndsAt: Date | null): Promise<void> {
     await db.update(mechanics).set({ dutyEndsAt }).where(eq(mechanics.profileId, mechanicId));
-    hub.tell(mechanicId, { type: 'changed', topic: 'duty' });
-    hub.tell(audiences.operators, { type: 'changed', topic: 'team' });
+    tellOfMechanic(hub, mechanicId);
   }
 
   sessions.onSignOut(async (phone) => {

@@ -7,8 +7,8 @@ import type { Core } from '../core/core';
 import { pageBySeq, seqBefore } from '../core/database/paging';
 import { rowsOf } from '../core/database/statement';
 import { found } from '../core/errors';
-import { inRegion } from '../dispatch/board';
-import { isOnDutySql } from '../dispatch/crew';
+import { inRegion } from '../coverage/tables';
+import { isOnDutySql } from '../mechanics/duty';
 import { averageRating } from '../mechanics/rating';
 import { isOpenSql } from '../requests/tables';
 

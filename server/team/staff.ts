@@ -1,4 +1,5 @@
 import { and, eq, or } from 'drizzle-orm';
+import type { MechanicChange } from '@shared/api/team';
 import type { Role } from '@shared/rules/profile';
 import { vehicleTypes as allTypes, type VehicleType } from '@shared/rules/vehicle';
 import type { Core } from '../core/core';
@@ -21,9 +22,9 @@ interface NewStaff {
 
 const noRegion = (): Refusal => invalid(texts.noRegion, 'regionId');
 
-export const refuseUnknownRegion = refusing({ mechanics_region_id_regions_id_fk: noRegion });
+const refuseUnknownRegion = refusing({ mechanics_region_id_regions_id_fk: noRegion });
 
-export const distinctTypes = (types: readonly VehicleType[]): VehicleType[] =>
+const distinctTypes = (types: readonly VehicleType[]): VehicleType[] =>
   allTypes.filter((type) => types.includes(type));
 
 /** Gives a new or a customer's number a staff role, and returns the profile's id. A mechanic starts unverified. */
@@ -52,6 +53,27 @@ export async function addStaff({ db, bus, clock }: Core, staff: NewStaff): Promi
   });
   bus.publish(profileChanged, id);
   return id;
+}
+
+export async function changeMechanic(
+  { db, bus }: Core,
+  id: string,
+  { name, vehicleTypes, ...standing }: MechanicChange,
+): Promise<void> {
+  await db.transaction(async (tx) => {
+    // The row's lock keeps a mechanic who is being removed from ending up a verified customer.
+    const [onStaff] = await tx
+      .update(profiles)
+      .set({ name, role: 'mechanic' })
+      .where(and(eq(profiles.id, id), eq(profiles.role, 'mechanic')))
+      .returning({ profileId: profiles.id });
+    await tx
+      .update(mechanics)
+      .set({ ...found(onStaff), ...standing, vehicleTypes: vehicleTypes && distinctTypes(vehicleTypes) })
+      .where(eq(mechanics.profileId, id))
+      .catch(refuseUnknownRegion);
+  });
+  if (name) bus.publish(profileChanged, id);
 }
 
 /** Makes a member of staff a customer again. */

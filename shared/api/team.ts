@@ -23,6 +23,9 @@ const teamMember = posting.extend({
 });
 export type TeamMember = z.output<typeof teamMember>;
 
+const mechanicChange = posting.extend({ verified: z.boolean(), name: ruled(checkName) }).partial();
+export type MechanicChange = z.output<typeof mechanicChange>;
+
 const teamFilter = z.object({
   regionId: id.optional(),
   only: z.enum(['on_duty', 'unverified']).optional(),
@@ -47,9 +50,10 @@ export const teamRoutes = routeTable({
     conflicts: ['already_staff', 'open_request'],
   },
   'PATCH /operator/mechanics/:id': {
-    summary: 'Verify or move a mechanic; withdrawing verification hands back the jobs not yet reached',
+    summary:
+      'Verify, rename or move a mechanic; withdrawing verification hands back the jobs not yet reached',
     access,
-    body: posting.extend({ verified: z.boolean() }).partial(),
+    body: mechanicChange,
     reply: teamMember,
   },
   'DELETE /operator/mechanics/:id': {

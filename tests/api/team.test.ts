@@ -77,6 +77,17 @@ test.each([
   expect(await customer.call('GET /requests/:id', { params: request })).toMatchObject({ status });
 });
 
+test('a corrected name reaches the mechanic’s own profile and their customer', async () => {
+  const { customer, mechanic, request } = await server.job();
+  expect((await change(mechanic, { name: ' ' })).body.error.field).toBe('name');
+  expect((await change(mechanic, { name: ' Corrected Name ' })).body).toMatchObject({ verified: true });
+  expect((await mechanic.call('GET /me')).name).toBe('Corrected Name');
+  expect((await customer.call('GET /requests/:id', { params: request })).mechanic?.name).toBe(
+    'Corrected Name',
+  );
+  expect((await change(customer, { name: 'Not Staff' })).status).toBe(404);
+});
+
 test('a mechanic is removed only with empty hands, and comes back unverified', async () => {
   const { customer, mechanic, request } = await server.job();
   expect(await remove(mechanic)).toMatchObject(refusal('open_request'));
