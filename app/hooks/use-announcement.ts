@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
-/** Has VoiceOver say a text when it appears. Android and browsers speak a live region, but iOS has none. */
+/**
+ * Has a phone's screen reader say a text when it appears. Browsers ignore this and speak a live region,
+ * which iOS lacks and which React Native's `Text` does not pass on to Android.
+ */
 export function useAnnouncement(text: string | undefined): void {
   useEffect(() => {
-    if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+    if (text) AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { GestureAreaProps } from './gesture-types';
 import { useCoast } from './use-coast';
 
@@ -33,19 +33,17 @@ export function GestureArea({ label, gestures, children }: GestureAreaProps): Re
     );
 
   return (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-      <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
-        <View style={StyleSheet.absoluteFill} collapsable={false}>
-          <Pressable
-            role="img"
-            aria-label={label}
-            style={StyleSheet.absoluteFill}
-            // A screen reader's double tap has no place.
-            onPress={({ nativeEvent: { locationX: x, locationY: y } }) => x >= 0 && gestures.onTap({ x, y })}
-          />
-          {children}
-        </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+    <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
+      <View style={StyleSheet.absoluteFill} collapsable={false}>
+        <Pressable
+          role="img"
+          aria-label={label}
+          style={StyleSheet.absoluteFill}
+          // A screen reader's double tap has no place.
+          onPress={({ nativeEvent: { locationX: x, locationY: y } }) => x >= 0 && gestures.onTap({ x, y })}
+        />
+        {children}
+      </View>
+    </GestureDetector>
   );
 }
