@@ -5,6 +5,7 @@ import { Icon, type IconName } from './ui/icon';
 import { IconTile } from './ui/icon-tile';
 import { Inline, Stack } from './ui/layout';
 import { Text } from './ui/text';
+import { useLargeText } from './ui/use-large-text';
 
 interface CardHeadingProps extends Look {
   title: string;
@@ -15,9 +16,10 @@ interface CardHeadingProps extends Look {
 }
 
 export function CardHeading({ icon, tone, title, subtitle, caption, children }: CardHeadingProps): ReactNode {
+  const large = useLargeText();
   return (
     <Inline gap="md" align="flex-start">
-      <IconTile icon={icon} tone={tone} size={44} />
+      {!large && <IconTile icon={icon} tone={tone} size={44} />}
       <Stack gap="none" grow>
         <Inline wrap gap="xs" justify="space-between">
           <Text variant="cardTitle">{title}</Text>

@@ -1,16 +1,14 @@
 import type { RequestDetail } from '@shared/api/requests';
 import { isRealPoint } from '@shared/rules/geo';
-import { categoryNames, outcomeNames } from '@shared/texts/request';
+import { outcomeNames } from '@shared/texts/request';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { CardHeading, Fact } from '@/components/card-parts';
+import { Fact } from '@/components/card-parts';
 import { MapView } from '@/components/map/map-view';
-import { describeVehicle } from '@/components/request-card';
-import { describeStatus, StatusBadge } from '@/components/status-badge';
+import { RequestHeading } from '@/components/request-heading';
 import { Card } from '@/components/ui/card';
 import { Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { categoryIcons } from '@/constants/request-looks';
 import { radius } from '@/constants/tokens';
 import { useMoment } from '@/hooks/use-moment';
 import { useSay } from '@/hooks/use-say';
@@ -23,19 +21,12 @@ export function ProblemCard({ request }: { request: RequestDetail }): ReactNode 
   const say = useSay();
   const language = useLanguage();
   const moment = useMoment();
-  const { category, vehicle, description, status, outcome, createdAt, events } = request;
+  const { description, outcome, createdAt, events } = request;
   const arrival = events.find((event) => event.status === 'arrived');
   const duration = arrival && formatDuration(language, Date.parse(arrival.at) - Date.parse(createdAt));
   return (
     <Card>
-      <CardHeading
-        icon={categoryIcons[category]}
-        tone={describeStatus(request).tone}
-        title={say(categoryNames[category])}
-        subtitle={describeVehicle(vehicle)}
-      >
-        <StatusBadge status={status} outcome={outcome} />
-      </CardHeading>
+      <RequestHeading request={request} />
       {description ? <Text selectable>{description}</Text> : null}
       <Stack gap="xs">
         <Fact icon="schedule" text={moment(createdAt)} />

@@ -2,7 +2,7 @@ import type { RequestDetail } from '@shared/api/requests';
 import { say, type Language } from '@shared/phrase';
 import { categoryNames, outcomeNames, statusNames } from '@shared/texts/request';
 import { formatDate, formatTime } from '@shared/texts/time';
-import { describeVehicle } from '@/components/request-card';
+import { describeVehicle } from '@/components/request-heading';
 import { detailTexts as texts } from './request-detail.texts';
 
 /** A request as plain text, for an insurer or a garage. It holds no phone number. */

@@ -1,12 +1,13 @@
 import { isStale } from '@shared/rules/fix';
 import { distanceM, type Point } from '@shared/rules/geo';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { MapMarker } from '@/components/map/map-types';
 import { MapView } from '@/components/map/map-view';
 import { useRouteLine } from '@/components/map/use-route-line';
 import { Badge } from '@/components/ui/badge';
 import { Inline } from '@/components/ui/layout';
+import { useLargeText } from '@/components/ui/use-large-text';
 import { space } from '@/constants/tokens';
 import { useNow } from '@/hooks/use-now';
 import { useSay } from '@/hooks/use-say';
@@ -33,7 +34,7 @@ export function TripMap({
   const say = useSay();
   const language = useLanguage();
   const now = useNow(AGE_TICK_MS);
-  const hasLargeText = useWindowDimensions().fontScale > 1.3;
+  const hasLargeText = useLargeText();
   const seenAt = mechanic ? new Date(mechanic.at).getTime() : now;
   const faded = isStale(seenAt, now);
   const markers = useMemo((): MapMarker[] => {

@@ -7,6 +7,7 @@ import { IconTile } from './icon-tile';
 import { Divider, Inline, Stack } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useLargeText } from './use-large-text';
 
 export interface RowContentProps {
   title: string;
@@ -15,17 +16,26 @@ export interface RowContentProps {
   tone?: Tone;
   /** In place of the icon tile, such as an Avatar. */
   leading?: ReactNode;
+  /** A figure or a badge: at the end of the row, or under the words when text is large. */
+  value?: ReactNode;
+  /** A figure or a badge: at the end of the row, or under the words when text is large. */
+  value?: ReactNode;
   trailing?: ReactNode;
 }
 
-export function RowContent({ title, subtitle, icon, tone, leading, trailing }: RowContentProps): ReactNode {
+export function RowContent(props: RowContentProps): ReactNode {
+  const { title, subtitle, icon, tone, leading, value, trailing } = props;
+  // Large text takes the room of what is only decoration.
+  const large = useLargeText();
   return (
     <Inline gap="md" style={styles.content}>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {!large && (leading ?? (icon && <IconTile icon={icon} tone={tone} />))}
       <Stack gap="none" grow>
         <Text variant="cardTitle">{title}</Text>
         {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+        {large && value ? <Inline>{value}</Inline> : null}
       </Stack>
+      {!large && value}
       {trailing}
     </Inline>
   );

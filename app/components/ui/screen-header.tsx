@@ -15,15 +15,15 @@ export interface HeaderProps {
   action?: ReactNode;
 }
 
-// A header does not scroll, so at the largest text sizes it would leave no room for the screen.
-const MAX_TITLE_SCALE = 1.3;
+// A header does not scroll, so beyond 200% it would leave no room for the screen.
+const MAX_TITLE_SCALE = 2;
 
 /** The large title of a screen that has nothing to go back to. */
 export function TitleHeader({ title, subtitle, action }: HeaderProps): ReactNode {
   return (
     <Inline style={styles.large}>
       <Stack gap="none" grow>
-        <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+        <Text variant="title" role="heading" numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (

@@ -5,7 +5,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { RowContent, type RowContentProps } from './row';
 import { Touchable } from './touchable';
 
-interface SwitchRowProps extends Omit<RowContentProps, 'trailing'> {
+interface SwitchRowProps extends Omit<RowContentProps, 'trailing' | 'value'> {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;

@@ -5,6 +5,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import { Inline, Stack } from './layout';
 import { Text } from './text';
+import { SCALE_TO_APPLY } from './text-scale';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -78,7 +79,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: size.button - 2,
     padding: space.md,
-    fontSize: typeScale.large.fontSize,
+    fontSize: typeScale.large.fontSize * SCALE_TO_APPLY,
     // The box around it shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -40,7 +40,7 @@ export default function Refer(): ReactNode {
           <Text color="muted" center>
             {say(texts.yourCode)}
           </Text>
-          <Text variant="title" center selectable maxFontSizeMultiplier={1.3} style={styles.code}>
+          <Text variant="title" center selectable style={styles.code}>
             {code}
           </Text>
         </Stack>

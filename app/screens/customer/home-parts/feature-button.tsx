@@ -39,11 +39,7 @@ export function FeatureButton({ fill, icon, title, hint, disabled, onPress }: Fe
         <Icon name={icon} size={tile * 0.55} color={ink} />
       </View>
       <Stack gap="none" grow>
-        <Text
-          variant={large ? 'title' : 'cardTitle'}
-          color={ink}
-          maxFontSizeMultiplier={large ? 1.3 : undefined}
-        >
+        <Text variant={large ? 'title' : 'cardTitle'} color={ink}>
           {title}
         </Text>
         <Text variant={large ? 'body' : 'caption'} color={ink}>
