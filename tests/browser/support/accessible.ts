@@ -2,6 +2,8 @@ import axe from 'axe-core';
 import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
 
+const folder = process.env.SCREENSHOTS;
+
 async function inBothThemes(page: Page, visit: (theme: 'light' | 'dark') => Promise<void>): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
@@ -11,15 +13,21 @@ async function inBothThemes(page: Page, visit: (theme: 'light' | 'dark') => Prom
   }
 }
 
-/** With SCREENSHOTS set to a folder, saves the screen there in both themes. Otherwise does nothing. */
-export async function screenshot(page: Page, name: string): Promise<void> {
-  const folder = process.env.SCREENSHOTS;
+/** With SCREENSHOTS set to a folder, saves the screen there; with `whole`, also what is below the fold. */
+export async function picture(page: Page, name: string, { whole = false } = {}): Promise<void> {
   if (!folder) return;
   await page.evaluate('document.fonts.ready.then(() => {})');
-  await inBothThemes(
-    page,
-    async (theme) => void (await page.screenshot({ path: `${folder}/${name}-${theme}.png` })),
-  );
+  await page.screenshot({ path: `${folder}/${name}.png` });
+  const viewport = page.viewportSize();
+  if (!whole || !viewport) return;
+  await page.setViewportSize({ ...viewport, height: viewport.height * 4 });
+  await page.screenshot({ path: `${folder}/${name}-whole.png` });
+  await page.setViewportSize(viewport);
+}
+
+/** A `picture` in each theme. */
+export async function screenshot(page: Page, name: string): Promise<void> {
+  if (folder) await inBothThemes(page, (theme) => picture(page, `${name}-${theme}`));
 }
 
 /** Fails on what axe-core finds serious or critical, in either theme. With a name, also takes a `screenshot`. */

@@ -9,11 +9,11 @@ export const PHONE_SCREEN = { width: 360, height: 740 };
 
 const WAIT_MS = 20_000;
 
-interface Visit extends BrowserContextOptions {
+export interface Visit extends BrowserContextOptions {
   /** Starts signed in, without the sign-in screens. */
   as?: SignedIn;
-  /** What follows /app/ in the address, such as `history`. */
-  path?: string;
+  /** What follows /app/ in the address, such as `history`. Null leaves the page blank. */
+  path?: string | null;
   /** Where the device is. Without it, location is denied. */
   at?: Point;
   /** Runs before the page loads, for routes and listeners. */
@@ -58,6 +58,6 @@ export async function openApp(
 
   if (as) await startSignedIn(page, as);
   await prepare?.(page);
-  await page.goto(`${server.url}/app/${path}`);
+  if (path !== null) await page.goto(`${server.url}/app/${path}`);
   return page;
 }
