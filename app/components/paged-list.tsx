@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/tokens';
@@ -6,6 +5,7 @@ import { useAction } from '@/hooks/use-action';
 import type { PagedResource } from '@/hooks/use-resource';
 import { LastUpdated } from './last-updated';
 import { NotLoaded } from './loaded';
+import { LongList } from './long-list';
 import { Stack } from './ui/layout';
 import { LoadingState } from './ui/states';
 
@@ -23,7 +23,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const { list, renderItem, empty, header } = props;
   const pull = useAction(list.refresh);
   return (
-    <FlashList
+    <LongList
       data={list.items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}

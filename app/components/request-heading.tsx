@@ -20,10 +20,6 @@ interface RequestHeadingProps {
 export const describeVehicle = (vehicle: VehicleDetails): string =>
   [vehicleName(vehicle), vehicle.regNo].filter(Boolean).join(' · ');
 
-/** An anonymised request has no plate. */
-export const describeVehicle = (vehicle: VehicleDetails): string =>
-  [vehicleName(vehicle), vehicle.regNo].filter(Boolean).join(' · ');
-
 /** The top of every card about a request: what broke, on which vehicle, and how it stands. */
 export function RequestHeading({ request, standing }: RequestHeadingProps): ReactNode {
   const say = useSay();

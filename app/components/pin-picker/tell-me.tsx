@@ -7,7 +7,7 @@ import { Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
 import { useSay } from '@/hooks/use-say';
-import { api } from '@/lib/api';
+import { api, ApiError } from '@/lib/api';
 import { texts } from './texts';
 
 const SAME_PLACE_M = 500;
@@ -19,7 +19,9 @@ export function TellMe({ point }: { point: Point }): ReactNode {
   const waitHere = wait && distanceM(wait.askedAt, point) < SAME_PLACE_M ? wait : null;
   const toggle = useAction(async () => {
     if (waitHere) {
-      await api('DELETE /waitlist/:id', { params: { id: waitHere.id } });
+      await api('DELETE /waitlist/:id', { params: { id: waitHere.id } }).catch((error: unknown) => {
+        if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+      });
       setWait(null);
     } else {
       const { id } = await api('POST /waitlist', { body: point });

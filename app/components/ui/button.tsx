@@ -38,15 +38,17 @@ const looks = ({
 });
 
 export function Button(props: ButtonProps): ReactNode {
-  const { label, onPress, variant = 'primary', icon, compact, loading, disabled } = props;
+  const { label, onPress, variant = 'primary', icon, compact, loading } = props;
+  // A disabled button would drop the keyboard's focus, so a busy one only ignores presses.
+  const disabled = props.disabled && !loading;
   const theme = useTheme();
   const look = looks(theme);
   const { box } = look[disabled && variant !== 'plain' ? 'disabled' : variant];
   const { ink } = look[disabled ? 'disabled' : variant];
   return (
     <Touchable
-      onPress={onPress}
-      disabled={disabled || loading}
+      onPress={loading ? undefined : onPress}
+      disabled={disabled}
       aria-busy={loading}
       aria-label={props.accessibilityLabel ?? label}
       style={[styles.button, !compact && styles.full, box, props.style]}

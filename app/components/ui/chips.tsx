@@ -27,9 +27,12 @@ interface ChipProps extends Omit<Choice<never>, 'value'> {
   /** Leave it out for a suggestion, which is a plain button. */
   selected?: boolean;
   multiple?: boolean;
+  trailingIcon?: IconName;
+  accessibilityLabel?: string;
 }
 
-export function Chip({ label, count, icon, selected, multiple, onPress }: ChipProps): ReactNode {
+export function Chip(props: ChipProps): ReactNode {
+  const { label, count, icon, trailingIcon, selected, multiple, onPress } = props;
   const { colors, tints } = useTheme();
   const ink = selected ? 'onBrand' : 'text';
   const choiceRole = multiple ? 'checkbox' : 'radio';
@@ -41,6 +44,7 @@ export function Chip({ label, count, icon, selected, multiple, onPress }: ChipPr
     <Touchable
       role={selected === undefined ? 'button' : choiceRole}
       aria-checked={selected}
+      aria-label={props.accessibilityLabel}
       onPress={onPress}
       style={styles.target}
     >
@@ -54,6 +58,7 @@ export function Chip({ label, count, icon, selected, multiple, onPress }: ChipPr
             {count}
           </Text>
         )}
+        {trailingIcon && <Icon name={trailingIcon} size={18} color={ink} />}
       </Inline>
     </Touchable>
   );

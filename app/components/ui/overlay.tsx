@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FieldScrollView } from '@/components/phone/field-scroll-view';
+import { KeyboardRoom } from '@/components/phone/keyboard-room';
+import { ModalLayer } from '@/components/phone/modal-layer';
 import { space } from '@/constants/tokens';
-import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { useSay } from '@/hooks/use-say';
 import { useTheme } from '@/hooks/use-theme';
 import { useWideScreen } from '@/hooks/use-wide-screen';
@@ -28,26 +30,14 @@ export function Overlay({ title, onClose, children, footer, above }: OverlayProp
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const wide = useWideScreen();
-  // On the web, a modal becomes a dialog and takes the focus only once its animation has ended.
-  const still = useReducedMotion() || Platform.OS === 'web';
   const panel = {
     backgroundColor: colors.surface,
     marginTop: insets.top + space.xl,
     paddingBottom: insets.bottom + space.lg,
   };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={still ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={{ flex: 1, justifyContent: wide ? 'center' : 'flex-end' }}
-      >
+    <ModalLayer label={title} onClose={onClose} above={above}>
+      <KeyboardRoom style={{ flex: 1, justifyContent: wide ? 'center' : 'flex-end' }}>
         <View
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
@@ -60,18 +50,17 @@ export function Overlay({ title, onClose, children, footer, above }: OverlayProp
             </Text>
             <IconButton icon="close" label={say(commonTexts.close)} onPress={onClose} />
           </Inline>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <FieldScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FieldScrollView>
           {footer && (
             <Stack gap="sm" style={styles.footer}>
               {footer}
             </Stack>
           )}
         </View>
-      </KeyboardAvoidingView>
-      {above}
-    </Modal>
+      </KeyboardRoom>
+    </ModalLayer>
   );
 }
 

@@ -18,8 +18,6 @@ export interface RowContentProps {
   leading?: ReactNode;
   /** A figure or a badge: at the end of the row, or under the words when text is large. */
   value?: ReactNode;
-  /** A figure or a badge: at the end of the row, or under the words when text is large. */
-  value?: ReactNode;
   trailing?: ReactNode;
 }
 

@@ -1,8 +1,10 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/offline-banner';
+import { FieldScrollView } from '@/components/phone/field-scroll-view';
+import { KeyboardRoom } from '@/components/phone/keyboard-room';
 import { size, space } from '@/constants/tokens';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useTheme } from '@/hooks/use-theme';
@@ -48,7 +50,7 @@ export function Screen(props: ScreenProps): ReactNode {
 
   return (
     <View role="main" style={[styles.fill, frame]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardRoom style={styles.fill}>
         <View style={column}>
           {isFirst && !onBack ? (
             <TitleHeader {...header} />
@@ -58,19 +60,19 @@ export function Screen(props: ScreenProps): ReactNode {
           {focused && <OfflineBanner />}
         </View>
         {scroll ? (
-          <ScrollView
+          <FieldScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refresh && <RefreshControl {...refresh} tintColor={colors.muted} />}
             contentContainerStyle={[styles.scrolled, column, padded && [styles.padded, styles.end]]}
           >
             {children}
-          </ScrollView>
+          </FieldScrollView>
         ) : (
           <View style={[styles.fill, column, padded && styles.padded]}>{children}</View>
         )}
         {footer && <View style={[column, styles.footer, { borderColor: colors.border }]}>{footer}</View>}
-      </KeyboardAvoidingView>
+      </KeyboardRoom>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { phrases } from '@shared/phrase';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '@/constants/tokens';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useSay } from '@/hooks/use-say';
 import { useTheme } from '@/hooks/use-theme';
 import { Icon } from './icon';
@@ -20,6 +21,8 @@ const texts = phrases({
 export function Steps({ names, current }: { names: readonly string[]; current: number }): ReactNode {
   const say = useSay();
   const { colors } = useTheme();
+  const standing = say(texts.step, { number: current + 1, count: names.length, name: names[current] ?? '' });
+  useAnnouncement(standing);
   return (
     <Stack gap="sm">
       <Inline aria-hidden>
@@ -46,7 +49,7 @@ export function Steps({ names, current }: { names: readonly string[]; current: n
         })}
       </Inline>
       <Text variant="section" color="muted" aria-live="polite">
-        {say(texts.step, { number: current + 1, count: names.length, name: names[current] ?? '' })}
+        {standing}
       </Text>
     </Stack>
   );

@@ -14,9 +14,6 @@ interface TextProps extends NativeTextProps {
 // Type that is large already grows less, as in Android's and iOS's own scales.
 const MOST_TITLE_SCALE = 1.5;
 
-// Type that is large already grows less, as in Android's and iOS's own scales.
-const MOST_TITLE_SCALE = 1.5;
-
 export function Text({
   variant = 'body',
   color = 'text',
@@ -32,7 +29,6 @@ export function Text({
   return (
     <NativeText
       {...rest}
-      maxFontSizeMultiplier={limit}
       maxFontSizeMultiplier={limit}
       style={[
         { fontSize: fontSize * scale, lineHeight: lineHeight * scale, fontWeight },

@@ -15,7 +15,9 @@ export const gone = (page: Page, text: Name): Promise<void> =>
 export const control = (page: Page, name: Name, role: Role = 'button'): Locator =>
   page.getByRole(role, { name, exact: true });
 
-export const tap = (page: Page, name: Name, role?: Role): Promise<void> => control(page, name, role).click();
+/** Waits for a busy button, which would ignore the press. */
+export const tap = (page: Page, name: Name, role?: Role): Promise<void> =>
+  control(page, name, role).and(page.locator(':not([aria-busy=true])')).click();
 
 export const fill = (page: Page, label: Name, text: string): Promise<void> =>
   control(page, label, 'textbox').fill(text);
