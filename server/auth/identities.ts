@@ -10,13 +10,17 @@ import { sessions } from './tables';
 import type { TokenMint } from './tokens';
 
 const REMEMBERED_TOKENS = 50_000;
+const REMEMBERED_CHANGES = 20_000;
 
 export const sessionEnded = busTopic<string>('session-ended');
 
 /** Verifies access tokens, and remembers them until the bus says that one may no longer hold. */
 export function createIdentify({ db, bus }: Core, mint: TokenMint): Identify {
-  const verified = new LRUCache<string, Identity>({ max: REMEMBERED_TOKENS });
-  let revocations = 0;
+  const verified = new LRUCache<string, { identity: Identity; readAt: number }>({ max: REMEMBERED_TOKENS });
+  // Changes are numbered, by session or profile, so that none has to search the tokens.
+  const changedAt = new Map<string, number>();
+  let changes = 0;
+  let allChangedAt = 0;
   const findSession = db
     .select({ phone: sessions.phone, profile: profiles })
     .from(sessions)
@@ -24,20 +28,30 @@ export function createIdentify({ db, bus }: Core, mint: TokenMint): Identify {
     .where(eq(sessions.id, sql.placeholder('sessionId')))
     .prepare('find_session');
 
-  function forget(isOutdated: (identity: Identity) => boolean): void {
-    revocations++;
-    for (const [token, identity] of [...verified.entries()]) if (isOutdated(identity)) verified.delete(token);
+  function outdateAll(): void {
+    changedAt.clear();
+    allChangedAt = ++changes;
   }
-  bus.subscribe(sessionEnded, (id) => forget(({ sessionId }) => sessionId === id));
-  bus.subscribe(profileChanged, (id) => forget(({ profile }) => profile?.id === id));
-  bus.subscribe(eventsMissed, () => forget(() => true));
+  function outdate(id: string): void {
+    if (changedAt.size >= REMEMBERED_CHANGES) outdateAll();
+    changedAt.set(id, ++changes);
+  }
+  bus.subscribe(sessionEnded, outdate);
+  bus.subscribe(profileChanged, outdate);
+  bus.subscribe(eventsMissed, outdateAll);
+
+  const lastChangeTo = ({ sessionId, profile }: Identity): number =>
+    Math.max(allChangedAt, changedAt.get(sessionId) ?? 0, (profile && changedAt.get(profile.id)) ?? 0);
 
   return async (token) => {
     const known = verified.get(token);
-    if (known && known.expiresAt > Date.now()) return known;
+    if (known && known.identity.expiresAt > Date.now() && known.readAt >= lastChangeTo(known.identity))
+      return known.identity;
     const claims = await mint.readAccess(token);
     if (!claims) return undefined;
-    const revocationsBefore = revocations;
+
+    // Taken first, since a change that arrives during the read may concern this very row.
+    const readAt = changes;
     const [session] = await findSession.execute(claims);
     if (!session) return undefined;
     const identity = {
@@ -45,8 +59,7 @@ export function createIdentify({ db, bus }: Core, mint: TokenMint): Identify {
       phone: session.phone,
       profile: session.profile && toProfile(session.profile),
     };
-    // A revocation that arrived during the read may concern this very row.
-    if (identity.profile && revocations === revocationsBefore) verified.set(token, identity);
+    if (identity.profile) verified.set(token, { identity, readAt });
     return identity;
   };
 }
