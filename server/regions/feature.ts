@@ -1,7 +1,8 @@
-import type { coverageRoutes, ManagedRegion } from '@shared/api/coverage';
-import type { Page, PageQuery } from '@shared/api/fields';
+import type { coverageRoutes, ManagedRegion, RegionQuery } from '@shared/api/coverage';
+import type { Page } from '@shared/api/fields';
 import type { Point } from '@shared/rules/geo';
 import { MINUTE_MS } from '@shared/rules/india-time';
+import { compact } from '@shared/rules/typed-text';
 import type { Core } from '../core/core';
 import { offsetOf, pageByOffset } from '../core/database/paging';
 import { found } from '../core/errors';
@@ -22,8 +23,11 @@ type Needs = Core & { coverage: Coverage; notifier: Notifier; roads: Roads; hub:
 const pointIn = ({ lat, lng }: Partial<Point>): Point | undefined =>
   lat === undefined || lng === undefined ? undefined : { lat, lng };
 
-const pageOf = (regions: readonly LoadedRegion[], query: PageQuery): Page<LoadedRegion> =>
-  pageByOffset(regions.slice(offsetOf(query)), query);
+function pageOf(regions: readonly LoadedRegion[], query: RegionQuery): Page<LoadedRegion> {
+  const wanted = compact(query.search ?? '');
+  const named = wanted ? regions.filter(({ name }) => compact(name).includes(wanted)) : regions;
+  return pageByOffset(named.slice(offsetOf(query)), query);
+}
 
 export function regionFeature(needs: Needs): Handlers<typeof coverageRoutes> {
   const { coverage, chores, hub } = needs;

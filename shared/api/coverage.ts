@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { checkRegionName, MAX_BOUNDARY_BYTES } from '../rules/region';
 import { textRule } from '../rules/typed-text';
-import { id, page, pageQuery, point, queryNumber, realPoint, ruled } from './fields';
+import { id, optionalText, page, pageQuery, point, queryNumber, realPoint, ruled } from './fields';
 import { routeTable } from './route';
 
 const multiPolygon = z.object({
@@ -92,11 +92,16 @@ export type RegionForm = z.output<typeof regionForm>;
 /** A file's line ends and quotes double in length inside a JSON string. */
 const bodyLimit = 2 * MAX_BOUNDARY_BYTES;
 
+const regionQuery = pageQuery.extend({
+  search: optionalText(textRule({ min: 0, max: 100 })).describe('Part of a name'),
+});
+export type RegionQuery = z.output<typeof regionQuery>;
+
 export const coverageRoutes = routeTable({
   'GET /regions': {
     summary: 'Regions, newest first, or nearest first from `lat` and `lng`',
     access: 'signed_in',
-    query: pageQuery.extend({ ...near, active: z.stringbool().optional() }),
+    query: regionQuery.extend({ ...near, active: z.stringbool().optional() }),
     reply: page(region),
   },
   'GET /geo/address': {
@@ -123,7 +128,7 @@ export const coverageRoutes = routeTable({
   'GET /operator/regions': {
     summary: 'Regions with their mechanics and open requests, newest first',
     access: ['operator'],
-    query: pageQuery,
+    query: regionQuery,
     reply: page(managedRegion),
   },
   'GET /operator/regions/:id': { summary: 'One region', access: ['operator'], reply: managedRegion },

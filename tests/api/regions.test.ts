@@ -36,6 +36,17 @@ describe('the bundled regions', () => {
     expect(await live.sql('select distinct active from regions')).toEqual([{ active: false }]);
   });
 
+  test.each(['GET /regions', 'GET /operator/regions'] as const)(
+    'are found by name as typed: %s',
+    async (route) => {
+      const names = async (search: string) =>
+        (await operator.call(route, { query: { search } })).items.map(({ name }) => name);
+      expect(await names(' pimpri chinch')).toEqual(['Pimpri-Chinchwad']);
+      expect(await names('NA')).toEqual(['Nashik', 'Nagpur']);
+      expect(await names('Goa')).toEqual([]);
+    },
+  );
+
   test('are listed in pages, or nearest first', async () => {
     const names = async (query: object) =>
       (await operator.call('GET /regions', { query })).items.map(({ name }) => name);
