@@ -1,4 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { MOST_MOVED } from '../../server/tracking/position-relay';
 import { PUNE, serverForFile } from '../support';
 
 const server = await serverForFile();
@@ -115,4 +116,20 @@ test('lists give the live ETA, and a second attempt at a job does not show the f
   await server.setClock(server.clock.now() + 20 * 60_000);
   await server.assign(params, mechanic);
   expect(await step('en_route')).toMatchObject({ position: null, etaMin: null });
+});
+
+test('a large fleet reaches an operator in turns, and no one is left out', async () => {
+  const desk = await (await server.operator()).socket();
+  const { sightings, chores } = server.services;
+  const heading = { requestId: 'a job', customerId: 'someone', etaMin: 5, etaSource: 'fallback' } as const;
+  const fleet = Array.from({ length: MOST_MOVED + 20 }, () => crypto.randomUUID());
+  for (let turn = 0; turn < 2; turn++) {
+    for (const mechanicId of fleet)
+      sightings.record({ mechanicId, ...PUNE, accuracyM: 8, at: server.clock.now(), heading });
+    await chores.runAll();
+  }
+  await desk.roundTrip();
+  const turns = desk.all('mechanics.moved').map(({ items }) => items.map(({ mechanicId }) => mechanicId));
+  expect(Math.max(...turns.map((turn) => turn.length))).toBe(MOST_MOVED);
+  expect(turns.flat()).toEqual(expect.arrayContaining(fleet));
 });
