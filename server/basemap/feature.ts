@@ -7,6 +7,7 @@ import type { MapTheme, Tile } from '@shared/map/tiles';
 import { unavailable } from '../core/errors';
 import type { Handlers } from '../core/http/handlers';
 import type { Coverage } from '../coverage/coverage';
+import { ranks } from '../coverage/gazetteer';
 import type { Roads } from '../routing/roads';
 import { openPlaceNames, type PlaceNames } from './place-names';
 import { drawTile } from './draw-tile';
@@ -31,9 +32,16 @@ export function basemapFeature({
 
   let held: { version: string; names: PlaceNames } | undefined;
   function placeNames(): PlaceNames {
-    const version = coverage.version();
-    if (held?.version !== version)
-      held = { version, names: openPlaceNames(coverage.localitiesIn([-180, -90, 180, 90])) };
+    const { version, gazetteer } = coverage.atlas();
+    if (held?.version !== version) {
+      const places = gazetteer.localities.map(({ name, lat, lng, source }) => ({
+        name,
+        lat,
+        lng,
+        rank: ranks[source],
+      }));
+      held = { version, names: openPlaceNames(places) };
+    }
     return held.names;
   }
 

@@ -1,5 +1,7 @@
+import escapeHtml from 'escape-html';
 import type { Pixel } from '@shared/map/projection';
 import { tenths } from '@shared/map/tile-svg';
+import { RADIANS } from '@shared/rules/geo';
 
 export interface Label {
   text: string;
@@ -50,14 +52,13 @@ export function createLabelRoom(already: readonly Label[] = []): (label: Label) 
 }
 
 /** XML cannot hold control marks, lone surrogates or non-characters, even escaped. */
-const escaped = (text: string): string =>
-  text.replace(/[\p{Cc}\p{Cs}\ufffe\uffff]/gu, '').replace(/[<>&]/g, (sign) => `&#${sign.charCodeAt(0)};`);
+const escaped = (text: string): string => escapeHtml(text.replace(/[\p{Cc}\p{Cs}\ufffe\uffff]/gu, ''));
 
 /** The halo is a stroked copy beneath, since Android's decoder has no `paint-order`. */
 export function drawLabels(labels: readonly Label[], ink: string, halo: string): string {
   const texts = labels
     .map(({ text, at, angle, fontPx, bold }) => {
-      const place = `translate(${tenths(at.x)} ${tenths(at.y)}) rotate(${tenths((angle * 180) / Math.PI)})`;
+      const place = `translate(${tenths(at.x)} ${tenths(at.y)}) rotate(${tenths(angle / RADIANS)})`;
       const font = `font-size="${fontPx}"${bold ? ' font-weight="bold"' : ''}`;
       return `<text transform="${place}" y="${tenths(fontPx * 0.35)}" ${font}>${escaped(text)}</text>`;
     })

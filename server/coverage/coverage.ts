@@ -4,7 +4,7 @@ import { SECOND_MS } from '@shared/rules/india-time';
 import { busTopic, eventsMissed } from '../core/bus';
 import type { Core } from '../core/core';
 import { audiences, type Hub } from '../realtime/hub';
-import { Gazetteer, ranks } from './gazetteer';
+import { Gazetteer } from './gazetteer';
 import { regionLoader, type LoadedRegion } from './load-regions';
 import { RegionIndex } from './region-index';
 import { seedRegions } from './seed';
@@ -25,11 +25,6 @@ export interface Coverage {
   /** The active region that holds a point; the smallest, if several do. */
   regionAt: (point: Point) => { id: string; name: string } | undefined;
   atlas: () => Atlas;
-  version: () => string;
-  /** Towns first (rank 0), then well-known localities, then wards. */
-  localitiesIn: (
-    box: [west: number, south: number, east: number, north: number],
-  ) => (Point & { name: string; rank: number })[];
   /** Call after a committed change. Resolves once this instance has it; the others follow within moments. */
   changed: () => Promise<void>;
 }
@@ -74,12 +69,6 @@ export async function openCoverage(needs: Core & { hub: Hub }): Promise<Coverage
   return {
     regionAt: (point) => atlas.active.at(point),
     atlas: () => atlas,
-    version: () => atlas.version,
-    localitiesIn: (box) =>
-      atlas.gazetteer
-        .within(box)
-        .map(({ name, lat, lng, source }) => ({ name, lat, lng, rank: ranks[source] }))
-        .sort((a, b) => a.rank - b.rank),
     changed() {
       bus.publish(regionsChanged, null);
       return latest;

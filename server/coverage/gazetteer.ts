@@ -64,7 +64,7 @@ export const ranks = { town: 0, known: 1, ward: 2 };
 
 /** Every named place that is not a street. */
 export class Gazetteer {
-  private readonly localities: readonly Locality[];
+  readonly localities: readonly Locality[];
   private readonly entries: readonly Entry[];
   private readonly tree: KDBush;
 
@@ -74,10 +74,6 @@ export class Gazetteer {
     this.tree = new KDBush(this.localities.length);
     for (const { lng, lat } of this.localities) this.tree.add(lng, lat);
     this.tree.finish();
-  }
-
-  within(box: [west: number, south: number, east: number, north: number]): Locality[] {
-    return this.tree.range(...box).flatMap((id) => this.localities[id] ?? []);
   }
 
   nearest(point: Point, withinM: number, sources: readonly Locality['source'][]): Locality | undefined {

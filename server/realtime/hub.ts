@@ -13,9 +13,6 @@ export interface Peer {
 type PeerEvent = Extract<AppMessage, { type: 'ack' | 'position' }> | { type: 'ready' };
 type Listener<Event> = (peer: Peer, event: Event) => Promise<unknown> | void;
 
-const OPERATORS = 'operators';
-const EVERYONE = 'everyone';
-
 /** A profile's id, `operators` or `everyone`. */
 export type Audience = string;
 
@@ -33,7 +30,7 @@ export interface Hub {
   join: (peer: Peer) => () => void;
 }
 
-export const audiences = { operators: OPERATORS, everyone: EVERYONE } as const;
+export const audiences = { operators: 'operators', everyone: 'everyone' } as const;
 
 const told = busTopic<[Audience, ServerMessage]>('told');
 const NOBODY: ReadonlySet<Peer> = new Set();
@@ -57,7 +54,7 @@ export function createHub({ bus, chores }: Core): Hub {
     },
     join(peer) {
       const { id, role } = peer.profile;
-      const joined = role === 'operator' ? [id, EVERYONE, OPERATORS] : [id, EVERYONE];
+      const joined = [id, audiences.everyone, ...(role === 'operator' ? [audiences.operators] : [])];
       for (const audience of joined) peers.set(audience, (peers.get(audience) ?? new Set<Peer>()).add(peer));
       return () => {
         for (const audience of joined)

@@ -5,7 +5,7 @@ import type { Access, RouteSpec } from '@shared/api/route';
 import { languageOf, phrases } from '@shared/phrase';
 import type { Core } from '../core';
 import { forbidden, found, invalid, Refusal, unauthorised } from '../errors';
-import type { Download, Identity } from './handlers';
+import type { Call, Download, Identity } from './handlers';
 import { parseInput } from './parse-input';
 import { jsonReader, uploadReader } from './read-body';
 import { jsonAnswer, refusalAnswer, send, type Answer } from './replies';
@@ -53,12 +53,12 @@ export function routeHandler(
     request: Request,
     response: Response,
     identity: Identity | undefined,
-  ): Promise<{ body: unknown }> {
+  ): Promise<Record<keyof Call<string, RouteSpec>, unknown>> {
     const caller = spec.access === 'public' ? undefined : admit(spec.access, identity);
     const { params, headers } = request;
     if (params.id !== undefined) params.id = found(id.safeParse(params.id).data);
     if (readJson) await readJson(request, response);
-    const call = {
+    return {
       caller,
       params,
       query: spec.query && parseInput(spec.query, request.query),
@@ -69,7 +69,6 @@ export function routeHandler(
       headers,
       address: () => request.ip ?? '',
     };
-    return call;
   }
 
   return async (request, response) => {
