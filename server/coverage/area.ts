@@ -1,5 +1,5 @@
 import type { Box } from '@shared/rules/box';
-import { distanceM, type Point } from '@shared/rules/geo';
+import { distanceM, RADIANS, type Point } from '@shared/rules/geo';
 import type { Polygons } from '@shared/rules/region';
 import Flatbush from 'flatbush';
 
@@ -10,7 +10,7 @@ const NEAREST_RUNS = 8;
 type Edge = [fromLng: number, fromLat: number, toLng: number, toLat: number];
 
 function nearestOn([fromLng, fromLat, toLng, toLat]: Edge, { lat, lng }: Point): Point {
-  const squeeze = Math.cos((fromLat * Math.PI) / 180) ** 2;
+  const squeeze = Math.cos(fromLat * RADIANS) ** 2;
   const east = toLng - fromLng;
   const north = toLat - fromLat;
   const along =

@@ -1,9 +1,9 @@
-import type { EtaSource, Point } from '@shared/rules/geo';
-import { fallbackEtaMin } from '@shared/rules/geo';
+import { fallbackSeconds, METRES_PER_DEGREE, RADIANS, type EtaSource, type Point } from '@shared/rules/geo';
 import { MINUTE_MS } from '@shared/rules/india-time';
 import type { Status } from '@shared/rules/status';
 import type { VehicleType } from '@shared/rules/vehicle';
-import type { Estimate, Travel } from '../routing/travel';
+import { byStraightLine, straightLineMatrix, type Estimate } from '../routing/estimate';
+import type { Travel } from '../routing/travel';
 
 /** Assumed, not learnt: the time on site for one job, and the least that is left of one that overruns. */
 export const WORK_MIN = 20;
@@ -38,7 +38,7 @@ export interface Arrival {
   busyMin: number;
   etaMin: number | null;
   etaSource: EtaSource | null;
-  /** `etaMin`, or a pessimistic guess where there is none. */
+  /** `etaMin` before rounding, or a pessimistic guess where there is none. */
   cost: number;
 }
 
@@ -53,20 +53,17 @@ export const routerIn = (travel: Travel, regionId: string): Router => ({
   matrix: (origins, destinations) => travel.matrix(origins, destinations, regionId),
 });
 
-const straightLeg = (from: Point, to: Point): Estimate => ({
-  etaMin: fallbackEtaMin(from, to),
-  source: 'fallback',
-});
-
 /** Cheap enough to ask about everyone, so that the roads are asked only about the likely few. */
 export const straightLines: Router = {
-  leg: async (from, to) => straightLeg(from, to),
-  matrix: async (origins, destinations) =>
-    origins.map((from) => destinations.map((to) => straightLeg(from, to))),
+  leg: async (from, to) => byStraightLine(from, to),
+  matrix: async (origins, destinations) => straightLineMatrix(origins, destinations),
 };
 
+/** Points of one shape are read several times faster than a mix of fixes, jobs and requests. */
+const pointOf = ({ lat, lng }: Point): Point => ({ lat, lng });
+
 export async function outlookOf({ at, jobs }: Worker, now: number, router: Router): Promise<Outlook> {
-  const outlook: Outlook = { from: at, busyMin: 0, guessed: false };
+  const outlook: Outlook = { from: at && pointOf(at), busyMin: 0, guessed: false };
   for (const job of jobs) {
     if (job.arrivedAt !== null) {
       const spentMin = Math.floor(Math.max(0, now - job.arrivedAt) / MINUTE_MS);
@@ -76,14 +73,21 @@ export async function outlookOf({ at, jobs }: Worker, now: number, router: Route
       outlook.busyMin +=
         WORK_MIN + (outlook.from ? (await router.leg(outlook.from, job)).etaMin : UNKNOWN_TRIP_MIN);
     }
-    outlook.from = job;
+    outlook.from = pointOf(job);
   }
   return outlook;
 }
 
-/** The `cost` of an arrival by straight line, for comparing thousands without building a matrix. */
-export const roughCost = ({ from, busyMin }: Outlook, place: Point): number =>
-  busyMin + (from ? fallbackEtaMin(from, place) : UNKNOWN_TRIP_MIN);
+/** The `cost` of arriving at a place by straight line, with the city taken as flat, for comparing thousands. */
+export function roughCostAt({ lat, lng }: Point): (outlook: Outlook) => number {
+  const squeeze = Math.cos(lat * RADIANS);
+  const minutesPerDegree = fallbackSeconds(METRES_PER_DEGREE) / 60;
+  return ({ from, busyMin }) =>
+    busyMin +
+    (from
+      ? minutesPerDegree * Math.sqrt((from.lat - lat) ** 2 + ((from.lng - lng) * squeeze) ** 2)
+      : UNKNOWN_TRIP_MIN);
+}
 
 /** When each mechanic could be at each place, as `[mechanic][place]`. */
 export async function arrivalsAt(
@@ -91,16 +95,16 @@ export async function arrivalsAt(
   places: readonly Point[],
   router: Router,
 ): Promise<Arrival[][]> {
-  const origins = outlooks.flatMap(({ from }) => (from ? [{ lat: from.lat, lng: from.lng }] : []));
+  const origins = outlooks.flatMap(({ from }) => from ?? []);
   const rows = await router.matrix(origins, places);
   let next = 0;
   return outlooks.map(({ from, busyMin, guessed }) => {
     const row = from ? rows[next++] : undefined;
     return places.map((_, place) => {
       const trip = row?.[place];
-      const cost = busyMin + (trip?.etaMin ?? UNKNOWN_TRIP_MIN);
+      const cost = busyMin + (trip ? trip.seconds / 60 : UNKNOWN_TRIP_MIN);
       return trip && !guessed
-        ? { busyMin, cost, etaMin: cost, etaSource: trip.source }
+        ? { busyMin, cost, etaMin: busyMin + trip.etaMin, etaSource: trip.source }
         : { busyMin, cost, etaMin: null, etaSource: null };
     });
   });

@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { BoardRequest, BoardSummary, LiveMap } from '@shared/api/dispatch';
+import type { BoardRequest, BoardSummary } from '@shared/api/dispatch';
 import type { Page, PageQuery } from '@shared/api/fields';
 import { iso, startOfDay } from '@shared/rules/india-time';
 import type { Core } from '../core/core';
@@ -8,12 +8,9 @@ import { rowsOf } from '../core/database/statement';
 import { found } from '../core/errors';
 import { inRegion } from '../coverage/tables';
 import { isOnDutySql } from '../mechanics/duty';
-import { positionOf, type Sightings } from '../mechanics/sightings';
 import { queueOrder, requestJson } from '../requests/projection';
 import { isOpenSql } from '../requests/tables';
 import { alertsSql } from './alerts';
-
-const MOST_ON_MAP = 5000;
 
 export const madeToday = (now: number): SQL => sql`r.created_at >= ${iso(startOfDay(now))}`;
 
@@ -80,27 +77,4 @@ export async function summarise(
            ) counts on region_id = id where active or region_id is not null) as regions`,
   );
   return found(summary);
-}
-
-export async function liveMap(
-  { driver, clock, sightings }: Core & { sightings: Sightings },
-  regionId: string | undefined,
-): Promise<LiveMap> {
-  const requests = await rowsOf<LiveMap['requests'][number]>(
-    driver,
-    sql`select id, ref, status, category, lat, lng from service_requests r
-        where ${isOpenSql} and ${inRegion(regionId)} order by ${queueOrder} limit ${MOST_ON_MAP}`,
-  );
-  const visible = await rowsOf<{ mechanicId: string; name: string }>(
-    driver,
-    sql`select id as "mechanicId", name from mechanics join profiles on id = profile_id
-        where ${inRegion(regionId)} and (${isOnDutySql(clock.now())}
-          or profile_id in (select mechanic_id from service_requests where status = 'en_route'))
-        limit ${MOST_ON_MAP}`,
-  );
-  const mechanics = visible.flatMap((mechanic) => {
-    const seen = sightings.latest(mechanic.mechanicId);
-    return seen ? [{ ...mechanic, ...positionOf(seen) }] : [];
-  });
-  return { requests, mechanics };
 }

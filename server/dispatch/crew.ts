@@ -1,14 +1,14 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Candidate, Excluded } from '@shared/api/dispatch';
-import type { Position } from '@shared/api/requests';
+import type { ServiceRequest } from '@shared/api/requests';
 import type { Core } from '../core/core';
-import { rowsOf } from '../core/database/statement';
+import { manyRowsOf, rowsOf } from '../core/database/statement';
 import { isOnDutySql } from '../mechanics/duty';
-import { positionOf, type Sightings } from '../mechanics/sightings';
-import { isEligible } from '../requests/commit';
+import { positionOf, type Sighting, type Sightings } from '../mechanics/sightings';
+import { canServe, isEligible } from '../requests/eligibility';
 import { queueOrder } from '../requests/projection';
 import { isOpenSql, isUnderWaySql } from '../requests/tables';
-import type { Worker } from './arrival';
+import type { HeldJob, Worker } from './arrival';
 import type { Ranked } from './rank';
 
 const MOST_EXCLUDED = 20;
@@ -16,40 +16,46 @@ const MOST_EXCLUDED = 20;
 export interface Member extends Worker {
   name: string;
   regionId: string;
-  /** What an operator may see. */
-  position: Position | null;
+  seen: Sighting | undefined;
 }
 
-export const eligibleFor = (requestId: string): SQL =>
-  sql`mechanics.region_id = (select region_id from service_requests where id = ${requestId})
-      and exists (select from service_requests r where r.id = ${requestId} and ${isEligible})`;
+export const eligibleFor = ({ regionId, vehicle }: ServiceRequest): SQL =>
+  canServe(sql`${regionId}`, sql`${vehicle.type}`);
 
 /** The verified mechanics who match `condition`, with their work in hand and where they are. */
 export async function loadCrew(
   { driver, clock, sightings }: Core & { sightings: Sightings },
   condition: SQL,
 ): Promise<Member[]> {
-  const rows = await rowsOf<Omit<Member, 'at' | 'position'>>(
-    driver,
-    sql`select profile_id as id, name, region_id as "regionId", vehicle_types as "vehicleTypes",
-          ${isOnDutySql(clock.now())} as "onDuty", (
-            select coalesce(json_agg(json_build_object('status', status, 'lat', lat, 'lng', lng, 'arrivedAt',
-              case when status in ('arrived', 'in_progress') then (
-                select extract(epoch from max(at)) * 1000 from status_events e where request_id = r.id and e.status = 'arrived'
-              ) end) order by ${isUnderWaySql} desc, ${queueOrder}), '[]')
-            from service_requests r where mechanic_id = profile_id and ${isOpenSql}
-          ) as jobs
-        from mechanics join profiles on id = profile_id where verified and ${condition}`,
-  );
-  return rows.map((row) => {
-    const latest = sightings.latest(row.id);
-    const isVisible = row.onDuty || row.jobs[0]?.status === 'en_route';
-    return {
-      ...row,
-      at: sightings.recent(row.id),
-      position: latest && isVisible ? positionOf(latest) : null,
-    };
-  });
+  const where = sql`verified and ${condition}`;
+  const [rows, jobs] = await Promise.all([
+    manyRowsOf<Omit<Member, 'at' | 'seen' | 'jobs'>>(
+      driver,
+      sql`select profile_id as id, name, region_id as "regionId", vehicle_types as "vehicleTypes",
+            ${isOnDutySql(clock.now())} as "onDuty"
+          from mechanics join profiles on id = profile_id where ${where}`,
+    ),
+    manyRowsOf<{ mechanicId: string; jobs: HeldJob[] }>(
+      driver,
+      sql`select mechanic_id as "mechanicId", json_agg(json_build_object('status', status, 'lat', lat, 'lng', lng,
+            'arrivedAt', case when status in ('arrived', 'in_progress') then (
+              select extract(epoch from max(at)) * 1000 from status_events e where request_id = r.id and e.status = 'arrived'
+            ) end) order by ${isUnderWaySql} desc, ${queueOrder}) as jobs
+          from service_requests r
+          where ${isOpenSql} and mechanic_id in (select profile_id from mechanics where ${where}) group by mechanic_id`,
+    ),
+  ]);
+  const held = new Map(jobs.map((row) => [row.mechanicId, row.jobs]));
+  return rows.map(({ id, name, regionId, vehicleTypes, onDuty }) => ({
+    id,
+    name,
+    regionId,
+    vehicleTypes,
+    onDuty,
+    jobs: held.get(id) ?? [],
+    at: sightings.recent(id),
+    seen: sightings.latest(id),
+  }));
 }
 
 export function describeRanked({
@@ -58,7 +64,9 @@ export function describeRanked({
   etaSource,
   busyMin,
 }: Ranked<Member>): Omit<Candidate, 'suggested'> {
-  const { id: mechanicId, name, jobs, onDuty, position } = worker;
+  const { id: mechanicId, name, jobs, onDuty, seen } = worker;
+  const isVisible = onDuty || jobs[0]?.status === 'en_route';
+  const position = seen && isVisible ? positionOf(seen) : null;
   return { mechanicId, name, etaMin, etaSource, busyMin, jobs: jobs.length, onDuty, position };
 }
 

@@ -1,13 +1,14 @@
-import type { dispatchRoutes, PlanResult } from '@shared/api/dispatch';
+import type { dispatchRoutes } from '@shared/api/dispatch';
 import { offsetOf, pageByOffset } from '../core/database/paging';
-import { Refusal } from '../core/errors';
 import type { Handlers } from '../core/http/handlers';
 import type { Hub } from '../realtime/hub';
-import { listRequests, liveMap, summarise } from './board';
+import { listRequests, summarise } from './board';
 import { findCaller, findCustomer, saveCallerVehicle } from './callers';
 import { excludedFrom } from './crew';
 import { createDispatcher, type DispatchNeeds } from './dispatcher';
 import { todaysFigures } from './figures';
+import { liveMap } from './live-map';
+import { confirmPlan, proposePlan } from './queue-plans';
 
 export function dispatchFeature(needs: DispatchNeeds & { hub: Hub }): Handlers<typeof dispatchRoutes> {
   const { db, clock, hub, lifecycle } = needs;
@@ -23,27 +24,22 @@ export function dispatchFeature(needs: DispatchNeeds & { hub: Hub }): Handlers<t
     'GET /operator/figures': ({ query }) => todaysFigures(needs, query.regionId),
 
     async 'GET /operator/requests/:id/candidates'({ params: { id }, query }) {
-      const ranked = await dispatcher.candidates(id);
-      return {
-        ...pageByOffset(ranked.slice(offsetOf(query)), query),
-        excluded: await excludedFrom(needs, id),
-      };
+      const [ranked, excluded] = await Promise.all([
+        dispatcher.candidates(id, offsetOf(query) + query.limit + 1),
+        excludedFrom(needs, id),
+      ]);
+      return { ...pageByOffset(ranked.slice(offsetOf(query)), query), excluded };
     },
-
     'POST /operator/requests/:id/assign': ({ caller, params, body }) =>
       dispatcher.assign(params.id, caller, body),
     'POST /operator/requests/:id/assign-best': ({ caller, params }) =>
       dispatcher.assignBest(params.id, caller),
-    'GET /operator/queue/plan': ({ query }) => dispatcher.plan(query.regionId),
+    'GET /operator/queue/plan': ({ query }) => proposePlan(needs, query.regionId),
 
     async 'POST /operator/queue/plan'({ caller, body: { assignments }, language }) {
-      const refused: PlanResult['refused'] = [];
-      for (const { requestId, mechanicId } of assignments) {
-        await dispatcher.assign(requestId, caller, { mechanicId }).catch((error: unknown) => {
-          if (!(error instanceof Refusal)) throw error;
-          refused.push({ requestId, code: error.code, message: error.phrase[language] });
-        });
-      }
+      const refused = (await confirmPlan(needs, dispatcher, assignments, caller)).map(
+        ({ requestId, refusal: { code, phrase } }) => ({ requestId, code, message: phrase[language] }),
+      );
       return { assigned: assignments.length - refused.length, refused };
     },
 

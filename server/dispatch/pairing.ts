@@ -12,13 +12,11 @@ export function firstServable<Need, Helper>(
   const taken = new Map<Helper, Need>();
 
   function seat(need: Need, asked: Set<Helper>): boolean {
-    const suitable = helpers.filter((helper) => suits(helper, need));
     const helper =
-      suitable.find((free) => !taken.has(free)) ??
-      suitable.find((busy) => {
-        const sitter = taken.get(busy);
-        return sitter !== undefined && !asked.has(busy) && seat(sitter, asked.add(busy));
-      });
+      helpers.find((free) => !taken.has(free) && suits(free, need)) ??
+      [...taken].find(
+        ([busy, sitter]) => suits(busy, need) && !asked.has(busy) && seat(sitter, asked.add(busy)),
+      )?.[0];
     if (helper !== undefined) taken.set(helper, need);
     return helper !== undefined;
   }
@@ -27,5 +25,5 @@ export function firstServable<Need, Helper>(
 }
 
 /** The `[row, column]` pairs of least total cost. An infinite cost forbids a pair. */
-export const cheapestPairs = (costs: readonly (readonly number[])[]): [number, number][] =>
+export const cheapestPairs = (costs: readonly ArrayLike<number>[]): [number, number][] =>
   munkres(costs).filter(([row, column]) => Number.isFinite(costs[row]?.[column]));

@@ -4,7 +4,7 @@ import type { VehicleType } from '@shared/rules/vehicle';
 import {
   arrivalsAt,
   outlookOf,
-  roughCost,
+  roughCostAt,
   straightLines,
   WORK_MIN,
   type Arrival,
@@ -43,7 +43,7 @@ const costsOf = (
   );
 
 /** The columns of the `count` least costs, least first. */
-function leastOf(costs: readonly number[], count: number): number[] {
+function leastOf(costs: Float64Array, count: number): number[] {
   const least: { cost: number; column: number }[] = [];
   costs.forEach((cost, column) => {
     if (cost >= (least[count - 1]?.cost ?? Infinity)) return;
@@ -54,9 +54,12 @@ function leastOf(costs: readonly number[], count: number): number[] {
 }
 
 function shortlist<W extends Worker>(requests: readonly Waiting[], hands: Hand<W>[]): Hand<W>[] {
-  const costs = requests.map((request) =>
-    hands.map((hand) => (suits(hand, request) ? roughCost(hand, request) : Infinity)),
-  );
+  const costs = requests.map((request) => {
+    const costOf = roughCostAt(request);
+    const row = new Float64Array(hands.length);
+    hands.forEach((hand, column) => (row[column] = suits(hand, request) ? costOf(hand) : Infinity));
+    return row;
+  });
   const paired = cheapestPairs(costs).map(([, column]) => column);
   const chosen = new Set([...costs.flatMap((row) => leastOf(row, NEAREST)), ...paired]);
   return hands.filter((_, column) => chosen.has(column));
@@ -86,7 +89,7 @@ export async function planQueue<R extends Waiting, W extends Worker>(
     );
     if (able.length === 0) return plan;
 
-    const soonestMin = Math.min(...able.map(({ busyMin }) => busyMin));
+    const soonestMin = able.reduce((least, { busyMin }) => Math.min(least, busyMin), Infinity);
     const soonFree = able.filter(({ busyMin }) => busyMin < soonestMin + WORK_MIN);
     const served = firstServable(waiting, soonFree, suits);
     const hands = shortlist(served, able);
@@ -99,7 +102,7 @@ export async function planQueue<R extends Waiting, W extends Worker>(
       if (!request || !hand || !arrival) continue;
       plan.set(request, { ...arrival, worker: hand.worker });
       hand.from = request;
-      hand.busyMin = arrival.cost + WORK_MIN;
+      hand.busyMin = Math.ceil(arrival.cost) + WORK_MIN;
       hand.guessed = arrival.etaMin === null;
       hand.jobs += 1;
     }

@@ -1,5 +1,13 @@
 import type { Point } from '@shared/rules/geo';
-import { arrivalsAt, outlookOf, straightLines, type Arrival, type Router, type Worker } from './arrival';
+import {
+  arrivalsAt,
+  outlookOf,
+  roughCostAt,
+  straightLines,
+  type Arrival,
+  type Router,
+  type Worker,
+} from './arrival';
 
 export interface Ranked<W extends Worker> extends Arrival {
   worker: W;
@@ -8,11 +16,13 @@ export interface Ranked<W extends Worker> extends Arrival {
 /** How many of the likeliest are timed by road. */
 const SHORTLIST = 20;
 
-const bestFirst = (a: Ranked<Worker>, b: Ranked<Worker>): number =>
+type Costed = Pick<Ranked<Worker>, 'worker' | 'cost'>;
+
+const bestFirst = (a: Costed, b: Costed): number =>
   Number(b.worker.onDuty) - Number(a.worker.onDuty) ||
   a.cost - b.cost ||
   a.worker.jobs.length - b.worker.jobs.length ||
-  a.worker.id.localeCompare(b.worker.id);
+  (a.worker.id < b.worker.id ? -1 : 1);
 
 async function rankBy<W extends Worker>(
   workers: readonly W[],
@@ -29,14 +39,21 @@ async function rankBy<W extends Worker>(
     .sort(bestFirst);
 }
 
-/** Those on duty first, each by when they could really be there: after the work in hand, and by road. */
+/** The best `count`: those on duty first, each by when they could really be there, after the work in hand. */
 export async function rankMechanics<W extends Worker>(
   workers: readonly W[],
   place: Point,
   now: number,
   router: Router,
+  count = 1,
 ): Promise<Ranked<W>[]> {
-  const rough = await rankBy(workers, place, now, straightLines);
-  const likely = rough.slice(0, SHORTLIST).map(({ worker }) => worker);
-  return [...(await rankBy(likely, place, now, router)), ...rough.slice(SHORTLIST)];
+  const costOf = roughCostAt(place);
+  const rough = [];
+  for (const worker of workers)
+    rough.push({ worker, cost: costOf(await outlookOf(worker, now, straightLines)) });
+  const likeliestFirst = rough.sort(bestFirst).map(({ worker }) => worker);
+  return [
+    ...(await rankBy(likeliestFirst.slice(0, SHORTLIST), place, now, router)),
+    ...(await rankBy(likeliestFirst.slice(SHORTLIST, count), place, now, straightLines)),
+  ].slice(0, count);
 }

@@ -2,45 +2,75 @@ import type { Profile } from '@shared/api/profiles';
 import type { Core } from '../core/core';
 import { found, notFound, Refusal } from '../core/errors';
 import type { Notifier } from '../notifications/notifier';
-import { committer, type Commit } from './commit';
+import { committer } from './commit';
+import type { Edit } from './edits';
 import { isPartyTo, type RequestReader, type StoredRequest } from './reader';
 
-type Decision = Parameters<Commit>[1] | undefined;
-
 /** Throws a refusal, or gives the edit to make, if any. It may be asked more than once. */
-export type Decide = (request: StoredRequest, now: number) => Decision | Promise<Decision>;
+export type Decide = (request: StoredRequest, now: number) => Edit | undefined | Promise<Edit | undefined>;
 
-export type Change = (id: string, actor: Profile | null, decide: Decide) => Promise<StoredRequest>;
+/** Reads, decides, and writes on condition of the version. */
+export interface Changer {
+  /** When another change got in between, decides again. */
+  change: (id: string, actor: Profile | null, decide: Decide) => Promise<StoredRequest>;
+  /** Writes many in one statement. Gives those that it changed, by id, leaving out any refused or contested. */
+  changeTogether: (
+    requests: readonly StoredRequest[],
+    actor: Profile | null,
+    decide: Decide,
+  ) => Promise<Map<string, StoredRequest>>;
+}
 
-/** Reads, decides, and writes on condition of the version; when another change got in between, decides again. */
-export function changer(needs: Core & { notifier: Notifier; reader: RequestReader }): Change {
+function unlessRefused(error: unknown): undefined {
+  if (!(error instanceof Refusal)) throw error;
+}
+
+export function createChanger(needs: Core & { notifier: Notifier; reader: RequestReader }): Changer {
   const { clock, reader } = needs;
   const commit = committer(needs);
 
-  async function attempt(
+  async function editOf(
     request: StoredRequest,
     actor: Profile | null,
     decide: Decide,
-  ): Promise<StoredRequest | undefined> {
+  ): Promise<Edit | undefined> {
     if (actor && !isPartyTo(request, actor)) throw notFound();
-    const edit = await decide(request, clock.now());
-    const changed = edit ? await commit(request, edit, actor) : request;
-    if (edit && changed) reader.remember(changed);
+    return decide(request, clock.now());
+  }
+
+  async function attempt(
+    before: StoredRequest,
+    actor: Profile | null,
+    decide: Decide,
+  ): Promise<StoredRequest | undefined> {
+    const edit = await editOf(before, actor, decide);
+    if (!edit) return before;
+    const [changed] = await commit([{ before, edit }], actor);
+    if (changed) reader.remember(changed);
     return changed;
   }
 
-  return async (id, actor, decide) => {
-    // The copy last seen usually spares the read. Only a write proves it current, so any other answer is asked again.
-    const lastSeen = reader.lastSeen(id);
-    const guessed =
-      lastSeen &&
-      (await attempt(lastSeen, actor, decide).catch((error: unknown) => {
-        if (!(error instanceof Refusal)) throw error;
-      }));
-    if (guessed && guessed !== lastSeen) return guessed;
-    for (;;) {
-      const changed = await attempt(found(await reader.load(id)), actor, decide);
-      if (changed) return changed;
-    }
+  return {
+    async change(id, actor, decide) {
+      // The copy last seen usually spares the read. Only a write proves it current, so any other answer is asked again.
+      const lastSeen = reader.lastSeen(id);
+      const guessed = lastSeen && (await attempt(lastSeen, actor, decide).catch(unlessRefused));
+      if (guessed && guessed !== lastSeen) return guessed;
+      for (;;) {
+        const changed = await attempt(found(await reader.load(id)), actor, decide);
+        if (changed) return changed;
+      }
+    },
+
+    async changeTogether(requests, actor, decide) {
+      const amendments = [];
+      for (const before of requests) {
+        const edit = await editOf(before, actor, decide).catch(unlessRefused);
+        if (edit) amendments.push({ before, edit });
+      }
+      const changed = await commit(amendments, actor);
+      changed.forEach(reader.remember);
+      return new Map(changed.map((request) => [request.id, request]));
+    },
   };
 }

@@ -1,115 +1,83 @@
-import { sql } from 'drizzle-orm';
 import type { Profile } from '@shared/api/profiles';
 import { iso } from '@shared/rules/india-time';
 import type { Core } from '../core/core';
 import { prepare } from '../core/database/statement';
 import { refusing } from '../core/database/violations';
-import { insertDrafts, type Notifier } from '../notifications/notifier';
+import type { Notifier } from '../notifications/notifier';
 import { changeOf, requestChanged } from './changes';
 import type { Edit } from './edits';
 import { noticesOf } from './notices';
 import type { StoredRequest } from './reader';
 import { mechanicBusy } from './refusals';
+import { writeMany, writeOne, writtenFields, type Written } from './write-edits';
 
-/** Gives the changed request, or undefined when someone else got there first. */
-export type Commit = (
-  before: StoredRequest,
-  edit: Edit & { mechanic?: StoredRequest['mechanic'] },
-  actor: Profile | null,
-) => Promise<StoredRequest | undefined>;
+export interface Amendment {
+  before: StoredRequest;
+  edit: Edit;
+}
 
-/** The rule for a `mechanics` row and the request `r`. */
-export const isEligible = sql`(verified and mechanics.region_id = r.region_id and r.vehicle ->> 'type' = any(vehicle_types))`;
-
-const value = sql.placeholder;
-
-// One statement, so the row, its event and its notifications commit together in one round trip. The share
-// lock makes a withdrawal of verification wait for an assignment, and so find the job to hand back.
-const updateRequest = sql`
-  with changed as (
-    update service_requests r
-    set (version, status, mechanic_id, eta_min, outcome, rating, lat, lng, address, landmark,
-         updated_at, expires_at, assigned_at, acknowledged_at) = (
-      select r.version + 1, * from json_to_record(${value('row')}::text::json) as edited (
-        status text, "mechanicId" uuid, "etaMin" int, outcome text, rating int, lat float8, lng float8, address text,
-        landmark text, "updatedAt" timestamptz, "expiresAt" timestamptz, "assignedAt" timestamptz, "acknowledgedAt" timestamptz
-      ))
-    where id = ${value('id')} and version = ${value('version')} and (
-      ${value('newMechanicId')}::uuid is null
-      or exists (select from mechanics where profile_id = ${value('newMechanicId')} and ${isEligible} for share))
-    returning id, version, status, eta_min, mechanic_id, rating
-  ), event as (
-    insert into status_events (request_id, version, status, eta_min, actor_id, released_mechanic_id, reason, at)
-    select id, version, status, eta_min, ${value('actorId')}, ${value('releasedId')}, ${value('reason')}, step.at
-    from changed, (select ${value('stepAt')}::timestamptz as at) step where step.at is not null
-  ), rated as (
-    update mechanics set rating_sum = rating_sum + rating, rating_count = rating_count + 1
-    from changed where ${value('isRating')} and profile_id = mechanic_id
-  ), notified as (${insertDrafts(value('drafts'), sql`exists (select from changed)`)})
-  select version from changed`;
-
-/** The fields that the statement reads from `row`. */
-const writtenFields: (keyof StoredRequest)[] = [
-  'status',
-  'mechanicId',
-  'etaMin',
-  'outcome',
-  'rating',
-  'lat',
-  'lng',
-  'address',
-  'landmark',
-  'updatedAt',
-  'expiresAt',
-  'assignedAt',
-  'acknowledgedAt',
-];
+/** Gives the changed requests, without those where someone else got there first. At most one edit a request. */
+export type Commit = (amendments: readonly Amendment[], actor: Profile | null) => Promise<StoredRequest[]>;
 
 const refuse = refusing({ one_job_under_way: mechanicBusy });
 
+function applied({ before, edit }: Amendment, actor: Profile | null, now: number): StoredRequest {
+  const { fields, step } = edit;
+  const after: StoredRequest = { ...before, ...fields, version: before.version + 1, updatedAt: iso(now) };
+  if (after.mechanicId !== before.mechanicId) after.mechanic = edit.mechanic ?? null;
+  if (step) {
+    // A timeline never runs backwards, whatever a phone's or another instance's clock says.
+    const at = iso(Math.max(step.at, Date.parse(before.events.at(-1)?.at ?? before.createdAt)));
+    after.status = step.status;
+    after.queuePlace = null;
+    after.events = [
+      ...before.events,
+      { status: step.status, at, reason: step.reason, actorName: actor?.name },
+    ];
+  }
+  return after;
+}
+
+function rowOf({ before, edit: { step, fields } }: Amendment, after: StoredRequest): Written {
+  const changesHands = after.mechanicId !== before.mechanicId;
+  return {
+    ...after,
+    newMechanicId: changesHands ? after.mechanicId : null,
+    releasedId: changesHands ? before.mechanicId : null,
+    reason: step?.reason ?? null,
+    stepAt: (step && after.events.at(-1)?.at) ?? null,
+    isRating: fields.rating !== undefined,
+  };
+}
+
 /** The one place where a stored request changes. */
 export function committer({ driver, clock, bus, notifier }: Core & { notifier: Notifier }): Commit {
-  const update = prepare<object, { version: number }>(driver, 'update_request', updateRequest);
+  const one = prepare<object, { id: string }>(driver, 'update_request', writeOne);
+  const many = prepare<object, { id: string }>(driver, 'update_requests', writeMany);
 
-  return async (before, edit, actor) => {
-    const { fields, step } = edit;
-    const after: StoredRequest = {
-      ...before,
-      ...fields,
-      version: before.version + 1,
-      updatedAt: iso(clock.now()),
-    };
-    const changesHands = after.mechanicId !== before.mechanicId;
-    if (changesHands) after.mechanic = edit.mechanic ?? null;
-    // A timeline never runs backwards, whatever a phone's or another instance's clock says.
-    const stepAt = step && iso(Math.max(step.at, Date.parse(before.events.at(-1)?.at ?? before.createdAt)));
-    if (step && stepAt) {
-      after.status = step.status;
-      after.queuePlace = null;
-      after.events = [
-        ...before.events,
-        { status: step.status, at: stepAt, reason: step.reason, actorName: actor?.name },
-      ];
-    }
+  return async (amendments, actor) => {
+    if (amendments.length === 0) return [];
     const actorId = actor?.id ?? null;
-    const releasedId = changesHands ? before.mechanicId : null;
-    const drafts = noticesOf(before, after, edit, actorId).map(notifier.draft);
+    const changes = amendments.map((amendment) => {
+      const after = applied(amendment, actor, clock.now());
+      const drafts = noticesOf(amendment.before, after, amendment.edit, actorId).map(notifier.draft);
+      return { after, row: rowOf(amendment, after), drafts };
+    });
 
-    const [written] = await update({
-      id: before.id,
-      version: before.version,
-      row: JSON.stringify(after, writtenFields),
-      newMechanicId: changesHands ? after.mechanicId : null,
-      releasedId,
+    const rows = changes.map(({ row }) => row);
+    const written = await (rows.length === 1 ? one : many)({
+      edits: JSON.stringify(rows.length === 1 ? rows[0] : rows, writtenFields),
       actorId,
-      reason: step?.reason ?? null,
-      stepAt: stepAt ?? null,
-      isRating: fields.rating !== undefined,
-      drafts: JSON.stringify(drafts),
+      drafts: JSON.stringify(changes.flatMap(({ drafts }) => drafts)),
     }).catch(refuse);
-    if (!written) return undefined;
-    bus.publish(requestChanged, changeOf(after, releasedId));
-    notifier.announce(drafts);
-    return after;
+
+    const ids = new Set(written.map(({ id }) => id));
+    return changes
+      .filter(({ after }) => ids.has(after.id))
+      .map(({ after, row, drafts }) => {
+        bus.publish(requestChanged, changeOf(after, row.releasedId));
+        notifier.announce(drafts);
+        return after;
+      });
   };
 }

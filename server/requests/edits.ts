@@ -13,6 +13,8 @@ type Editable =
 /** What one change does to a request. The rules below give undefined when there is nothing to do. */
 export interface Edit {
   fields: Partial<Pick<ServiceRequest, Editable>>;
+  /** Who the new `mechanicId` is. */
+  mechanic?: ServiceRequest['mechanic'];
   /** A new status, which is written to the timeline. */
   step?: { status: Status; at: number; reason?: string | null };
 }

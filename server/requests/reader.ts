@@ -1,11 +1,11 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Profile } from '@shared/api/profiles';
 import type { RequestDetail, ServiceRequest, StatusEvent } from '@shared/api/requests';
 import { isOpen } from '@shared/rules/status';
 import type { Core } from '../core/core';
 import { isoText } from '../core/database/columns';
-import { prepare } from '../core/database/statement';
+import { prepare, rowsOf } from '../core/database/statement';
 import { notFound } from '../core/errors';
 import { positionOf, type Sighting, type Sightings } from '../mechanics/sightings';
 import { profileChanged } from '../profiles/profiles';
@@ -21,6 +21,8 @@ export interface StoredRequest extends ServiceRequest {
 
 export interface RequestReader {
   load: (id: string) => Promise<StoredRequest | undefined>;
+  /** Those whose id `ids` selects, to change them: their places in the queue are not counted. */
+  loadAll: (ids: SQL) => Promise<StoredRequest[]>;
   /** An open job as this instance last read or wrote it. It may be outdated, so it is never shown. */
   lastSeen: (id: string) => StoredRequest | undefined;
   remember: (request: StoredRequest) => void;
@@ -34,21 +36,24 @@ export interface RequestReader {
 export const isPartyTo = ({ customerId, mechanicId }: ServiceRequest, { id, role }: Profile): boolean =>
   role === 'operator' || id === customerId || (id === mechanicId && role === 'mechanic');
 
+const selectStored = (where: SQL, place: SQL): SQL => sql`
+  select to_json(stored) as request from (
+    select ${requestFields()}, ${place} as "queuePlace", (
+      select json_agg(event) from (
+        select status, ${isoText(sql`at`)} as at, reason,
+          case when reason is not null or status in ('requested', 'assigned', 'cancelled')
+            then (select name from profiles where id = actor_id) end as "actorName"
+        from status_events where request_id = r.id order by version
+      ) event
+    ) as events
+    from service_requests r where ${where}
+  ) stored`;
+
 export function createReader({ driver, bus, sightings }: Core & { sightings: Sightings }): RequestReader {
   const select = prepare<{ id: string }, { request: StoredRequest }>(
     driver,
     'load_request',
-    sql`select to_json(stored) as request from (
-      select ${requestFields()}, ${queuePlace} as "queuePlace", (
-        select json_agg(event) from (
-          select status, ${isoText(sql`at`)} as at, reason,
-            case when reason is not null or status in ('requested', 'assigned', 'cancelled')
-              then (select name from profiles where id = actor_id) end as "actorName"
-          from status_events where request_id = r.id order by version
-        ) event
-      ) as events
-      from service_requests r where r.id = ${sql.placeholder('id')}
-    ) stored`,
+    selectStored(sql`r.id = ${sql.placeholder('id')}`, queuePlace),
   );
   const openJobs = new LRUCache<string, StoredRequest>({ max: REMEMBERED_JOBS });
   // The copies hold people's names, which change without the request's version.
@@ -88,6 +93,13 @@ export function createReader({ driver, bus, sightings }: Core & { sightings: Sig
 
   return {
     load,
+    async loadAll(ids) {
+      const rows = await rowsOf<{ request: StoredRequest }>(
+        driver,
+        selectStored(sql`r.id = any(array(${ids}))`, sql`null`),
+      );
+      return rows.map(({ request }) => request);
+    },
     lastSeen: (id) => openJobs.get(id),
     remember,
     present,

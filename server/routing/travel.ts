@@ -1,20 +1,15 @@
-import { fallbackEtaMin, type EtaSource, type Point } from '@shared/rules/geo';
+import type { Point } from '@shared/rules/geo';
 import { MINUTE_MS, SECOND_MS } from '@shared/rules/india-time';
 import type { Core } from '../core/core';
+import { byRoad, byStraightLine, straightLineMatrix, type Estimate } from './estimate';
 import { createLane } from './lane';
 import type { Pace } from './pace';
 import type { Roads } from './roads';
 import { createTripLog, relearnPace, type TripLog } from './trip-log';
 import { MATRIX_SIDE } from './valhalla-config';
 
-export interface Estimate {
-  etaMin: number;
-  source: EtaSource;
-}
-
 export interface Journey extends Estimate {
-  /** Road time after learning's correction, and before it. Both 0 with the fallback. */
-  seconds: number;
+  /** Road time before learning's correction. 0 with the fallback. */
   uncorrectedSeconds: number;
   /** Empty with the fallback. */
   path: Point[];
@@ -38,12 +33,6 @@ const ROUTE_WAIT_MS = SECOND_MS;
 const MATRIX_WAIT_MS = 4 * SECOND_MS;
 const NEW_ROADS_EVERY_MS = 5 * SECOND_MS;
 const RELEARN_EVERY_MS = 10 * MINUTE_MS;
-
-const fallback = (from: Point, to: Point): Estimate => ({
-  etaMin: fallbackEtaMin(from, to),
-  source: 'fallback',
-});
-const byRoad = (seconds: number): Estimate => ({ etaMin: Math.ceil(seconds / 60), source: 'road' });
 
 export async function openTravel({
   db,
@@ -74,14 +63,17 @@ export async function openTravel({
       const graph = roads.graph();
       const deadline = performance.now() + ROUTE_WAIT_MS;
       const route = graph && (await routeLane(deadline, () => graph.route(from, to)).catch(failed));
-      if (!route) return { ...fallback(from, to), seconds: 0, uncorrectedSeconds: 0, path: [] };
-      const seconds = route.seconds * correction(regionId);
-      return { ...byRoad(seconds), seconds, uncorrectedSeconds: route.seconds, path: route.path };
+      if (!route) return { ...byStraightLine(from, to), uncorrectedSeconds: 0, path: [] };
+      return {
+        ...byRoad(route.seconds * correction(regionId)),
+        uncorrectedSeconds: route.seconds,
+        path: route.path,
+      };
     },
 
     // Asked for in blocks, so that a small matrix takes its turn between those of a large one.
     async matrix(origins, destinations, regionId) {
-      const estimates = origins.map((from) => destinations.map((to) => fallback(from, to)));
+      const estimates = straightLineMatrix(origins, destinations);
       const graph = roads.graph();
       if (!graph) return estimates;
       const deadline = performance.now() + MATRIX_WAIT_MS;

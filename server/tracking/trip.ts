@@ -1,8 +1,9 @@
 import type { Fix } from '@shared/rules/fix';
-import { fallbackEtaMin, type Point } from '@shared/rules/geo';
+import type { Point } from '@shared/rules/geo';
 import { MINUTE_MS, SECOND_MS } from '@shared/rules/india-time';
 import { OFF_PATH_M, progressAlong } from '@shared/rules/path';
 import type { Heading } from '../mechanics/tables';
+import { byRoad, byStraightLine } from '../routing/estimate';
 import type { Journey } from '../routing/travel';
 
 const ROUTE_LIFE_MS = 5 * MINUTE_MS;
@@ -17,10 +18,8 @@ export interface Trip extends Point {
 }
 
 export function headingOf(trip: Trip, fix: Fix, roadSeconds?: number): Heading {
-  const { requestId, customerId } = trip;
-  return roadSeconds === undefined
-    ? { requestId, customerId, etaMin: fallbackEtaMin(fix, trip), etaSource: 'fallback' }
-    : { requestId, customerId, etaMin: Math.ceil(roadSeconds / 60), etaSource: 'road' };
+  const { etaMin, source } = roadSeconds === undefined ? byStraightLine(fix, trip) : byRoad(roadSeconds);
+  return { requestId: trip.requestId, customerId: trip.customerId, etaMin, etaSource: source };
 }
 
 /** The ETA from progress along the stored route, or undefined when the router must be asked again. */

@@ -1,5 +1,5 @@
 import { boxAround } from '../rules/box';
-import { METRES_PER_DEGREE, type Point } from '../rules/geo';
+import { METRES_PER_DEGREE, RADIANS, type Point } from '../rules/geo';
 
 export interface Pixel {
   x: number;
@@ -24,7 +24,6 @@ export const ZOOM_STEP = 0.5;
 const CLOSEST_FIT = 15;
 const FIT_MARGIN: Size = { width: 120, height: 88 };
 const LAST_LATITUDE = 85;
-const RADIANS = Math.PI / 180;
 
 const clamp = (value: number, least: number, most: number): number => Math.min(most, Math.max(least, value));
 

@@ -7,7 +7,7 @@ export const etaSources = ['road', 'fallback'] as const;
 export type EtaSource = (typeof etaSources)[number];
 
 const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
 const FALLBACK_KM_PER_HOUR = 25;
 
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
@@ -25,6 +25,8 @@ export function distanceM(from: Point, to: Point): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
+export const fallbackSeconds = (metres: number): number => (metres / 1000 / FALLBACK_KM_PER_HOUR) * 3600;
+
 /** Straight-line distance at 25 km/h, rounded up to whole minutes. */
 export const fallbackEtaMin = (from: Point, to: Point): number =>
-  Math.ceil((distanceM(from, to) / 1000 / FALLBACK_KM_PER_HOUR) * 60);
+  Math.ceil(fallbackSeconds(distanceM(from, to)) / 60);

@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, type Point } from './geo';
+import { METRES_PER_DEGREE, RADIANS, type Point } from './geo';
 
 /** Further than this from a route, a mechanic is taken to have left it. */
 export const OFF_PATH_M = 120;
@@ -13,7 +13,7 @@ export interface Progress {
 
 /** How far along a path a point is. Flat geometry is exact enough within a city. */
 export function progressAlong(path: readonly Point[], at: Point): Progress {
-  const metresPerLng = METRES_PER_DEGREE * Math.cos((at.lat * Math.PI) / 180);
+  const metresPerLng = METRES_PER_DEGREE * Math.cos(at.lat * RADIANS);
   let nearest = { segment: 0, offPathM: Infinity, travelledM: 0 };
   let totalM = 0;
   let start = path[0];

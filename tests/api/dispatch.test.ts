@@ -135,6 +135,79 @@ test('a plan pairs for the least total, and each confirmed line stands or falls 
   expect(await operator.call('GET /operator/summary')).toMatchObject({ waiting: 0, active: 2, onDuty: 2 });
 });
 
+test('a confirmed plan tells everyone once, and a line that is repeated or not allowed is refused', async () => {
+  const [mechanic, carsOnly] = [await onDutyAt(2), await onDutyAt(1, ['car'])];
+  const [first, second, third] = [await ask(), await ask(), await ask()];
+  const line = ({ id }: Identified, sent: Identified) => ({ requestId: id, mechanicId: sent.id });
+  const assignments = [
+    line(first, mechanic),
+    line(second, mechanic),
+    line(third, carsOnly),
+    line(first, carsOnly),
+  ];
+  expect(await operator.call('POST /operator/queue/plan', { body: { assignments } })).toMatchObject({
+    assigned: 2,
+    refused: [
+      { requestId: third.id, code: 'not_eligible' },
+      { requestId: first.id, code: 'already_assigned' },
+    ],
+  });
+
+  const trip = fallbackEtaMin(north(2), PUNE);
+  expect((await mechanic.call('GET /jobs')).items).toMatchObject([
+    { id: first.id, etaMin: trip, version: 2 },
+    { id: second.id, etaMin: trip + WORK_MIN, version: 2 },
+  ]);
+  const told = 'select kind from notifications where request_id = $1 order by kind';
+  for (const { id } of [first, second])
+    expect(await server.sql(told, id)).toEqual([{ kind: 'assigned' }, { kind: 'job_assigned' }]);
+  expect(await server.sql(told, third.id)).toEqual([]);
+  const { events } = await operator.call('GET /requests/:id', { params: second });
+  expect(events).toMatchObject([
+    { status: 'requested' },
+    { status: 'assigned', actorName: operator.profile.name },
+  ]);
+});
+
+test('two operators who confirm crossing plans at once give each request one mechanic', async () => {
+  const [one, other] = [await onDutyAt(1), await onDutyAt(2)];
+  const queue = await Promise.all(Array.from({ length: 12 }, () => ask()));
+  const confirm = (requests: Identified[], { id: mechanicId }: Identified) =>
+    operator.call('POST /operator/queue/plan', {
+      body: { assignments: requests.map(({ id }) => ({ requestId: id, mechanicId })) },
+    });
+  const [first, second] = await Promise.all([confirm(queue, one), confirm(queue.toReversed(), other)]);
+  expect(first.assigned + second.assigned).toBe(queue.length);
+  expect(await server.sql(`select count(*)::int from status_events where status = 'assigned'`)).toEqual([
+    { count: queue.length },
+  ]);
+});
+
+test('a queue longer than one batch expires whole, with one event and one notification each', async () => {
+  const { id } = await ask();
+  await server.sql(
+    `with people as (
+       insert into profiles (phone, name, role, referral_code, created_at)
+       select '+917' || lpad(n::text, 9, '0'), 'Rider', 'customer', 'Q' || n, now() from generate_series(1, 299) n returning id
+     ), made as (
+       insert into service_requests (ref, status, customer_id, vehicle_id, region_id, vehicle, category, description,
+         lat, lng, address, priority, created_at, updated_at, expires_at)
+       select ref, status, people.id, vehicle_id, region_id, vehicle, category, description, lat, lng, address, priority,
+         created_at, updated_at, expires_at
+       from service_requests r, people where r.id = $1 returning id, created_at
+     )
+     insert into status_events (request_id, version, status, at) select id, 1, 'requested', created_at from made`,
+    id,
+  );
+  await server.setClock('2027-01-05T18:00:00+05:30');
+  expect(await operator.call('GET /operator/summary')).toMatchObject({ waiting: 0, expired: 300 });
+  expect(
+    await server.sql(
+      `select count(*)::int from status_events join notifications using (request_id) where status = 'expired' and kind = 'expired'`,
+    ),
+  ).toEqual([{ count: 300 }]);
+});
+
 test('alerts come with the clock and go with their cause', async () => {
   const alerts = async () => (await operator.call('GET /operator/alerts')).items.flatMap((one) => one.alerts);
   const [request, mechanic] = [await ask(), await onDutyAt(2)];

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { FULL_HANDS } from '@shared/rules/dispatch';
-import { fallbackEtaMin } from '@shared/rules/geo';
 import { vehicleTypes } from '@shared/rules/vehicle';
 import { straightLines, type Worker } from '../../server/dispatch/arrival';
 import { firstServable } from '../../server/dispatch/pairing';
 import { planQueue, type Waiting } from '../../server/dispatch/plan';
+import { rankMechanics } from '../../server/dispatch/rank';
+import { byStraightLine } from '../../server/routing/estimate';
 
 const seeded = { seed: 5, numRuns: 300 };
 const degrees = (from: number) => fc.nat(300).map((thousandths) => from + thousandths / 1000);
@@ -19,9 +20,7 @@ const crews = (maxLength: number) =>
   fc
     .array(
       fc.record({ at: fc.record(place), vehicleTypes: fc.subarray([...vehicleTypes], { minLength: 1 }) }),
-      {
-        maxLength,
-      },
+      { maxLength, size: 'max' },
     )
     .map((crew) => crew.map((one, id): Worker => ({ ...one, id: String(id), onDuty: true, jobs: [] })));
 
@@ -35,7 +34,7 @@ const leastTotal = ([first, ...rest]: Waiting[], crew: Worker[]): number =>
           .filter((worker) => suits(worker, first))
           .map(
             (sent) =>
-              fallbackEtaMin(sent.at!, first) +
+              byStraightLine(sent.at!, first).seconds / 60 +
               leastTotal(
                 rest,
                 crew.filter((one) => one !== sent),
@@ -54,7 +53,7 @@ test('the first round serves in queue order, at the least total that brute force
 
       const plan = await planQueue(queue, crew, 0, straightLines);
       const total = served.reduce((sum, request) => sum + plan.get(request)!.cost, 0);
-      expect(total).toBe(leastTotal(served, crew));
+      expect(total).toBeCloseTo(leastTotal(served, crew), 6);
     }),
     seeded,
   ));
@@ -70,6 +69,20 @@ test('a plan sends only those who suit, and stops only when their hands are full
         if (plan.has(request)) expect(able).toContain(plan.get(request)!.worker);
         else expect(able.filter((worker) => load(worker) < FULL_HANDS)).toEqual([]);
       }
+    }),
+    seeded,
+  ));
+
+test('the nearest free mechanic is ranked first, also among those who show the same minutes', () =>
+  fc.assert(
+    fc.asyncProperty(fc.record(place), crews(60), async (pin, crew) => {
+      const ranked = await rankMechanics(crew, pin, 0, straightLines, 5);
+      const secondsOf = (workers: Worker[]) => workers.map(({ at }) => byStraightLine(at!, pin).seconds);
+      expect(secondsOf(ranked.map(({ worker }) => worker))).toEqual(
+        secondsOf(crew)
+          .sort((a, b) => a - b)
+          .slice(0, 5),
+      );
     }),
     seeded,
   ));

@@ -1,4 +1,4 @@
-import { fillPlaceholders, type SQL } from 'drizzle-orm';
+import { fillPlaceholders, sql, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Driver } from './driver';
 
@@ -24,4 +24,13 @@ export function prepare<Values extends object, Row>(
 export function rowsOf<Row>(driver: Driver, statement: SQL): Promise<Row[]> {
   const { sql: text, params: values } = dialect.sqlToQuery(statement);
   return driver.query({ text, values });
+}
+
+/** Like `rowsOf`, for thousands of rows: one JSON value costs the driver far less than a message for each. */
+export async function manyRowsOf<Row>(driver: Driver, statement: SQL): Promise<Row[]> {
+  const [all] = await rowsOf<{ rows: Row[] | null }>(
+    driver,
+    sql`select json_agg(many) as rows from (${statement}) many`,
+  );
+  return all?.rows ?? [];
 }

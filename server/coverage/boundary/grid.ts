@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE } from '@shared/rules/geo';
+import { METRES_PER_DEGREE, RADIANS } from '@shared/rules/geo';
 import { closeRing, type Corner, type Polygons, type Ring } from '@shared/rules/region';
 import {
   Clipper,
@@ -28,7 +28,7 @@ export const unite = (paths: Paths64): Paths64 => Clipper.union(paths, FillRule.
 /** Positive for an outer ring, negative for a hole. */
 export function areaM2(path: Path64): number {
   const latitude = (path[0]?.y ?? 0) / STEPS_PER_DEGREE;
-  return (Clipper.area(path) / STEPS_PER_METRE ** 2) * Math.cos((latitude * Math.PI) / 180);
+  return (Clipper.area(path) / STEPS_PER_METRE ** 2) * Math.cos(latitude * RADIANS);
 }
 
 export const totalAreaM2 = (paths: Paths64): number => paths.reduce((sum, path) => sum + areaM2(path), 0);

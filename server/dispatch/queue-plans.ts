@@ -1,0 +1,85 @@
+import { sql } from 'drizzle-orm';
+import type { Proposal, QueuePlan } from '@shared/api/dispatch';
+import type { Profile } from '@shared/api/profiles';
+import type { ServiceRequest } from '@shared/api/requests';
+import { PLAN_LIMIT } from '@shared/rules/dispatch';
+import { Refusal } from '../core/errors';
+import { isOnDutySql } from '../mechanics/duty';
+import type { Assignment } from '../requests/edits';
+import type { Pairing } from '../requests/eligibility';
+import type { StoredRequest } from '../requests/reader';
+import { routerIn } from './arrival';
+import { countWaiting, listRequests } from './board';
+import { describeRanked, loadCrew } from './crew';
+import type { Dispatcher, DispatchNeeds } from './dispatcher';
+import { planQueue } from './plan';
+import { rankMechanics } from './rank';
+
+export async function proposePlan(needs: DispatchNeeds, regionId: string | undefined): Promise<QueuePlan> {
+  const now = needs.clock.now();
+  const { items: queue } = await listRequests(needs, 'plannable', { regionId, limit: PLAN_LIMIT });
+  const regionIds = [...new Set(queue.map((request) => request.regionId))];
+  const crew =
+    queue.length > 0 ? await loadCrew(needs, sql`region_id in ${regionIds} and ${isOnDutySql(now)}`) : [];
+
+  const chosen = new Map<ServiceRequest, Proposal['mechanic']>();
+  for (const id of regionIds) {
+    const isHere = (one: { regionId: string }): boolean => one.regionId === id;
+    const plan = await planQueue(queue.filter(isHere), crew.filter(isHere), now, routerIn(needs.travel, id));
+    for (const [request, ranked] of plan) chosen.set(request, describeRanked(ranked));
+  }
+  const proposals = queue.flatMap((request) => {
+    const mechanic = chosen.get(request);
+    return mechanic ? [{ request, mechanic }] : [];
+  });
+  return { proposals, unplanned: Math.max(0, (await countWaiting(needs, regionId)) - proposals.length) };
+}
+
+/** The lines whose request still waits, each with an ETA that counts the lines before it. */
+async function timedLines(
+  needs: DispatchNeeds,
+  lines: readonly Pairing[],
+): Promise<Map<StoredRequest, Assignment>> {
+  const { reader, clock, travel } = needs;
+  const [requests, crew] = await Promise.all([
+    reader.loadAll(
+      sql`select id from service_requests where status = 'requested' and id in ${lines.map((line) => line.requestId)}`,
+    ),
+    loadCrew(needs, sql`profile_id in ${lines.map((line) => line.mechanicId)}`),
+  ]);
+  const timed = new Map<StoredRequest, Assignment>();
+  for (const { requestId, mechanicId } of lines) {
+    const request = requests.find(({ id }) => id === requestId);
+    const worker = crew.find(({ id }) => id === mechanicId);
+    if (!request || !worker || timed.has(request)) continue;
+    const [arrival] = await rankMechanics([worker], request, clock.now(), routerIn(travel, request.regionId));
+    timed.set(request, { mechanicId, etaMin: arrival?.etaMin ?? null });
+    worker.jobs = [
+      ...worker.jobs,
+      { lat: request.lat, lng: request.lng, status: 'assigned', arrivedAt: null },
+    ];
+  }
+  return timed;
+}
+
+/** Commits together the lines that still hold. Any other is tried alone, which gives its refusal. */
+export async function confirmPlan(
+  needs: DispatchNeeds,
+  dispatcher: Dispatcher,
+  lines: readonly Pairing[],
+  operator: Profile,
+): Promise<{ requestId: string; refusal: Refusal }[]> {
+  if (lines.length === 0) return [];
+  const assigned = await needs.lifecycle.assignTogether(await timedLines(needs, lines), operator);
+  const refused = [];
+  for (const { requestId, mechanicId } of lines) {
+    if (assigned.get(requestId)?.mechanicId === mechanicId) continue;
+    try {
+      await dispatcher.assign(requestId, operator, { mechanicId });
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      refused.push({ requestId, refusal: error });
+    }
+  }
+  return refused;
+}
