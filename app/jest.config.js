@@ -17,4 +17,9 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: ['android', 'ios'].map(project), testTimeout: 60_000, maxWorkers: 2 };
+module.exports = {
+  projects: ['android', 'ios'].map(project),
+  globalSetup: '<rootDir>/tests/support/start-host.ts',
+  testTimeout: 60_000,
+  maxWorkers: 2,
+};

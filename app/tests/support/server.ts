@@ -1,27 +1,21 @@
-import { spawn } from 'node:child_process';
-import { dirname } from 'node:path';
+import { once } from 'node:events';
+import { connect, type Socket } from 'node:net';
 import { afterAll, beforeAll } from '@jest/globals';
-import { outputOf } from '../../../scripts/lib/output-of';
 import { peopleOf } from '../../../tests/support/people';
 
-export { OPERATOR_PHONE, PUNE, type Person } from '../../../tests/support/people';
-
-const TUESDAY_AT_TEN = '2027-01-12T04:30:00Z';
+export { PUNE, type Person } from '../../../tests/support/people';
 
 /** Makes accounts and jobs on the file's server, beside the app. */
 export const people = () => peopleOf(process.env.EXPO_PUBLIC_API_URL!);
 
 export const signIn = (phone: string, name?: string) => people().signIn(phone, name);
 
-/** Runs the real server, with an empty database of its own, for the tests of one file. */
-export function withServer(now = TUESDAY_AT_TEN): void {
-  let stop: () => Promise<unknown>;
+/** Runs the real server, with an empty database of its own, for the tests of one file. It is Tuesday at ten. */
+export function withServer(): void {
+  let lease: Socket;
   beforeAll(async () => {
-    const cwd = dirname(require.resolve('../../../package.json'));
-    const child = spawn(process.execPath, ['--import', 'tsx', 'tests/support/serve.ts', now], { cwd });
-    const output = outputOf(child);
-    stop = () => (child.stdin.end(), output.exited);
-    [, process.env.EXPO_PUBLIC_API_URL] = await output.waitFor(/Listening on (\S+)\n/);
+    lease = connect(Number(process.env.SERVER_HOST_PORT), '127.0.0.1');
+    process.env.EXPO_PUBLIC_API_URL = String(await once(lease, 'data'));
   });
-  afterAll(() => stop());
+  afterAll(() => void lease.end());
 }

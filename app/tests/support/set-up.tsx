@@ -37,10 +37,7 @@ jest.mock('react-native-maps', () => {
   const { Component, createElement } = jest.requireActual<typeof import('react')>('react');
   const part = (name: string) =>
     class MapPart extends Component {
-      animateCamera = jest.fn();
-      animateMarkerToCoordinate = jest.fn();
       animateToRegion = jest.fn();
-      fitToCoordinates = jest.fn();
       override render = () => createElement(name, this.props);
     };
   return {
@@ -63,7 +60,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// There is no UI thread here, so gestures and animations run on the libraries' own stand-ins.
+// There is no UI thread here, so gestures run on their library's stand-in, and nothing is animated.
+// Reanimated's own stand-in does no more than this one, but loads the whole library: a third of all compile time.
 jest.requireActual('react-native-gesture-handler/jestSetup');
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock('react-native-worklets', () => ({ scheduleOnRN: jest.fn() }));
+jest.mock('react-native-reanimated', () => ({
+  default: { createAnimatedComponent: (component: unknown) => component },
+  cancelAnimation: jest.fn(),
+  setGestureState: jest.fn(),
+  useAnimatedReaction: jest.fn(),
+  useEvent: jest.fn(),
+  useSharedValue: () => ({ set: jest.fn() }),
+  withDecay: jest.fn(),
+}));
