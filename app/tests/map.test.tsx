@@ -1,8 +1,9 @@
 import { afterEach, describe, expect, jest, test } from '@jest/globals';
+import { NavigationContext } from '@react-navigation/native';
 import { distanceM, type Point } from '@shared/rules/geo';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import NativeMap, { Marker, Polygon, Polyline } from 'react-native-maps';
 import type { MapMarker, MapProps } from '@/components/map/map-types';
@@ -20,12 +21,18 @@ const areas: MapProps['areas'] = [
 const mechanic = (point: Point): MapMarker => ({ id: 'm', kind: 'mechanic', label: 'Mechanic', point });
 const map = (props: Partial<MapProps>) => <MapView accessibilityLabel="Map" frame={[here]} {...props} />;
 
+const layOut = () =>
+  fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent: { layout: { width: 300, height: 300 } } });
+
 function show(props: Partial<MapProps>): void {
   render(map(props));
-  fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent: { layout: { width: 300, height: 300 } } });
+  layOut();
 }
 
-afterEach(() => void delete process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY);
+afterEach(() => {
+  delete process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY;
+  jest.restoreAllMocks();
+});
 
 test('without a key, iOS shows its own map and Android the plain one', () => {
   show({});
@@ -65,7 +72,8 @@ describe('the phone’s own map', () => {
     fireEvent(pin, 'dragEnd', { nativeEvent: { coordinate: { latitude: 0, longitude: 0 } } });
     fireEvent.press(surface, { nativeEvent: { coordinate: latLng(here) } });
     fireEvent.press(surface, { nativeEvent: { coordinate: latLng(near), action: 'marker-press' } });
-    expect(onMove.mock.calls).toEqual([[near], [here]]);
+    fireEvent(surface, 'poiClick', { nativeEvent: { coordinate: latLng(near), name: 'Petrol pump' } });
+    expect(onMove.mock.calls).toEqual([[near], [here], [near]]);
   });
 
   test('stays where the user put it, zooms from there, and reframes on a new key', () => {
@@ -96,6 +104,55 @@ describe('the phone’s own map', () => {
     act(() => useReducedMotion.setState(true, true));
     screen.rerender(map({ markers: [mechanic(here)] }));
     expect(shownLat()).toBe(here.lat);
+    fireEvent.press(screen.getByRole('button', { name: 'Zoom in' }));
+    expect(screen.UNSAFE_getByType(NativeMap).instance.animateToRegion.mock.lastCall[1]).toBe(0);
+  });
+
+  test('is not made before it has a size, nor kept on Android while its screen is covered', () => {
+    process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY = 'a key';
+    const onScreen = (focused: boolean) => (
+      <NavigationContext value={{ isFocused: () => focused, addListener: () => () => {} } as any}>
+        {map({})}
+      </NavigationContext>
+    );
+    const maps = () => screen.UNSAFE_queryAllByType(NativeMap).length;
+    render(onScreen(true));
+    expect(maps()).toBe(0);
+    layOut();
+    expect(maps()).toBe(1);
+    screen.rerender(onScreen(false));
+    expect(maps()).toBe(Platform.OS === 'ios' ? 1 : 0);
+  });
+
+  test('on Android gains features only at its end, and keeps those before the change', () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const features = () =>
+      screen.UNSAFE_root.findAll(({ type }) => [Polygon, Polyline, Marker].includes(type as any)).map(
+        ({ instance }) => instance,
+      );
+    const [first, second, third] = ['a', 'b', 'c'].map((id) => ({ ...mechanic(here), id })) as MapMarker[];
+    showOwn({ areas, markers: [first!, third!] });
+    const changes: [Partial<MapProps>, number][] = [
+      [{ areas, markers: [first!, second!, third!] }, 2],
+      [{ areas, markers: [first!, { ...second!, id: 'd' }, third!] }, 2],
+      [{ areas, route: [near, here], markers: [first!, third!] }, 1],
+      [{ areas, route: [here, near], markers: [first!, { ...third!, point: near }] }, 4],
+    ];
+    for (const [props, keptCount] of changes) {
+      const before = features();
+      screen.rerender(map(props));
+      const kept = features().map((feature) => before.includes(feature));
+      expect(kept).toEqual(kept.map((_, index) => index < keptCount));
+    }
+  });
+
+  test('makes a marker afresh when it fades, in a box that the phone keeps', () => {
+    showOwn({ markers: [mechanic(here)] });
+    const fresh = screen.UNSAFE_getByType(Marker).instance;
+    screen.rerender(map({ markers: [{ ...mechanic(here), faded: true }] }));
+    const faded = screen.UNSAFE_getByType(Marker);
+    expect(faded.instance === fresh).toBe(false);
+    expect(faded.findByType(View).props).toMatchObject({ collapsable: false, style: { width: 44 } });
   });
 
   test('mounts a few dozen views for 2,000 markers', () => {
@@ -117,7 +174,6 @@ describe('the plain map', () => {
     jest.replaceProperty(Platform, 'OS', 'android');
     show(props);
   };
-  afterEach(() => void jest.restoreAllMocks());
 
   /** A drag of 50 points to the right. At this zoom a point is about 4.5 m. */
   const dragFrom = (x: number, y: number) =>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type { SurfaceProps } from './map-types';
-import { PhoneMap } from './phone-map';
+import { PhoneMap } from './phone/phone-map';
 import { PlainMap } from './plain/plain-map';
 
 export function MapSurface(props: SurfaceProps): ReactNode {

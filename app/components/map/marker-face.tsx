@@ -30,7 +30,8 @@ export const MarkerFace = memo(function MarkerFace({ kind, badge, selected, fade
     boxShadow: `0 1px 3px ${colors.scrim}`,
   };
   return (
-    <View style={styles.box}>
+    // A phone's map sizes a marker by its first native view, so this one must not be flattened away.
+    <View collapsable={false} style={styles.box}>
       <View style={[styles.disc, disc]}>
         {badge ? (
           <Text variant="caption" bold color={ink} allowFontScaling={false} style={styles.badge}>
