@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withPodfileProperties } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidStyles, withPodfileProperties } from 'expo/config-plugins';
 import firebaseFiles from './firebase-files';
 
 const APP_ID = process.env.APP_ID ?? 'app.roadside.dispatch';
@@ -42,6 +42,7 @@ const config: ExpoConfig = {
   slug: 'roadside',
   version: '1.0.0',
   icon: './assets/icon.png',
+  primaryColor: BRAND,
   userInterfaceStyle: 'automatic',
   // iOS tells an app the phone's language only if the app declares that language.
   locales: { en: localeOf('en'), mr: localeOf('mr'), hi: localeOf('hi') },
@@ -50,11 +51,13 @@ const config: ExpoConfig = {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: BRAND },
     googleServicesFile: firebaseFiles.android,
+    // Expo's template asks to draw over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: BRAND },
   experiments: { baseUrl: '/app' },
   plugins: [
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-location',
       {
@@ -77,10 +80,21 @@ const config: ExpoConfig = {
   ],
 };
 
+// While the app starts, Expo's template would stretch a placeholder grid over Android's screen.
+const branded = withAndroidStyles(config, (styles) => ({
+  ...styles,
+  modResults: AndroidConfig.Styles.assignStylesValue(styles.modResults, {
+    add: true,
+    parent: { name: 'Theme.App.SplashScreen' },
+    name: 'android:windowBackground',
+    value: '@color/colorPrimary',
+  }),
+}));
+
 // Firebase's Swift packages refuse static linkage, which is Expo's default.
 export default firebaseFiles.ios
-  ? withPodfileProperties(config, (podfile) => {
+  ? withPodfileProperties(branded, (podfile) => {
       podfile.modResults['ios.useFrameworks'] = 'dynamic';
       return podfile;
     })
-  : config;
+  : branded;
