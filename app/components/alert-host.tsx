@@ -6,6 +6,7 @@ import { radius, size, space } from '@/constants/tokens';
 import { useSay } from '@/hooks/use-say';
 import { useTheme } from '@/hooks/use-theme';
 import { commonTexts } from '@/lib/common.texts';
+import { navigationRef } from '@/lib/navigation';
 import { localPush } from '@/lib/push/local-push';
 import { openNotification } from '@/lib/push/open-notification';
 import type { PushMessage } from '@/lib/push/push-gateway';
@@ -13,17 +14,20 @@ import { IconButton } from './ui/icon-button';
 import { Inline } from './ui/layout';
 import { RowContent } from './ui/row';
 import { Touchable } from './ui/touchable';
+import { useLargeText } from './ui/use-large-text';
 
 const SHOWN_MS = 6 * SECOND_MS;
 const VIBRATION_MS = 200;
 // Back and SOS must stay in reach while an alert shows.
 const BELOW_HEADER = size.header + space.md;
+const ABOVE_FOOTER = size.button + 3 * space.md;
 
 /** Shows the newest notification over any screen. It replaces an older one, which stays in the inbox. */
 export function AlertHost(): ReactNode {
   const say = useSay();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isLarge = useLargeText();
   const [message, setMessage] = useState<PushMessage>();
   const dismiss = (): void => setMessage(undefined);
 
@@ -38,13 +42,18 @@ export function AlertHost(): ReactNode {
   }, [message]);
 
   if (!message) return null;
+  // Tracking leads with the very status that the alert is about, and large text makes every header taller.
+  const place =
+    isLarge || navigationRef.getCurrentRoute()?.name === 'tracking'
+      ? { bottom: insets.bottom + ABOVE_FOOTER }
+      : { top: insets.top + BELOW_HEADER };
   const look = {
     backgroundColor: colors.card,
     borderColor: colors.brand,
     boxShadow: `0 6px 20px -6px ${colors.scrim}`,
   };
   return (
-    <View style={[styles.host, { top: insets.top + BELOW_HEADER }]}>
+    <View style={[styles.host, place]}>
       <Inline key={message.id} role="alert" gap="none" style={[styles.alert, look]}>
         <Touchable
           style={styles.words}

@@ -2,7 +2,7 @@ import { phrases } from '@shared/phrase';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useAction } from '@/hooks/use-action';
 import { useSay } from '@/hooks/use-say';
-import { setAlertSwitch, useAlertSwitch } from '@/lib/push/alert-switch';
+import { areAlertsOn, setAlertSwitch, useAlertSwitch } from '@/lib/push/alert-switch';
 import { localPush } from '@/lib/push/local-push';
 import { systemPermission } from '@/lib/push/system-alerts';
 import { updateProfile, useSession } from '@/lib/session';
@@ -21,11 +21,6 @@ const texts = phrases({
     hi: 'हर अपडेट पर बैनर और वाइब्रेशन',
   },
   off: { en: 'Updates go only to the inbox', mr: 'अपडेट फक्त इनबॉक्समध्ये येतील', hi: 'अपडेट केवल इनबॉक्स में आएँगे' },
-  denied: {
-    en: 'Blocked by your browser. Allow notifications in its settings for this site.',
-    mr: 'ब्राउझरने बंद केले आहेत. त्याच्या सेटिंग्जमध्ये या साइटसाठी सूचना सुरू करा.',
-    hi: 'ब्राउज़र ने रोक रखे हैं। उसकी सेटिंग में इस साइट के लिए सूचनाएँ चालू करें।',
-  },
   allow: {
     en: 'Allow browser notifications',
     mr: 'ब्राउझरच्या सूचनांना परवानगी द्या',
@@ -44,6 +39,19 @@ const texts = phrases({
   },
 });
 
+const blockedTexts = phrases({
+  on: {
+    en: 'Only while you look at this tab, since your browser blocks notifications',
+    mr: 'ब्राउझरने सूचना बंद केल्यामुळे फक्त हा टॅब समोर असतानाच',
+    hi: 'ब्राउज़र ने सूचनाएँ रोक रखी हैं, इसलिए केवल तब जब यह टैब सामने हो',
+  },
+  off: {
+    en: 'Blocked by your browser. Switch on to see alerts inside the app.',
+    mr: 'ब्राउझरने बंद केले आहेत. ॲपमध्ये अलर्ट दिसावेत म्हणून हे सुरू करा.',
+    hi: 'ब्राउज़र ने रोक रखे हैं। ऐप के अंदर अलर्ट देखने के लिए इसे चालू करें।',
+  },
+});
+
 /** The Settings section for alerts on this device, and for the account's text fallback. */
 export function AlertSettings(): ReactNode {
   const say = useSay();
@@ -56,7 +64,8 @@ export function AlertSettings(): ReactNode {
     on ? setPermission(await localPush.register()) : setAlertSwitch(false),
   );
   const setTexts = useAction((on: boolean) => updateProfile({ textAlerts: on }));
-  const alertsOn = switchedOn && permission !== 'denied';
+  const alertsOn = areAlertsOn(switchedOn, permission);
+  const standing = permission === 'denied' ? blockedTexts : texts;
 
   return (
     <Section title={say(texts.section)}>
@@ -64,7 +73,7 @@ export function AlertSettings(): ReactNode {
         <SwitchRow
           icon="notifications"
           title={say(texts.alerts)}
-          subtitle={say(permission === 'denied' ? texts.denied : texts[alertsOn ? 'on' : 'off'])}
+          subtitle={say(standing[alertsOn ? 'on' : 'off'])}
           value={alertsOn}
           onChange={setAlerts.run}
         />

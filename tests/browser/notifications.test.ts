@@ -26,6 +26,11 @@ test('acceptance 7: the mechanic’s three taps give three notifications, and th
   await tap(jobs, 'Mark en route');
   await alertSaying(page, 'Test Mechanic is on the way').waitFor();
   await expectAccessible(page, 'alert');
+  const [alert, map] = await Promise.all(
+    [page.getByRole('alert'), page.getByTestId('map')].map((part) => part.boundingBox()),
+  );
+  // The status card is what lies above the map.
+  expect(alert!.y).toBeGreaterThan(map!.y);
   await tap(jobs, 'Mark arrived');
   await alertSaying(page, 'Test Mechanic has arrived').waitFor();
   await tap(jobs, 'Mark completed');
@@ -89,7 +94,7 @@ test('a socket that dies silently is replaced after two missed heartbeats, and n
   await gone(page, 'You are offline');
 });
 
-test('the switch in Settings, and the browser’s refusal, each silence alerts but not the inbox', async () => {
+test('the switch in Settings, and the browser’s refusal, each silence alerts but not the inbox, until switched on', async () => {
   const { customer, step } = await assignedJob();
   const switchedOff = await openApp(server, { as: customer, path: 'settings' });
   await control(switchedOff, /^Allow browser notifications/).waitFor();
@@ -117,6 +122,13 @@ test('the switch in Settings, and the browser’s refusal, each silence alerts b
     await see(page, /^New$/);
     expect(await page.getByRole('alert').count()).toBe(0);
   }
+
+  await tap(blocked, /Account/, 'tab');
+  await tap(blocked, 'Settings');
+  await tap(blocked, /^Alerts/, 'switch');
+  await see(blocked, 'Only while you look at this tab');
+  await step('arrived');
+  await alertSaying(blocked, 'Test Mechanic has arrived').waitFor();
 });
 
 test('two devices in two languages do not overrule each other', async () => {

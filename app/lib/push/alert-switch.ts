@@ -1,10 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
+import type { PushPermission } from './push-gateway';
 
 const KEY = 'alerts';
 
-/** This device's own switch for alerts. Like the language, it outlasts a sign-in. */
-export const useAlertSwitch = create<boolean>(() => true);
+/** This device's own switch for alerts, or null until it is touched. Like the language, it outlasts a sign-in. */
+export const useAlertSwitch = create<boolean | null>(() => null);
+
+/** A browser's refusal silences alerts until its user switches them on, for inside the app. */
+export const areAlertsOn = (switchedOn: boolean | null, permission: PushPermission): boolean =>
+  switchedOn ?? permission !== 'denied';
 
 export async function setAlertSwitch(on: boolean): Promise<void> {
   useAlertSwitch.setState(on, true);
@@ -12,5 +17,6 @@ export async function setAlertSwitch(on: boolean): Promise<void> {
 }
 
 export async function restoreAlertSwitch(): Promise<void> {
-  useAlertSwitch.setState((await AsyncStorage.getItem(KEY).catch(() => null)) !== 'off', true);
+  const stored = await AsyncStorage.getItem(KEY).catch(() => null);
+  useAlertSwitch.setState(stored ? stored === 'on' : null, true);
 }

@@ -2,12 +2,12 @@ import { AppState } from 'react-native';
 import { api } from '../api';
 import { stopAll } from '../signal';
 import { eventsMissed, onSocket, sendOnSocket, useSocketReady } from '../socket';
-import { setAlertSwitch, useAlertSwitch } from './alert-switch';
+import { areAlertsOn, setAlertSwitch, useAlertSwitch } from './alert-switch';
 import { openNotification } from './open-notification';
 import type { PushGateway, PushMessage } from './push-gateway';
 import { requestSystemPermission, showSystemAlert, systemPermission } from './system-alerts';
 
-const alertsAllowed = (): boolean => useAlertSwitch.getState() && systemPermission() !== 'denied';
+const alertsAllowed = (): boolean => areAlertsOn(useAlertSwitch.getState(), systemPermission());
 
 /** Returns whether the user has had the chance to see it. With alerts off, the screen and its badge tell them. */
 function present(message: PushMessage, showInApp: (message: PushMessage) => void): boolean {
