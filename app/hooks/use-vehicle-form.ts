@@ -19,15 +19,19 @@ export interface VehicleForm {
   error: ApiError | undefined;
 }
 
-/** Edits `vehicle`, or adds one. */
-export function useVehicleForm(onSaved: (saved: Vehicle) => void, vehicle?: Vehicle): VehicleForm {
+/** A vehicle's form, filled from `vehicle` if there is one. */
+export function useVehicleFields(save: (body: Values) => Promise<unknown>, vehicle?: Vehicle): VehicleForm {
   const { type = 'bike', make = '', model = '', year = '', regNo = '' } = vehicle ?? {};
   const form = useForm<Values>({ defaultValues: { type, make, model, year: String(year), regNo } });
-  const { run, pending, error } = useAction(async (body: Values) => {
+  const { run, pending, error } = useAction(save);
+  return { form, pending, error, submit: () => void form.handleSubmit((values) => run(values))() };
+}
+
+/** Edits the customer's own `vehicle`, or adds one. */
+export const useVehicleForm = (onSaved: (saved: Vehicle) => void, vehicle?: Vehicle): VehicleForm =>
+  useVehicleFields(async (body) => {
     const saving = vehicle
       ? api('PATCH /vehicles/:id', { params: { id: vehicle.id }, body })
       : api('POST /vehicles', { body });
     onSaved(await saving);
-  });
-  return { form, pending, error, submit: () => void form.handleSubmit((values) => run(values))() };
-}
+  }, vehicle);
