@@ -1,5 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, type ReactNode } from 'react';
+import { useForeground } from '@/hooks/use-foreground';
 import { useDuty, useJobs } from '@/hooks/use-jobs';
 import { followOwnPosition } from '@/lib/mechanic/own-position';
 import { keepSendingTaps } from '@/lib/mechanic/send-taps';
@@ -23,5 +24,6 @@ export function MechanicRuntime(): ReactNode {
   useEffect(() => keepSendingTaps(), []);
   useEffect(() => (locates ? followOwnPosition() : undefined), [locates]);
   useEffect(() => (shares ? sharePosition() : undefined), [shares]);
-  return enRoute && <KeepAwake />;
+  // A browser drops its wake lock when the tab is hidden, so the lock is taken again on return.
+  return useForeground() && enRoute && <KeepAwake />;
 }

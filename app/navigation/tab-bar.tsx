@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useLargeText } from '@/components/ui/use-large-text';
 import { radius, size, space } from '@/constants/tokens';
 import { useSay } from '@/hooks/use-say';
 import { useTheme } from '@/hooks/use-theme';
@@ -37,6 +38,8 @@ interface TabProps {
 function Tab({ name, selected, unread, onPress }: TabProps): ReactNode {
   const say = useSay();
   const { colors } = useTheme();
+  // Five large labels need two lines, and icons as well would take too much of the screen.
+  const isLarge = useLargeText();
   const label = say(tabTexts[name]);
   const ink = selected ? 'orange' : 'muted';
   return (
@@ -44,19 +47,16 @@ function Tab({ name, selected, unread, onPress }: TabProps): ReactNode {
       role="tab"
       aria-selected={selected}
       aria-label={unread > 0 ? say(tabTexts.unread, { tab: label, count: unread }) : label}
-      // Five labels share one line and cannot grow far. iOS shows a held tab's name large.
-      accessibilityShowsLargeContentViewer
-      accessibilityLargeContentTitle={label}
       onPress={onPress}
-      style={styles.tab}
+      style={isLarge ? [styles.wordTab, selected && { borderColor: colors.brand }] : styles.tab}
     >
-      <Icon name={icons[name]} color={ink} size={24} />
-      <Text variant="caption" bold={selected} color={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      {!isLarge && <Icon name={icons[name]} color={ink} size={24} />}
+      <Text variant="caption" bold={selected} color={ink}>
         {label}
       </Text>
       {unread > 0 && (
-        <View style={[styles.badge, { backgroundColor: colors.brand }]}>
-          <Text variant="caption" bold center color="onBrand" allowFontScaling={false}>
+        <View style={[styles.badge, !isLarge && styles.onIcon, { backgroundColor: colors.brand }]}>
+          <Text variant="caption" bold center color="onBrand" allowFontScaling={isLarge}>
             {unread > MOST_SHOWN ? `${MOST_SHOWN}+` : unread}
           </Text>
         </View>
@@ -94,14 +94,27 @@ export function TabBar({ state, navigation }: TabBarProps): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, alignItems: 'center' },
-  tabs: { flexDirection: 'row', width: '100%', maxWidth: size.readableWidth },
-  tab: { flex: 1, minHeight: size.tabBar, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  badge: {
-    position: 'absolute',
-    top: space.xs,
-    left: '54%',
-    minWidth: 18,
-    paddingHorizontal: space.xs,
-    borderRadius: radius.pill,
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', width: '100%', maxWidth: size.readableWidth },
+  // Equal in width until a label needs more.
+  tab: {
+    flexGrow: 1,
+    minWidth: '17%',
+    minHeight: size.tabBar,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
   },
+  wordTab: {
+    flexGrow: 1,
+    minWidth: '30%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
+  badge: { minWidth: 18, paddingHorizontal: space.xs, borderRadius: radius.pill },
+  onIcon: { position: 'absolute', top: space.xs, left: '54%' },
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { serverForFile } from '../support';
-import { control, expectAccessible, openApp, tap } from './support';
+import { control, doubleText, expectAccessible, expectRoomy, openApp, see, tap } from './support';
 
 const server = await serverForFile();
 
@@ -37,4 +37,46 @@ test('Home works when the icon font cannot be fetched', async () => {
   });
   await tap(page, 'Vehicles');
   await control(page, /MH12AB1234/).waitFor();
+});
+
+test('the focus goes to a new screen’s title, returns on Back, and stays on a chosen tab', async () => {
+  const page = await openApp(server, { as: await server.customer() });
+  const focused = () => expect.poll(() => page.evaluate('document.activeElement.textContent'));
+  await control(page, /Account/, 'tab').press('Enter');
+  await control(page, 'Settings').waitFor();
+  await focused().toMatch(/^.Account$/u);
+  await control(page, 'Settings').press('Enter');
+  await focused().toBe('Settings');
+  await control(page, 'Back').press('Enter');
+  await focused().toMatch(/^.Settings.$/u);
+});
+
+test.each(['en-IN', 'mr-IN'])(
+  'in double-size text on a narrow screen every tab keeps its whole name, in %s',
+  async (locale) => {
+    const { customer } = await server.job();
+    const page = await openApp(server, { as: customer, path: 'account', locale, prepare: doubleText });
+    await page.setViewportSize({ width: 320, height: 568 });
+    await page.getByRole('alert').getByRole('button').last().click();
+    await page.getByRole('tab').filter({ hasText: '1' }).waitFor();
+    await expectRoomy(page, `tabs-${locale}`, 24);
+  },
+);
+
+test('a mechanic on the way keeps the screen awake, again after the tab was hidden', async () => {
+  const { mechanic } = await server.job('en_route');
+  const page = await openApp(server, {
+    as: mechanic,
+    prepare: (blank) =>
+      blank.addInitScript(`window.locks = 0; navigator.wakeLock.request = async () => (locks++, {})`),
+  });
+  await see(page, 'Mark arrived');
+  await expect.poll(() => page.evaluate('locks')).toBe(1);
+  for (const value of ['hidden', 'visible']) {
+    await page.evaluate(`
+      Object.defineProperty(document, 'visibilityState', { value: '${value}', configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    `);
+  }
+  await expect.poll(() => page.evaluate('locks')).toBe(2);
 });
