@@ -67,8 +67,6 @@ function toRequest(route: RouteKey, input: CallInput, accessToken?: string): Axi
       'Accept-Language': useLanguage.getState(),
       Authorization: accessToken && `Bearer ${accessToken}`,
       'Idempotency-Key': idempotencyKey,
-      // React Native adds the boundary only to a body that is already labelled multipart.
-      ...(body instanceof FormData && { 'Content-Type': 'multipart/form-data' }),
     },
   };
 }

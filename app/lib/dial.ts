@@ -5,15 +5,16 @@ import { useLanguage } from './language';
 import { toast } from './toast';
 
 const texts = phrases({
-  noDialler: {
-    en: 'This device cannot make calls. Dial {phone} on a phone.',
-    mr: 'या उपकरणावरून कॉल करता येत नाही. फोनवरून {phone} लावा.',
-    hi: 'इस डिवाइस से कॉल नहीं हो सकती। फ़ोन से {phone} मिलाएँ।',
+  notStarted: {
+    en: 'The call was not made. The number is {phone}.',
+    mr: 'कॉल लागला नाही. नंबर {phone} आहे.',
+    hi: 'कॉल नहीं लगी। नंबर {phone} है।',
   },
 });
 
+/** iOS fails alike when there is no dialler and when its own question is cancelled, so the words fit both. */
 export function dial(phone: string): void {
   Linking.openURL(`tel:${phone}`).catch(() =>
-    toast(say(useLanguage.getState(), texts.noDialler, { phone: formatPhone(phone) })),
+    toast(say(useLanguage.getState(), texts.notStarted, { phone: formatPhone(phone) })),
   );
 }

@@ -2,6 +2,7 @@ import type { Profile } from '@shared/api/profiles';
 import type { RouteInput } from '@shared/api/routes';
 import { wipeAbandonedAccounts, wipeAccount } from './account-storage';
 import { api } from './api';
+import { useQuestion } from './confirm';
 import { useLanguage } from './language';
 import { followPositions } from './live-positions';
 import { restoreAlertSwitch } from './push/alert-switch';
@@ -80,6 +81,8 @@ function followAccount(): () => void {
     if (stopAccount && profile?.id === before?.id && profile?.role === before?.role) return;
     stopAccount?.();
     if (before && stopAccount) {
+      // A question that was put to one account must not stay on screen for the next.
+      useQuestion.getState()?.answer(false);
       forgetResources();
       void wipeAccount(before.id);
     }

@@ -3,12 +3,16 @@ import type { Point } from '@shared/rules/geo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import * as KeepAwake from 'expo-keep-awake';
-import { Linking, Platform, Share } from 'react-native';
+import { Dimensions, Linking, Platform, Share } from 'react-native';
 import NativeMap, { Marker } from 'react-native-maps';
+import * as boardCard from '@/components/console/board-card';
+import { boardTexts } from '@/components/console/board.texts';
 import * as timeline from '@/components/timeline';
+import * as screenFrame from '@/components/ui/screen';
 import { serverNow } from '@/lib/clock';
 import { navigate } from '@/lib/navigation';
 import { detailSource, refresh } from '@/lib/resources/fetching';
+import { useEntries } from '@/lib/resources/store';
 import { openApp, reopenApp, tap } from './support/app';
 import { people, PUNE, withServer } from './support/server';
 
@@ -30,6 +34,8 @@ jest.mock('expo-location', () => ({
   },
 }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+// Timed refreshes would draw screens at moments of their own.
+jest.mock('@/hooks/use-polling', () => ({ usePolling: () => undefined }));
 jest.mock('@/hooks/use-reduced-motion', () => ({ useReducedMotion: () => true }));
 
 withServer();
@@ -48,11 +54,29 @@ async function layOutMap() {
   fireEvent(screen.UNSAFE_getByType(NativeMap), 'mapReady');
 }
 
+/** Watches a screen and one of its parts. The result checks that `change` draws neither of them again. */
+function watchRenders(title: string, part: { mock: { calls: unknown[] } }) {
+  const frames = jest.spyOn(screenFrame, 'Screen').mock;
+  const counts = () => [
+    frames.calls.filter(([props]) => props.title === title).length,
+    part.mock.calls.length,
+  ];
+  return async (change: () => Promise<void>) => {
+    await waitFor(() =>
+      expect(Object.values(useEntries.getState()).some(({ activity }) => activity)).toBe(false),
+    );
+    const before = counts();
+    expect(before).not.toContain(0);
+    await change();
+    expect(counts()).toEqual(before);
+  };
+}
+
 test('a customer drags the pin, submits, follows the mechanic’s marker, rings them and rates the job', async () => {
   const staff = people();
   const [customer, mechanic] = await Promise.all([staff.customer(), staff.mechanic()]);
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-  const timelineRenders = jest.spyOn(timeline, 'Timeline');
+  const expectNoRenders = watchRenders('Tracking', jest.spyOn(timeline, 'Timeline'));
   mockGps.at = PUNE;
   await openApp(customer);
   await tap(/Get Help/);
@@ -89,10 +113,7 @@ test('a customer drags the pin, submits, follows the mechanic’s marker, rings 
   await report(north(0.02), 'ETA 6 min');
   // Whatever the change of status set off has been fetched by the time this has.
   await act(() => refresh(detailSource(request.id)));
-  expect(timelineRenders).toHaveBeenCalled();
-  timelineRenders.mockClear();
-  await report(north(0.005), 'ETA 2 min');
-  expect(timelineRenders).not.toHaveBeenCalled();
+  await expectNoRenders(() => report(north(0.005), 'ETA 2 min'));
   socket.close();
 
   await advance('arrived');
@@ -166,4 +187,26 @@ test('a mechanic shares their position only on the way, and taps made offline su
   ]);
   await waitFor(() => expect(mockGps.watchers.size).toBe(0));
   heard.close();
+});
+
+test('on the operator’s live map a position moves the marker, and draws neither the screen nor its list', async () => {
+  const { customer, mechanic, request } = await people().job('en_route');
+  const [heard, socket] = await Promise.all([customer.socket(), mechanic.socket()]);
+  const report = (point: Point) =>
+    socket.send({ type: 'position', ...point, accuracyM: 8, at: new Date(serverNow()).toISOString() });
+  const moved = (point: Point) =>
+    waitFor(() => expect(marker('Test Mechanic')?.props.coordinate).toEqual(latLng(point)));
+  const expectNoRenders = watchRenders(boardTexts.activeTitle.en, jest.spyOn(boardCard, 'BoardCard'));
+  report(north(0.004));
+  await heard.next('mechanic.position');
+  heard.close();
+  Dimensions.set({ window: { ...Dimensions.get('window'), width: 1200 } });
+  await openApp(await people().operator());
+  await tap(/Active/, 'tab');
+  await screen.findByText(`#${request.ref}`);
+  await layOutMap();
+  report(north(0.003));
+  await moved(north(0.003));
+  await expectNoRenders(() => (report(north(0.002)), moved(north(0.002))));
+  socket.close();
 });
