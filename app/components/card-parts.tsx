@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Look } from '@/constants/request-looks';
+import { typeScale } from '@/constants/tokens';
 import { Icon, type IconName } from './ui/icon';
 import { IconTile } from './ui/icon-tile';
 import { Inline, Stack } from './ui/layout';
 import { Text } from './ui/text';
+import { useTextScale } from './ui/text-scale';
 import { useLargeText } from './ui/use-large-text';
 
 interface CardHeadingProps extends Look {
@@ -40,9 +42,12 @@ export function CardHeading({ icon, tone, title, subtitle, caption, children }: 
 
 /** A small icon and a line of detail. */
 export function Fact({ icon, text, lines }: { icon: IconName; text: string; lines?: number }): ReactNode {
+  const firstLine = { height: typeScale.body.lineHeight * useTextScale() };
   return (
-    <Inline style={styles.yielding}>
-      <Icon name={icon} size={16} color="muted" />
+    <Inline align="flex-start" style={styles.yielding}>
+      <Stack justify="center" style={firstLine}>
+        <Icon name={icon} size={16} color="muted" />
+      </Stack>
       <Text color="muted" numberOfLines={lines}>
         {text}
       </Text>

@@ -1,10 +1,9 @@
-import type { Vehicle } from '@shared/api/vehicles';
 import { checkMakeOrModel, checkPlate, checkYear, isUsualPlate, vehicleTypes } from '@shared/rules/vehicle';
 import { vehicleTypeNames } from '@shared/texts/request';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useSay } from '@/hooks/use-say';
-import { useVehicleForm, type VehicleForm } from '@/hooks/use-vehicle-form';
+import type { VehicleForm } from '@/hooks/use-vehicle-form';
 import { vehicleIcons } from '@/lib/vehicle';
 import { Button } from './ui/button';
 import { FailureBanner } from './ui/failure-banner';
@@ -86,16 +85,5 @@ export function SaveVehicle({ submit, pending, error }: VehicleForm): ReactNode 
       <FailureBanner failure={error} fields={['regNo', 'make', 'model', 'year']} />
       <Button label={say(texts.save)} loading={pending} onPress={submit} />
     </>
-  );
-}
-
-/** Adds a vehicle from inside another screen. */
-export function VehicleFields({ onSaved }: { onSaved: (vehicle: Vehicle) => void }): ReactNode {
-  const form = useVehicleForm(onSaved);
-  return (
-    <Stack gap="lg">
-      <VehicleInputs {...form} />
-      <SaveVehicle {...form} />
-    </Stack>
   );
 }

@@ -1,7 +1,7 @@
 import type { NewRequest, Pin, ServiceRequest } from '@shared/api/requests';
 import { checkLandmark } from '@shared/rules/request';
 import { api } from '@/lib/api';
-import { toApiError } from '@/lib/api-error';
+import { toApiError, type ApiError } from '@/lib/api-error';
 
 /**
  * Resolves to the request that the customer now has. An earlier attempt may have been saved with its reply lost,
@@ -28,3 +28,5 @@ export async function carryOverPlace(request: ServiceRequest, place: Pin): Promi
     landmark.value === (request.landmark ?? '');
   if (!isSame) await api('POST /requests/:id/pin', { params: { id: request.id }, body: place });
 }
+
+export const isServerFault = (error: ApiError | undefined): boolean => (error?.status ?? 0) >= 500;

@@ -14,6 +14,20 @@ export const helpTexts = phrases({
   another: { en: 'Add another vehicle', mr: 'दुसरे वाहन जोडा', hi: 'दूसरा वाहन जोड़ें' },
   chooseVehicle: { en: 'Choose a vehicle.', mr: 'वाहन निवडा.', hi: 'वाहन चुनें।' },
   chooseProblem: { en: 'Choose what is wrong.', mr: 'काय बिघडले ते निवडा.', hi: 'ख़राबी चुनें।' },
+  checkDescription: { en: 'Check the description.', mr: 'वर्णन तपासा.', hi: 'विवरण जाँचें।' },
+  checkAddress: { en: 'Check the address.', mr: 'पत्ता तपासा.', hi: 'पता जाँचें।' },
+  checkLandmark: { en: 'Shorten the landmark.', mr: 'खूण थोडक्यात लिहा.', hi: 'पास की पहचान छोटी करें।' },
+  needsPin: { en: 'Put the pin on the map.', mr: 'नकाशावर पिन ठेवा.', hi: 'नक़्शे पर पिन रखें।' },
+  movePin: {
+    en: 'The pin is outside the covered area.',
+    mr: 'पिन सेवा क्षेत्राबाहेर आहे.',
+    hi: 'पिन सेवा क्षेत्र से बाहर है।',
+  },
+  checkPin: {
+    en: 'If the pin is right, submit again.',
+    mr: 'पिन बरोबर असल्यास पुन्हा पाठवा.',
+    hi: 'पिन सही हो तो फिर से भेजें।',
+  },
   description: { en: 'Description', mr: 'वर्णन', hi: 'विवरण' },
   descriptionHint: {
     en: 'Tap a phrase, or use your own words.',
@@ -44,5 +58,4 @@ export const helpTexts = phrases({
     mr: 'ठिकाणातला शेवटचा बदल पाठवला गेला नाही. “पिन दुरुस्त करा” वापरा.',
     hi: 'जगह का आख़िरी बदलाव नहीं भेजा गया। “पिन ठीक करें” इस्तेमाल करें।',
   },
-  otherHelp: { en: 'Other ways to get help', mr: 'मदतीचे इतर मार्ग', hi: 'मदद के दूसरे तरीक़े' },
 });

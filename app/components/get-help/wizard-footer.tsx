@@ -1,52 +1,85 @@
-import { categoryNames } from '@shared/texts/request';
-import type { ReactNode } from 'react';
+import type { Phrase } from '@shared/phrase';
+import { checkAddress, checkDescription, checkLandmark } from '@shared/rules/request';
+import { useState, type ReactNode } from 'react';
+import { OtherHelpButton } from '@/components/other-help';
+import type { PinDraft } from '@/components/pin-picker';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { Text } from '@/components/ui/text';
+import { SaveVehicle } from '@/components/vehicle-fields';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useSay } from '@/hooks/use-say';
+import { useService } from '@/hooks/use-service';
 import { commonTexts } from '@/lib/common.texts';
 import { useOnline } from '@/lib/online';
-import { vehicleName } from '@/lib/vehicle';
+import type { Draft } from './draft';
+import { isServerFault } from './send-request';
 import { helpTexts as texts } from './texts';
 import type { Wizard } from './use-wizard';
 
-export function ContinueFooter({ step, draft, incomplete, proceed }: Wizard): ReactNode {
+// What holds the customer up may be scrolled out of sight, so the button has its reason beside it.
+
+function problemFault({ category, description }: Draft): Phrase | undefined {
+  if (!category) return texts.chooseProblem;
+  return checkDescription(description).ok ? undefined : texts.checkDescription;
+}
+
+function placeFault(
+  { refused, point, verdict, address, roughM }: PinDraft,
+  landmark: string,
+): Phrase | undefined {
+  if (!checkLandmark(landmark).ok) return texts.checkLandmark;
+  if (!refused) return undefined;
+  if (!point) return texts.needsPin;
+  if (verdict === 'outside') return texts.movePin;
+  if (!checkAddress(address).ok) return texts.checkAddress;
+  return roughM === null ? undefined : texts.checkPin;
+}
+
+function Fault({ fault }: { fault: Phrase | undefined }): ReactNode {
   const say = useSay();
-  const missing = step === 'vehicle' ? texts.chooseVehicle : !draft.category && texts.chooseProblem;
+  const words = fault && say(fault);
+  useAnnouncement(words);
+  return words ? (
+    <Text bold center color="red" aria-live="polite">
+      {words}
+    </Text>
+  ) : null;
+}
+
+function ContinueFooter({ step, draft, incomplete, proceed }: Wizard): ReactNode {
+  const say = useSay();
+  const missing = step === 'vehicle' ? texts.chooseVehicle : problemFault(draft);
   return (
     <>
-      {incomplete && missing && <Banner tone="red" message={say(missing)} />}
+      {incomplete && <Fault fault={missing} />}
       <Button label={say(commonTexts.continue)} onPress={proceed} />
     </>
   );
 }
 
-export function SubmitFooter({
-  draft: { category },
-  vehicle,
-  submit,
-  unconfirmed,
-  closed,
-}: Wizard & { closed: boolean }): ReactNode {
+function SubmitFooter({ submit, pin, draft }: Wizard): ReactNode {
   const say = useSay();
   const online = useOnline();
-  const { error } = submit;
-  const summary = [vehicle && vehicleName(vehicle), category && say(categoryNames[category])]
-    .filter(Boolean)
-    .join(' · ');
+  const closed = useService().data?.open === false;
+  // A new attempt clears the error, and would take an open sheet of other help with it.
+  const [hasFailed, setHasFailed] = useState(false);
+  if (isServerFault(submit.error) && !hasFailed) setHasFailed(true);
   return (
     <>
-      {unconfirmed ? (
+      {submit.unconfirmed ? (
         <Banner tone="amber" icon="sync" title={say(texts.unconfirmed)} message={say(texts.unconfirmedWhy)} />
       ) : (
-        <>
-          <FailureBanner failure={error} fields={['address']} />
-          <Text variant="caption" color="muted" center>
-            {online ? summary : say(texts.offline)}
-          </Text>
-        </>
+        <FailureBanner failure={submit.error} fields={['address']} />
       )}
+      {!online && !submit.unconfirmed && (
+        <Text variant="caption" color="muted" center>
+          {say(texts.offline)}
+        </Text>
+      )}
+      <Fault fault={placeFault(pin, draft.landmark)} />
+      {hasFailed && <OtherHelpButton point={pin.point ?? undefined} />}
       <Button
         label={say(texts.submit)}
         onPress={submit.run}
@@ -55,4 +88,11 @@ export function SubmitFooter({
       />
     </>
   );
+}
+
+export function WizardFooter(wizard: Wizard): ReactNode {
+  const { step, vehicles, newVehicle } = wizard;
+  if (step === 'place') return <SubmitFooter {...wizard} />;
+  if (step === 'vehicle' && vehicles.items.length === 0) return <SaveVehicle {...newVehicle} />;
+  return <ContinueFooter {...wizard} />;
 }

@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { checkAddress } from '@shared/rules/request';
-import { EmergencyHelp } from '@/components/emergency-help';
 import { MapView } from '@/components/map/map-view';
+import { OtherHelp } from '@/components/other-help';
 import { areaOf, frameOf } from '@/components/regions/on-map';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chips';
@@ -99,11 +99,7 @@ export function PinPicker({ draft, error }: PinPickerProps): ReactNode {
       {isFar && cities}
       {point && isOutside && isCustomer && <TellMe point={point} />}
       {!isFar && cities}
-      {point && isOutside && isCustomer && (
-        <Section title={say(texts.otherHelp)}>
-          <EmergencyHelp point={point} />
-        </Section>
-      )}
+      {point && isOutside && isCustomer && <OtherHelp point={point} />}
     </Stack>
   );
 }

@@ -63,7 +63,6 @@ export const texts = phrases({
     mr: 'वाहन सेवा असलेल्या शहरात आहे का?',
     hi: 'क्या वाहन सेवा वाले शहर में है?',
   },
-  otherHelp: { en: 'Other help', mr: 'इतर मदत', hi: 'दूसरी मदद' },
   address: { en: 'Address', mr: 'पत्ता', hi: 'पता' },
   useFound: { en: 'Use “{address}”', mr: '“{address}” वापरा', hi: '“{address}” इस्तेमाल करें' },
   search: {

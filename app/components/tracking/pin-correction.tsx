@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { Sheet } from '@/components/ui/sheet';
 import { useAction } from '@/hooks/use-action';
+import { confirmDiscard } from '@/hooks/use-leave-guard';
 import { useSay } from '@/hooks/use-say';
 import { api } from '@/lib/api';
 import { toast } from '@/lib/toast';
@@ -33,6 +34,10 @@ export function PinCorrection({
     onClose();
     toast(say(mechanic ? texts.pinTold : texts.pinSaved));
   });
+  async function close(): Promise<void> {
+    const isChanged = pin.touched || pin.address !== address || landmark !== (request.landmark ?? '');
+    if (!isChanged || (await confirmDiscard())) onClose();
+  }
   const footer = (
     <>
       <FailureBanner failure={save.error} fields={['address']} />
@@ -40,7 +45,7 @@ export function PinCorrection({
     </>
   );
   return (
-    <Sheet visible title={say(texts.correctPin)} onClose={onClose} footer={footer}>
+    <Sheet visible title={say(texts.correctPin)} onClose={close} footer={footer}>
       <PlaceFields pin={pin} landmark={landmark} onLandmark={setLandmark} failure={save.error} />
     </Sheet>
   );

@@ -1,14 +1,12 @@
 import type { RequestDetail } from '@shared/api/requests';
 import { isBeforeArrival } from '@shared/rules/status';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { Row, RowGroup } from '@/components/ui/row';
 import { useAction } from '@/hooks/use-action';
 import { useResource } from '@/hooks/use-resource';
 import { useSay } from '@/hooks/use-say';
 import { api } from '@/lib/api';
-import { confirm } from '@/lib/confirm';
 import { serverAddress } from '@/lib/server-address';
 import { shareOrCopy } from '@/lib/share';
 import { toast } from '@/lib/toast';
@@ -42,6 +40,7 @@ export function RequestActions({ request }: { request: RequestDetail }): ReactNo
             icon="edit-location-alt"
             title={say(texts.correctPin)}
             subtitle={place}
+            lines={3}
             onPress={() => setCorrecting(true)}
           />
         ) : (
@@ -60,29 +59,6 @@ export function RequestActions({ request }: { request: RequestDetail }): ReactNo
       </RowGroup>
       <FailureBanner failure={sharing.error} onRetry={sharing.retry} />
       {correcting && canCorrect && <PinCorrection request={request} onClose={() => setCorrecting(false)} />}
-    </>
-  );
-}
-
-export function CancelRequest({ requestId: id }: { requestId: string }): ReactNode {
-  const say = useSay();
-  const cancel = useAction(() =>
-    api('POST /requests/:id/status', { params: { id }, body: { status: 'cancelled' } }),
-  );
-  async function ask(): Promise<void> {
-    const agreed = await confirm({
-      title: say(texts.cancelAsk),
-      message: say(texts.cancelWhy),
-      confirmLabel: say(texts.cancelYes),
-      cancelLabel: say(texts.cancelNo),
-      destructive: true,
-    });
-    if (agreed) await cancel.run();
-  }
-  return (
-    <>
-      <FailureBanner failure={cancel.error} />
-      <Button variant="danger" label={say(texts.cancel)} onPress={ask} loading={cancel.pending} />
     </>
   );
 }

@@ -13,7 +13,7 @@ import { useNow } from '@/hooks/use-now';
 import { useSay } from '@/hooks/use-say';
 import { formatAge, formatDistance } from '@/lib/format';
 import { useLanguage } from '@/lib/language';
-import { AGE_TICK_MS } from './status-card';
+import { AGE_TICK_MS } from './eta';
 import { trackingTexts as texts } from './texts';
 
 interface TripMapProps {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { radius, type Tone } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 import { Text } from './text';
+import { useLargeText } from './use-large-text';
 
 interface AvatarProps {
   name: string;
@@ -13,6 +14,8 @@ interface AvatarProps {
 export function Avatar({ name, size = 44, tone = 'orange' }: AvatarProps): ReactNode {
   const { tints } = useTheme();
   const [initial] = name.toUpperCase();
+  // It is decoration, and large text needs its room.
+  if (useLargeText()) return null;
   return (
     <View
       aria-hidden

@@ -7,6 +7,7 @@ import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Inline, Stack } from './layout';
 import { Text } from './text';
+import { useLargeText } from './use-large-text';
 
 interface BannerProps {
   title?: string;
@@ -22,6 +23,7 @@ const icons: Partial<Record<Tone, IconName>> = { red: 'error', amber: 'warning',
 
 export function Banner({ title, message, tone = 'blue', icon, action, style }: BannerProps): ReactNode {
   const { tints } = useTheme();
+  const large = useLargeText();
   useAnnouncement(tone === 'red' ? (message ?? title) : undefined);
   return (
     <Inline
@@ -32,8 +34,8 @@ export function Banner({ title, message, tone = 'blue', icon, action, style }: B
       aria-live="polite"
       style={[styles.banner, { backgroundColor: tints[tone] }, style]}
     >
-      <Inline gap="md" style={styles.words}>
-        <Icon name={icon ?? icons[tone] ?? 'info'} color={tone} size={20} />
+      <Inline gap="md" align="flex-start" style={[styles.words, large && styles.wholeLine]}>
+        {!large && <Icon name={icon ?? icons[tone] ?? 'info'} color={tone} size={20} />}
         <Stack gap="none" grow>
           {title ? (
             <Text bold color={tone}>
@@ -52,4 +54,5 @@ const styles = StyleSheet.create({
   banner: { paddingHorizontal: space.md, borderRadius: radius.row },
   // The action drops to its own line when less than this is left for the words.
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 190, paddingVertical: 10 },
+  wholeLine: { flexBasis: '100%' },
 });

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { radius, type Tone } from '@/constants/tokens';
+import { StyleSheet } from 'react-native';
+import { radius, space, type Tone } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 import { Icon, type IconName } from './icon';
+import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIconFont } from './use-icon-font';
 
 interface IconButtonProps {
   icon: IconName;
@@ -16,6 +19,7 @@ interface IconButtonProps {
 
 export function IconButton({ icon, label, onPress, tone, disabled }: IconButtonProps): ReactNode {
   const { tints } = useTheme();
+  const hasNoIcon = useIconFont() === 'missing';
   return (
     <Touchable
       aria-label={label}
@@ -28,7 +32,22 @@ export function IconButton({ icon, label, onPress, tone, disabled }: IconButtonP
         backgroundColor: tone && tints[disabled ? 'neutral' : tone],
       }}
     >
-      <Icon name={icon} color={disabled ? 'outline' : tone} size={tone ? 22 : 24} />
+      {hasNoIcon ? (
+        <Text
+          variant="caption"
+          bold
+          center
+          color={disabled ? 'muted' : tone}
+          numberOfLines={2}
+          style={styles.inWords}
+        >
+          {label}
+        </Text>
+      ) : (
+        <Icon name={icon} color={disabled ? 'outline' : tone} size={tone ? 22 : 24} />
+      )}
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ inWords: { maxWidth: 96, paddingHorizontal: space.sm } });

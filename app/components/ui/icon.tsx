@@ -1,18 +1,11 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { create } from 'zustand';
 import type { ColorName } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
+import { useIconFont } from './use-icon-font';
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
-
-// Loaded once for all icons. Left to themselves, each throws and stays blank when a slow download times out.
-const useFontSettled = create<boolean>((set) => {
-  const settle = (): void => set(true, true);
-  MaterialIcons.loadFont().then(settle, settle);
-  return false;
-});
 
 interface IconProps {
   name: IconName;
@@ -24,14 +17,14 @@ interface IconProps {
 
 export function Icon({ name, size = 22, color = 'text', label }: IconProps): ReactNode {
   const { colors } = useTheme();
-  const fontSettled = useFontSettled();
+  const hasFont = useIconFont() === 'ready';
   const meaning = label
     ? ({ accessible: true, role: 'img', 'aria-label': label } as const)
     : { 'aria-hidden': true };
   // The box keeps the icon's place while its font loads.
   return (
     <View {...meaning} style={{ width: size, height: size }}>
-      {fontSettled && <MaterialIcons name={name} size={size} color={colors[color]} />}
+      {hasFont && <MaterialIcons name={name} size={size} color={colors[color]} />}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { commonTexts } from '@/lib/common.texts';
 import { IconButton } from './icon-button';
 import { Inline, Stack } from './layout';
 import { Text } from './text';
+import { useCloseOnBrowserBack } from './use-browser-back';
 
 export interface OverlayProps {
   title: string;
@@ -30,6 +31,7 @@ export function Overlay({ title, onClose, children, footer, above }: OverlayProp
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const wide = useWideScreen();
+  useCloseOnBrowserBack(onClose);
   const panel = {
     backgroundColor: colors.surface,
     marginTop: insets.top + space.xl,

@@ -12,6 +12,8 @@ import { useLargeText } from './use-large-text';
 export interface RowContentProps {
   title: string;
   subtitle?: string;
+  /** Shortens the subtitle, in a row that opens it in full. */
+  lines?: number;
   icon?: IconName;
   tone?: Tone;
   /** In place of the icon tile, such as an Avatar. */
@@ -22,7 +24,7 @@ export interface RowContentProps {
 }
 
 export function RowContent(props: RowContentProps): ReactNode {
-  const { title, subtitle, icon, tone, leading, value, trailing } = props;
+  const { title, subtitle, lines, icon, tone, leading, value, trailing } = props;
   // Large text takes the room of what is only decoration.
   const large = useLargeText();
   return (
@@ -30,7 +32,11 @@ export function RowContent(props: RowContentProps): ReactNode {
       {!large && (leading ?? (icon && <IconTile icon={icon} tone={tone} />))}
       <Stack gap="none" grow>
         <Text variant="cardTitle">{title}</Text>
-        {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text color="muted" numberOfLines={lines}>
+            {subtitle}
+          </Text>
+        ) : null}
         {large && value ? <Inline>{value}</Inline> : null}
       </Stack>
       {!large && value}
@@ -39,12 +45,12 @@ export function RowContent(props: RowContentProps): ReactNode {
   );
 }
 
-/** A line of a RowGroup. With `onPress` it is a button, and ends in a chevron unless `trailing` is given. */
+/** A line of a RowGroup. With `onPress` it is a button, and ends in a chevron unless it has a `value` or `trailing`. */
 export function Row({ onPress, ...content }: RowContentProps & { onPress?: () => void }): ReactNode {
   if (!onPress) return <RowContent {...content} />;
   return (
     <Touchable onPress={onPress}>
-      <RowContent trailing={<Icon name="chevron-right" color="muted" />} {...content} />
+      <RowContent trailing={!content.value && <Icon name="chevron-right" color="muted" />} {...content} />
     </Touchable>
   );
 }

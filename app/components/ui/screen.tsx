@@ -9,6 +9,7 @@ import { size, space } from '@/constants/tokens';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useTheme } from '@/hooks/use-theme';
 import { BackHeader, TitleHeader, type HeaderProps } from './screen-header';
+import { useBrowserBack } from './use-browser-back';
 
 interface ScreenProps extends HeaderProps {
   children: ReactNode;
@@ -35,6 +36,7 @@ export function Screen(props: ScreenProps): ReactNode {
   const route = useRoute();
   const focused = useIsFocused();
   useHardwareBack(onBack);
+  useBrowserBack(onBack);
 
   const navigator = navigation.getState();
   const isTab = navigator?.type === 'tab';

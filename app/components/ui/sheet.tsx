@@ -1,5 +1,6 @@
 import { useEffect, useId, type ReactNode } from 'react';
 import { create } from 'zustand';
+import { useOnScreen } from '@/hooks/use-on-screen';
 import { useSay } from '@/hooks/use-say';
 import { commonTexts } from '@/lib/common.texts';
 import { useQuestion } from '@/lib/confirm';
@@ -55,5 +56,7 @@ export function DialogHost(): ReactNode {
 
 /** Rises from the bottom of a phone, and sits in the middle of a wide screen. */
 export function Sheet({ visible, ...props }: Omit<OverlayProps, 'above'> & { visible: boolean }): ReactNode {
-  return visible ? <Overlay {...props} above={<DialogHost />} /> : null;
+  // A browser's Back button can leave a tab while its sheet is open.
+  const onScreen = useOnScreen();
+  return visible && onScreen ? <Overlay {...props} above={<DialogHost />} /> : null;
 }

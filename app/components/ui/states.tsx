@@ -44,12 +44,16 @@ export function EmptyState({ icon, tone = 'neutral', title, message, action }: E
   );
 }
 
-export function LoadingState(): ReactNode {
+export function Spinner({ size }: { size?: 'large' }): ReactNode {
   const say = useSay();
   const { colors } = useTheme();
+  return <ActivityIndicator size={size} color={colors.brand} aria-label={say(commonTexts.loading)} />;
+}
+
+export function LoadingState(): ReactNode {
   return (
     <Stack style={styles.state}>
-      <ActivityIndicator size="large" color={colors.brand} aria-label={say(commonTexts.loading)} />
+      <Spinner size="large" />
     </Stack>
   );
 }

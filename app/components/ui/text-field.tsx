@@ -5,7 +5,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import { Inline, Stack } from './layout';
 import { Text } from './text';
-import { SCALE_TO_APPLY } from './text-scale';
+import { SCALE_TO_APPLY, useTextScale } from './text-scale';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -23,6 +23,7 @@ export function TextField(props: TextFieldProps): ReactNode {
   const { colors, tints, dark } = useTheme();
   useAnnouncement(error);
   const [focused, setFocused] = useState(false);
+  const severalLines = { minHeight: 96 * Math.min(useTextScale(), 2), textAlignVertical: 'top' } as const;
   const edge = focused ? colors.orange : colors.outline;
   const box = {
     borderColor: error ? colors.red : edge,
@@ -53,7 +54,7 @@ export function TextField(props: TextFieldProps): ReactNode {
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline, { color: colors.text }, style]}
+          style={[styles.input, input.multiline && severalLines, { color: colors.text }, style]}
         />
         {trailing}
       </Inline>
@@ -84,5 +85,4 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
 });

@@ -6,6 +6,7 @@ import { FailureBanner } from '@/components/ui/failure-banner';
 import { FormField } from '@/components/ui/form-field';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { SCALE_TO_APPLY } from '@/components/ui/text-scale';
 import { useSay } from '@/hooks/use-say';
 import { useService } from '@/hooks/use-service';
 import { navigate } from '@/lib/navigation';
@@ -46,7 +47,7 @@ function CodeForm({ phone, resendAt }: { phone: string; resendAt: number }): Rea
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
-        style={{ fontSize: 26, fontWeight: '700', letterSpacing: 8, textAlign: 'center' }}
+        style={{ fontSize: 26 * SCALE_TO_APPLY, fontWeight: '700', letterSpacing: 8, textAlign: 'center' }}
         onChangeText={(code) => checkSignInCode(code).ok && !verify.wait && verify.run(code)}
         onSubmitEditing={() => submit()}
       />

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
 import { Stack } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
 import { useSay } from '@/hooks/use-say';
 import { commonTexts } from '@/lib/common.texts';
 import { setUpProfile, signOut } from '@/lib/session';
@@ -28,7 +29,6 @@ export default function ProfileSetup(): ReactNode {
   return (
     <Screen
       title={say(texts.profileTitle)}
-      subtitle={say(texts.profileSubtitle)}
       action={<EmergencyButton />}
       footer={
         <AttemptFooter
@@ -40,6 +40,9 @@ export default function ProfileSetup(): ReactNode {
       }
     >
       <Stack gap="lg">
+        <Text variant="large" color="muted">
+          {say(texts.profileSubtitle)}
+        </Text>
         <FormField
           {...field}
           name="name"

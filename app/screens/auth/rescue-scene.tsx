@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Inline } from '@/components/ui/layout';
+import { useLargeText } from '@/components/ui/use-large-text';
 import { radius, space } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -10,6 +11,8 @@ const DASHES = [0.25, 0.4, 0.55, 0.7, 0.85, 1];
 /** A mechanic rides towards a stranded car. */
 export function RescueScene(): ReactNode {
   const { colors, tints } = useTheme();
+  // With large text it would push the number's field out of sight.
+  if (useLargeText()) return null;
   return (
     <View aria-hidden style={[styles.scene, { backgroundColor: tints.orange }]}>
       <Inline align="flex-end" gap="md">

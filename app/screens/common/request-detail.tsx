@@ -33,7 +33,7 @@ function Sections({ request, role }: { request: RequestDetail; role: Role }): Re
       {role === 'customer' && status === 'completed' && <RatingInput key={id} request={request} />}
       {role !== 'customer' && rating !== null && (
         <RowGroup>
-          <Row title={say(texts.rating)} trailing={<Stars rating={rating} />} />
+          <Row title={say(texts.rating)} value={<Stars rating={rating} />} />
         </RowGroup>
       )}
       <Timeline request={request} />

@@ -1,13 +1,17 @@
+import { categoryNames } from '@shared/texts/request';
 import { useEffect, useState, type ReactNode } from 'react';
 import { EmergencyButton } from '@/components/emergency-button';
 import { newDraft, readDraft, steps, type Draft } from '@/components/get-help/draft';
-import { OtherHelp } from '@/components/get-help/other-help';
 import { PlaceFields } from '@/components/get-help/place-fields';
 import { ProblemStep } from '@/components/get-help/problem-step';
+import { isServerFault } from '@/components/get-help/send-request';
 import { helpTexts as texts } from '@/components/get-help/texts';
 import { useWizard } from '@/components/get-help/use-wizard';
 import { VehicleStep } from '@/components/get-help/vehicle-step';
-import { ContinueFooter, SubmitFooter } from '@/components/get-help/wizard-footer';
+import { WizardFooter } from '@/components/get-help/wizard-footer';
+import { HoursBanner } from '@/components/hours-banner';
+import { OtherHelp } from '@/components/other-help';
+import { Stack } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { LoadingState } from '@/components/ui/states';
 import { Steps } from '@/components/ui/steps';
@@ -16,9 +20,9 @@ import { useRequest } from '@/hooks/use-request';
 import { useSay } from '@/hooks/use-say';
 import { useService } from '@/hooks/use-service';
 import { commonTexts } from '@/lib/common.texts';
-import { goBack, type ScreenProps } from '@/lib/navigation';
+import type { ScreenProps } from '@/lib/navigation';
 import { useOnline } from '@/lib/online';
-import { HoursBanner } from './home-parts/hours-banner';
+import { vehicleName } from '@/lib/vehicle';
 
 const questions = { vehicle: texts.askVehicle, problem: texts.askProblem, place: texts.askPlace };
 
@@ -27,12 +31,11 @@ function WizardScreen({ start }: { start: Draft }): ReactNode {
   const online = useOnline();
   const service = useService().data;
   const wizard = useWizard(useState(start)[0]);
-  const { step, draft, pin, vehicles, change, submit } = wizard;
+  const { step, draft, pin, vehicles, vehicle, change, submit } = wizard;
   const closed = service?.open === false;
-  const isFailing = [vehicles.error, submit.error].some((error) => (error?.status ?? 0) >= 500);
   const index = steps.indexOf(step);
   const earlier = steps[index - 1];
-  const canContinue = step === 'problem' || vehicles.items.length > 0;
+  const summary = [vehicle && vehicleName(vehicle), draft.category && say(categoryNames[draft.category])];
 
   return (
     <Screen
@@ -40,20 +43,17 @@ function WizardScreen({ start }: { start: Draft }): ReactNode {
       key={step}
       title={say(commonTexts.getHelp)}
       action={<EmergencyButton />}
-      onBack={earlier ? () => change({ step: earlier }) : goBack}
-      footer={
-        step === 'place' ? (
-          <SubmitFooter {...wizard} closed={closed} />
-        ) : (
-          canContinue && <ContinueFooter {...wizard} />
-        )
-      }
+      onBack={earlier && (() => change({ step: earlier }))}
+      footer={(step !== 'vehicle' || vehicles.data !== undefined) && <WizardFooter {...wizard} />}
     >
       {(closed || service?.closingSoon) && <HoursBanner service={service} />}
       <Steps names={steps.map((name) => say(texts[name]))} current={index} />
-      <Text variant="headline" role="heading" aria-level={2}>
-        {say(questions[step])}
-      </Text>
+      <Stack gap="none">
+        <Text variant="headline" role="heading" aria-level={2}>
+          {say(questions[step])}
+        </Text>
+        {step === 'place' && <Text color="muted">{summary.filter(Boolean).join(' · ')}</Text>}
+      </Stack>
       {step === 'vehicle' && <VehicleStep {...wizard} />}
       {step === 'problem' && <ProblemStep {...wizard} />}
       {step === 'place' && (
@@ -64,9 +64,8 @@ function WizardScreen({ start }: { start: Draft }): ReactNode {
           failure={submit.error}
         />
       )}
-      {(closed || !online || isFailing) && !(step === 'place' && pin.verdict === 'outside') && (
-        <OtherHelp point={pin.point ?? undefined} />
-      )}
+      {(closed || !online || isServerFault(vehicles.error)) &&
+        !(step === 'place' && pin.verdict === 'outside') && <OtherHelp point={pin.point ?? undefined} />}
     </Screen>
   );
 }

@@ -1,55 +1,26 @@
 import type { ReactNode } from 'react';
-import { AccountSummary } from '@/components/account-summary';
 import { EmergencyButton } from '@/components/emergency-button';
-import { RequestCard } from '@/components/request-card';
-import { Icon } from '@/components/ui/icon';
-import { Divider, Inline, Section } from '@/components/ui/layout';
+import { HoursBanner } from '@/components/hours-banner';
 import { Row, RowGroup } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import { useLargeText } from '@/components/ui/use-large-text';
 import { vehicleTexts } from '@/components/vehicle.texts';
+import { useAction } from '@/hooks/use-action';
 import { useOpenRequest } from '@/hooks/use-open-request';
+import { useResource } from '@/hooks/use-resource';
 import { useSay } from '@/hooks/use-say';
 import { useService } from '@/hooks/use-service';
 import { useVehicles } from '@/hooks/use-vehicles';
 import { commonTexts } from '@/lib/common.texts';
 import { navigate } from '@/lib/navigation';
 import { useSession } from '@/lib/session';
+import { tabTexts } from '@/navigation/tabs.texts';
+import { AccountSummary } from './home-parts/account-summary';
 import { FeatureButton } from './home-parts/feature-button';
 import { texts } from './home-parts/home.texts';
-import { DemoClockBanner, HoursBanner } from './home-parts/hours-banner';
+import { DemoClockBanner, StaleBanner } from './home-parts/notices';
+import { OpenRequest } from './home-parts/open-request';
 import { QuickTiles } from './home-parts/quick-tiles';
-
-/** Get Help waits for no reply: the server has the last word on the hours and on a second request. */
-function HelpOrOpenRequest({ closed }: { closed: boolean }): ReactNode {
-  const say = useSay();
-  const request = useOpenRequest().data;
-  if (request) {
-    return (
-      <Section title={say(texts.yourRequest)}>
-        <RequestCard request={request} onPress={() => navigate('tracking', { requestId: request.id })}>
-          <Divider />
-          <Inline justify="space-between">
-            <Text bold color="orange">
-              {say(texts.track)}
-            </Text>
-            <Icon name="chevron-right" color="orange" />
-          </Inline>
-        </RequestCard>
-      </Section>
-    );
-  }
-  return (
-    <FeatureButton
-      fill="brand"
-      icon="build"
-      title={say(commonTexts.getHelp)}
-      hint={say(closed ? texts.closedHint : texts.getHelpHint)}
-      disabled={closed}
-      onPress={() => navigate('get-help')}
-    />
-  );
-}
 
 function FirstVehiclePrompt(): ReactNode {
   const say = useSay();
@@ -70,11 +41,40 @@ function FirstVehiclePrompt(): ReactNode {
 export default function Home(): ReactNode {
   const say = useSay();
   const name = useSession(({ profile }) => profile?.name.split(' ')[0] ?? '');
-  const service = useService().data;
+  // A greeting in large text would take two lines that never scroll away.
+  const title = useLargeText() ? say(tabTexts.home) : say(texts.greeting, { name });
+  const hours = useService();
+  const request = useOpenRequest();
+  const plan = useResource('GET /subscription');
+  const wallet = useResource('GET /wallet', { query: { limit: 1 } });
+  const parts = [request, hours, plan, wallet];
+  const refreshAll = (): Promise<unknown> => Promise.all(parts.map(({ refresh }) => refresh()));
+  const pull = useAction(refreshAll);
+  const retry = useAction(refreshAll);
+  const service = hours.data;
+  const closed = service?.open === false;
+
   return (
-    <Screen title={say(texts.greeting, { name })} action={<EmergencyButton />}>
+    <Screen
+      title={title}
+      action={<EmergencyButton />}
+      refresh={{ refreshing: pull.pending, onRefresh: pull.run }}
+    >
       <HoursBanner service={service} />
-      <HelpOrOpenRequest closed={service?.open === false} />
+      {/* Get Help waits for no reply: the server has the last word on the hours and on a second request. */}
+      {request.data ? (
+        <OpenRequest request={request.data} />
+      ) : (
+        <FeatureButton
+          fill="brand"
+          icon="build"
+          title={say(commonTexts.getHelp)}
+          hint={say(closed ? texts.closedHint : texts.getHelpHint)}
+          disabled={closed}
+          onPress={() => navigate('get-help')}
+        />
+      )}
+      <StaleBanner error={parts.find(({ error }) => error)?.error} retry={retry} />
       {service?.demo?.clockMoved && <DemoClockBanner now={service.now} />}
       <FeatureButton
         fill="assistant"
@@ -85,7 +85,7 @@ export default function Home(): ReactNode {
       />
       <QuickTiles />
       <FirstVehiclePrompt />
-      <AccountSummary />
+      <AccountSummary plan={plan} wallet={wallet} />
     </Screen>
   );
 }

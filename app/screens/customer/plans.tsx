@@ -41,10 +41,11 @@ export default function Plans(): ReactNode {
   const { products, buying, subscribe, restore } = useStore(localBilling);
   const subscription = standing.data?.subscription;
   const waiting = !online || subscribe.pending || restore.pending;
+  const refresh = async (): Promise<void> => void (await Promise.all([plans.refresh(), standing.refresh()]));
 
   return (
     <Screen title={say(destinations.plans.title)}>
-      <Loaded resource={standing.data ? plans : { ...standing, data: undefined }}>
+      <Loaded resource={{ ...(standing.data ? plans : { ...standing, data: undefined }), refresh }}>
         {({ items, onSale }) => (
           <>
             {!onSale && <Banner title={say(notOnSale)} message={say(texts.noPlanNeeded)} />}

@@ -1,6 +1,6 @@
 import { REFERRAL_REWARD_PAISE } from '@shared/rules/plan';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Loaded } from '@/components/loaded';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -28,7 +28,7 @@ export default function Refer(): ReactNode {
     <Screen title={say(title)}>
       <Stack gap="sm" align="center">
         <IconTile {...tile} size={68} />
-        <Text variant="header" center>
+        <Text variant="headline" center>
           {say(texts.offer, { amount: formatRupees(REFERRAL_REWARD_PAISE) })}
         </Text>
         <Text color="muted" center>
@@ -65,13 +65,13 @@ export default function Refer(): ReactNode {
       <Loaded resource={referrals}>
         {({ count, rewardedCount, earnedPaise }) => (
           <RowGroup>
-            <Row icon="group" tone="blue" title={say(texts.joined)} trailing={figure(count)} />
-            <Row icon="redeem" tone="amber" title={say(texts.rewarded)} trailing={figure(rewardedCount)} />
+            <Row icon="group" tone="blue" title={say(texts.joined)} value={figure(count)} />
+            <Row icon="redeem" tone="amber" title={say(texts.rewarded)} value={figure(rewardedCount)} />
             <Row
               icon="savings"
               tone="green"
               title={say(texts.earned)}
-              trailing={figure(formatRupees(earnedPaise))}
+              value={figure(formatRupees(earnedPaise))}
             />
           </RowGroup>
         )}
@@ -80,4 +80,8 @@ export default function Refer(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ code: { letterSpacing: 3 }, button: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  // Letters of one width, so that every code fits its line.
+  code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }), letterSpacing: 3 },
+  button: { flexGrow: 1 },
+});

@@ -50,9 +50,13 @@ function Form({ vehicle }: { vehicle?: Vehicle }): ReactNode {
           <IconButton icon="delete-outline" label={say(texts.delete)} onPress={() => removal.run(vehicle)} />
         )
       }
-      footer={<SaveVehicle {...form} />}
+      footer={
+        <>
+          <FailureBanner failure={removal.error} />
+          <SaveVehicle {...form} />
+        </>
+      }
     >
-      <FailureBanner failure={removal.error} />
       <VehicleInputs {...form} />
     </Screen>
   );

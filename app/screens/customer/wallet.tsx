@@ -32,7 +32,7 @@ function Transaction({ kind, amountPaise, createdAt }: WalletTransaction): React
         tone="green"
         title={say(texts[kind])}
         subtitle={moment(createdAt)}
-        trailing={amount}
+        value={amount}
       />
     </RowGroup>
   );

@@ -25,9 +25,11 @@ const DOUBLED_CAPTION = 24;
 async function deviceFor(server: { url: string }, visit: Visit) {
   const page = await openApp(server, { ...visit, path: null });
   const api = await apiSwitch(page);
-  // Each screen starts with no cached copy and no draft.
-  await page.addInitScript(`if (location.protocol === 'http:')
-    for (const key of Object.keys(localStorage)) if (key.startsWith('account:')) localStorage.removeItem(key);`);
+  // Each screen starts with no cached copy and no draft, and no alert comes to cover it.
+  await page.addInitScript(`if (location.protocol === 'http:') {
+    for (const key of Object.keys(localStorage)) if (key.startsWith('account:')) localStorage.removeItem(key);
+    localStorage.alerts = 'off';
+  }`);
 
   async function reach({ ready, open }: SweptScreen, language: Language) {
     const words = (phrase: Phrase) => say(language, phrase);

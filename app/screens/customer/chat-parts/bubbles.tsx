@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Divider, Inline, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { useLargeText } from '@/components/ui/use-large-text';
 import { radius, space } from '@/constants/tokens';
 import { useMoment } from '@/hooks/use-moment';
 import { useOpenRequest } from '@/hooks/use-open-request';
@@ -18,9 +19,12 @@ import { AttachmentView } from './attachment-view';
 import { chatTexts as texts } from './chat.texts';
 
 export function AssistantBubble({ urgent, children }: { urgent?: boolean; children: ReactNode }): ReactNode {
+  const large = useLargeText();
   return (
     <Inline align="flex-start">
-      <IconTile icon={urgent ? 'warning' : 'auto-awesome'} tone={urgent ? 'red' : 'purple'} size={28} />
+      {!large && (
+        <IconTile icon={urgent ? 'warning' : 'auto-awesome'} tone={urgent ? 'red' : 'purple'} size={28} />
+      )}
       <Card tone={urgent ? 'red' : undefined} style={styles.reply}>
         {children}
       </Card>

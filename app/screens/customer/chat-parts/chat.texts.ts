@@ -3,6 +3,7 @@ import { phrases } from '@shared/phrase';
 export const chatTexts = phrases({
   title: { en: 'Assistant', mr: 'सहायक', hi: 'सहायक' },
   newConversation: { en: 'New conversation', mr: 'नवे संभाषण', hi: 'नई बातचीत' },
+  past: { en: 'Past conversations', mr: 'आधीची संभाषणे', hi: 'पिछली बातचीत' },
   none: { en: 'No conversations yet', mr: 'अजून संभाषण नाही', hi: 'अभी कोई बातचीत नहीं' },
   welcome: {
     en: 'Tell me what your bike or car is doing, or send a trouble code, a photo or a diagnostic report.',

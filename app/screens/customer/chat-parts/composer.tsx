@@ -6,6 +6,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { useLargeText } from '@/components/ui/use-large-text';
 import { radius, size } from '@/constants/tokens';
 import { useSay } from '@/hooks/use-say';
 import type { PickedFile, Source } from '@/lib/attachments/pick';
@@ -33,6 +34,7 @@ const sources = [
 export function Composer(props: ComposerProps): ReactNode {
   const { text, problem, file, activity, canSend, onChangeText, onPick, onRemoveFile, onSend } = props;
   const say = useSay();
+  const hint = useLargeText() ? undefined : say(texts.attachHint);
   const busy = activity !== undefined;
   const fileName = file?.type === 'photo' ? say(texts.photo) : file?.name;
   return (
@@ -50,7 +52,7 @@ export function Composer(props: ComposerProps): ReactNode {
           numberOfLines={2}
           style={styles.note}
         >
-          {activity ?? fileName ?? say(texts.attachHint)}
+          {activity ?? fileName ?? hint}
         </Text>
         {file ? (
           <IconButton icon="close" label={say(texts.remove)} disabled={busy} onPress={onRemoveFile} />

@@ -7,9 +7,11 @@ import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chips';
 import { Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { useLargeText } from '@/components/ui/use-large-text';
 import { space } from '@/constants/tokens';
 import type { PagedResource } from '@/hooks/use-resource';
 import { useSay } from '@/hooks/use-say';
+import { navigate, replace } from '@/lib/navigation';
 import { AssistantBubble, Bubble } from './bubbles';
 import { chatTexts as texts, starters } from './chat.texts';
 
@@ -26,6 +28,7 @@ const ABOVE_REPLY = 96;
 
 export function Conversation({ stored, justSent, onSuggestion }: ConversationProps): ReactNode {
   const say = useSay();
+  const large = useLargeText();
   const scroller = useRef<ScrollView>(null);
   const scrolledTo = useRef<string>(undefined);
   const known = [...(stored?.items ?? [])].reverse();
@@ -72,16 +75,36 @@ export function Conversation({ stored, justSent, onSuggestion }: ConversationPro
           <Bubble {...message} />
         </View>
       ))}
-      <Inline wrap style={styles.suggestions}>
+      <Inline wrap style={[styles.suggestions, !large && styles.underReply]}>
         {suggestions.map((label) => (
           <Chip key={label} label={label} onPress={() => onSuggestion(label)} />
         ))}
+      </Inline>
+      <Inline wrap justify="center" gap="xs" style={styles.ways}>
+        {stored && (
+          <Button
+            compact
+            variant="plain"
+            icon="add"
+            label={say(texts.newConversation)}
+            onPress={() => replace('chat')}
+          />
+        )}
+        <Button
+          compact
+          variant="plain"
+          icon="history"
+          label={say(texts.past)}
+          onPress={() => navigate('assistant')}
+        />
       </Inline>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.md, padding: space.lg, paddingBottom: space.sm },
-  suggestions: { paddingLeft: 36, rowGap: space.xs },
+  content: { flexGrow: 1, gap: space.md, padding: space.lg, paddingBottom: space.sm },
+  suggestions: { rowGap: space.xs },
+  ways: { marginTop: 'auto' },
+  underReply: { paddingLeft: 36 },
 });

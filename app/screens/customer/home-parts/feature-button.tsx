@@ -4,6 +4,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useLargeText } from '@/components/ui/use-large-text';
 import { radius, space } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -22,6 +23,7 @@ const inks = { brand: 'onBrand', assistant: 'onAssistant' } as const;
 export function FeatureButton({ fill, icon, title, hint, disabled, onPress }: FeatureButtonProps): ReactNode {
   const { colors, tints } = useTheme();
   const large = fill === 'brand';
+  const hasTile = !useLargeText();
   const ink = disabled ? 'muted' : inks[fill];
   const tile = large ? 60 : 44;
   return (
@@ -34,10 +36,12 @@ export function FeatureButton({ fill, icon, title, hint, disabled, onPress }: Fe
         { backgroundColor: disabled ? tints.neutral : colors[fill] },
       ]}
     >
-      <View style={[styles.tile, { width: tile, height: tile }]}>
-        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors[ink], opacity: 0.16 }]} />
-        <Icon name={icon} size={tile * 0.55} color={ink} />
-      </View>
+      {hasTile && (
+        <View style={[styles.tile, { width: tile, height: tile }]}>
+          <View style={[StyleSheet.absoluteFill, { backgroundColor: colors[ink], opacity: 0.16 }]} />
+          <Icon name={icon} size={tile * 0.55} color={ink} />
+        </View>
+      )}
       <Stack gap="none" grow>
         <Text variant={large ? 'title' : 'cardTitle'} color={ink}>
           {title}

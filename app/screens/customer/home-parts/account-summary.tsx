@@ -1,7 +1,11 @@
+import type { Subscription } from '@shared/api/billing';
 import { phrases } from '@shared/phrase';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { useResource } from '@/hooks/use-resource';
+import { Badge } from '@/components/ui/badge';
+import { Row, RowGroup } from '@/components/ui/row';
+import { Spinner } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import type { Resource } from '@/hooks/use-resource';
 import { useSay } from '@/hooks/use-say';
 import { destinations } from '@/lib/destinations';
 import { formatRupees } from '@/lib/format';
@@ -9,10 +13,6 @@ import { useLanguage } from '@/lib/language';
 import { navigate } from '@/lib/navigation';
 import { describeSubscription } from '@/lib/plan';
 import { useSession } from '@/lib/session';
-import { Badge } from './ui/badge';
-import { Inline } from './ui/layout';
-import { Row, RowGroup } from './ui/row';
-import { Text } from './ui/text';
 
 const texts = phrases({
   yourPlan: { en: 'Your plan', mr: 'तुमचा प्लॅन', hi: 'आपका प्लान' },
@@ -20,34 +20,33 @@ const texts = phrases({
   referralCode: { en: 'Referral code', mr: 'रेफरल कोड', hi: 'रेफ़रल कोड' },
 });
 
-/** Home's plan badge, wallet balance and referral code. A figure that has not loaded is left out. */
-export function AccountSummary(): ReactNode {
+interface AccountSummaryProps {
+  plan: Resource<{ subscription: Subscription | null }>;
+  wallet: Resource<{ balancePaise: number }>;
+}
+
+/** The plan's badge, the wallet's balance and the referral code. A figure that failed to load is left out. */
+export function AccountSummary({ plan, wallet }: AccountSummaryProps): ReactNode {
   const say = useSay();
   const language = useLanguage();
   const code = useSession(({ profile }) => profile?.referralCode);
-  const subscription = useResource('GET /subscription').data?.subscription;
-  const balancePaise = useResource('GET /wallet', { query: { limit: 1 } }).data?.balancePaise;
+  const subscription = plan.data?.subscription;
   const standing = subscription && describeSubscription(language, subscription);
-  const badge = standing ?? (subscription === null && { label: say(texts.noPlan) });
+  const badge = <Badge {...(standing ?? { label: say(texts.noPlan) })} />;
+  const balance = wallet.data && <Text variant="cardTitle">{formatRupees(wallet.data.balancePaise)}</Text>;
   return (
     <RowGroup>
       <Row
         {...destinations.plans}
         title={subscription?.planName ?? say(texts.yourPlan)}
         subtitle={standing?.detail}
-        trailing={
-          badge && (
-            <Inline style={styles.badge}>
-              <Badge {...badge} />
-            </Inline>
-          )
-        }
+        value={plan.data ? badge : plan.loading && <Spinner />}
         onPress={() => navigate('plans')}
       />
       <Row
         {...destinations.wallet}
         title={say(destinations.wallet.title)}
-        trailing={balancePaise !== undefined && <Text variant="cardTitle">{formatRupees(balancePaise)}</Text>}
+        value={balance ?? (wallet.loading && <Spinner />)}
         onPress={() => navigate('wallet')}
       />
       <Row
@@ -59,6 +58,3 @@ export function AccountSummary(): ReactNode {
     </RowGroup>
   );
 }
-
-// With large text the badge wraps, and leaves the plan's name its room.
-const styles = StyleSheet.create({ badge: { maxWidth: '40%' } });

@@ -1,0 +1,2 @@
+/** A phone has the font in its bundle. */
+export const fetchIconFont = (): Promise<void> => Promise.resolve();

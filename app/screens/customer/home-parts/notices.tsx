@@ -1,0 +1,26 @@
+import { formatDate, formatTime } from '@shared/texts/time';
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/ui/banner';
+import type { Action } from '@/hooks/use-action';
+import { useSay } from '@/hooks/use-say';
+import type { ApiError } from '@/lib/api';
+import { commonTexts } from '@/lib/common.texts';
+import { useLanguage } from '@/lib/language';
+import { useOnline } from '@/lib/online';
+import { texts } from './home.texts';
+
+export function DemoClockBanner({ now }: { now: number }): ReactNode {
+  const say = useSay();
+  const language = useLanguage();
+  const reading = { date: formatDate(language, now), time: formatTime(language, now) };
+  return <Banner icon="update" message={say(texts.demoClock, reading)} />;
+}
+
+/** One banner for whichever of Home's parts failed. Offline, the screen's own banner says so. */
+export function StaleBanner({ error, retry }: { error: ApiError | undefined; retry: Action<[]> }): ReactNode {
+  const say = useSay();
+  const online = useOnline();
+  if (!error || !online) return null;
+  const action = { label: say(commonTexts.retry), onPress: retry.run, loading: retry.pending };
+  return <Banner tone="amber" title={say(texts.stale)} message={error.message} action={action} />;
+}
