@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { FULL_HANDS } from '@shared/rules/dispatch';
 import type { Point } from '@shared/rules/geo';
 import type { VehicleType } from '@shared/rules/vehicle';
@@ -45,23 +46,40 @@ const costsOf = (
 /** The columns of the `count` least costs, least first. */
 function leastOf(costs: Float64Array, count: number): number[] {
   const least: { cost: number; column: number }[] = [];
-  costs.forEach((cost, column) => {
-    if (cost >= (least[count - 1]?.cost ?? Infinity)) return;
+  let limit = Infinity;
+  for (let column = 0; column < costs.length; column++) {
+    const cost = costs[column] ?? Infinity;
+    if (cost >= limit) continue;
     least.splice(least.findLastIndex((kept) => kept.cost <= cost) + 1, 0, { cost, column });
     if (least.length > count) least.pop();
-  });
+    limit = least[count - 1]?.cost ?? Infinity;
+  }
   return least.map(({ column }) => column);
 }
 
-function shortlist<W extends Worker>(requests: readonly Waiting[], hands: Hand<W>[]): Hand<W>[] {
-  const costs = requests.map((request) => {
-    const costOf = roughCostAt(request);
-    const row = new Float64Array(hands.length);
-    hands.forEach((hand, column) => (row[column] = suits(hand, request) ? costOf(hand) : Infinity));
-    return row;
-  });
+function roughCosts(request: Waiting, hands: readonly Hand<Worker>[]): Float64Array {
+  const costOf = roughCostAt(request);
+  const costs = new Float64Array(hands.length);
+  let column = 0;
+  for (const hand of hands) costs[column++] = suits(hand, request) ? costOf(hand) : Infinity;
+  return costs;
+}
+
+async function shortlist<W extends Worker>(
+  requests: readonly Waiting[],
+  hands: Hand<W>[],
+): Promise<Hand<W>[]> {
+  const costs: Float64Array[] = [];
+  const nearest: number[] = [];
+  for (const request of requests) {
+    const row = roughCosts(request, hands);
+    costs.push(row);
+    nearest.push(...leastOf(row, NEAREST));
+    // With thousands on duty, the whole loop would hold up live tracking.
+    await setImmediate();
+  }
   const paired = cheapestPairs(costs).map(([, column]) => column);
-  const chosen = new Set([...costs.flatMap((row) => leastOf(row, NEAREST)), ...paired]);
+  const chosen = new Set([...nearest, ...paired]);
   return hands.filter((_, column) => chosen.has(column));
 }
 
@@ -92,7 +110,7 @@ export async function planQueue<R extends Waiting, W extends Worker>(
     const soonestMin = able.reduce((least, { busyMin }) => Math.min(least, busyMin), Infinity);
     const soonFree = able.filter(({ busyMin }) => busyMin < soonestMin + WORK_MIN);
     const served = firstServable(waiting, soonFree, suits);
-    const hands = shortlist(served, able);
+    const hands = await shortlist(served, able);
     for (const hand of hands.filter(({ byRoad }) => !byRoad))
       Object.assign(hand, await outlookOf(hand.worker, now, router), { byRoad: true });
 
