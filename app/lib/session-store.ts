@@ -8,7 +8,7 @@ import { deleteItemAsync, getItemAsync, setItemAsync } from './secret-store';
 const KEY = 'sign-in';
 const RENEW_AFTER_SHARE = 0.8;
 
-export interface Credentials extends Tokens {
+interface Credentials extends Tokens {
   /** When to renew the access token, on this device's clock. */
   renewAt: number;
 }

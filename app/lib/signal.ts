@@ -1,4 +1,4 @@
-export interface Signal<Value> {
+interface Signal<Value> {
   emit: (value: Value) => void;
   /** Returns the function that stops listening. */
   listen: (listener: (value: Value) => void) => () => void;

@@ -49,7 +49,9 @@ describe('the phone’s own map', () => {
 
   test('is given the areas with their holes, the route, the markers and a region that holds them', () => {
     showOwn({ frame: [here, near], areas, route: [near, here], markers: [mechanic(near)] });
-    expect(screen.UNSAFE_getByType(Polygon).props).toMatchObject({
+    const [area, hole] = screen.UNSAFE_getAllByType(Polygon).map(({ props }) => props);
+    expect(hole.coordinates).toEqual(area.holes[0]);
+    expect(area).toMatchObject({
       coordinates: square(0.004).map(([lng, lat]) => ({ latitude: lat, longitude: lng })),
       holes: [expect.any(Array)],
       fillColor: expect.stringMatching(/^#[0-9a-f]{8}$/i),
@@ -133,10 +135,10 @@ describe('the phone’s own map', () => {
     const [first, second, third] = ['a', 'b', 'c'].map((id) => ({ ...mechanic(here), id })) as MapMarker[];
     showOwn({ areas, markers: [first!, third!] });
     const changes: [Partial<MapProps>, number][] = [
-      [{ areas, markers: [first!, second!, third!] }, 2],
-      [{ areas, markers: [first!, { ...second!, id: 'd' }, third!] }, 2],
-      [{ areas, route: [near, here], markers: [first!, third!] }, 1],
-      [{ areas, route: [here, near], markers: [first!, { ...third!, point: near }] }, 4],
+      [{ areas, markers: [first!, second!, third!] }, 3],
+      [{ areas, markers: [first!, { ...second!, id: 'd' }, third!] }, 3],
+      [{ areas, route: [near, here], markers: [first!, third!] }, 2],
+      [{ areas, route: [here, near], markers: [first!, { ...third!, point: near }] }, 5],
     ];
     for (const [props, keptCount] of changes) {
       const before = features();

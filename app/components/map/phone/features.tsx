@@ -46,16 +46,20 @@ function polygonsOf({ id, kind, polygons }: MapArea, { colors }: Theme): ReactEl
       ring.map(([lng = 0, lat = 0]) => toLatLng({ lat, lng })),
     );
     if (outline.length < 3) return [];
-    return (
+    const line = { strokeColor: color, strokeWidth: OUTLINE_WIDTH };
+    return [
       <Polygon
         key={`${id}:${index}`}
+        {...line}
         coordinates={outline}
         holes={holes}
-        strokeColor={color}
-        strokeWidth={OUTLINE_WIDTH}
         fillColor={color + AREA_ALPHA}
-      />
-    );
+      />,
+      // iOS cuts the holes only if it happens to be given them before the outline, so their edges are drawn too.
+      ...holes.map((hole, at) => (
+        <Polygon key={`${id}:${index}:${at}`} {...line} coordinates={hole} fillColor="transparent" />
+      )),
+    ];
   });
 }
 

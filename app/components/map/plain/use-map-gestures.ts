@@ -7,7 +7,7 @@ import type { ShownMarker } from '../use-shown-markers';
 import type { MapGestures } from './gesture-types';
 
 /** A marker or the pin, on its way to where it will be dropped. */
-export interface Held {
+interface Held {
   id: string;
   point: Point;
 }
