@@ -62,7 +62,7 @@ export function AlertHost(): ReactNode {
             openNotification(message);
           }}
         >
-          <RowContent icon="notifications-active" title={message.title} subtitle={message.body} />
+          <RowContent icon="notifications-active" title={message.title} subtitle={message.body} lines={3} />
         </Touchable>
         <IconButton icon="close" label={say(commonTexts.close)} onPress={dismiss} />
       </Inline>

@@ -95,10 +95,10 @@ export function TabBar({ state, navigation }: TabBarProps): ReactNode {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, alignItems: 'center' },
   tabs: { flexDirection: 'row', flexWrap: 'wrap', width: '100%', maxWidth: size.readableWidth },
-  // Equal in width until a label needs more.
+  // Nearly equal in width until a label needs more.
   tab: {
     flexGrow: 1,
-    minWidth: '17%',
+    minWidth: '19%',
     minHeight: size.tabBar,
     alignItems: 'center',
     justifyContent: 'center',
