@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@shared/rules/india-time';
 import { expect, test } from 'vitest';
 import { newPhone, PUNE, serverForTest } from '../support';
-import { control, expectAccessible, fill, gone, openApp, see, tap } from './support';
+import { control, expectAccessible, fill, gone, openApp, PHONE_SCREEN, see, shown, tap } from './support';
 import { loseNextReply } from './support/patchy-link';
 
 test('the operator adds, finds, verifies, edits and removes a mechanic', async () => {
@@ -15,6 +15,8 @@ test('the operator adds, finds, verifies, edits and removes a mechanic', async (
   await tap(page, 'Add mechanic');
   await fill(page, 'Name', 'Sample Newcomer');
   await fill(page, 'Phone number', '98220 12345');
+  await tap(page, 'Choose a region');
+  await fill(page, 'Search regions', 'pun');
   await tap(page, 'Pune', 'radio');
   await expectAccessible(page, 'mechanic-add');
   await tap(page, 'Add mechanic');
@@ -30,9 +32,13 @@ test('the operator adds, finds, verifies, edits and removes a mechanic', async (
 
   await tap(page, /Sample Newcomer/);
   await tap(page, 'Car', 'checkbox');
+  await fill(page, 'Name', 'Sample Newcomer Patil');
+  expect(await control(page, 'Phone number', 'textbox').isEditable()).toBe(false);
   await expectAccessible(page, 'mechanic-edit');
   await tap(page, 'Save');
-  await expect.poll(added).toMatchObject([{ vehicleTypes: ['bike'], verified: true }]);
+  await expect
+    .poll(added)
+    .toMatchObject([{ name: 'Sample Newcomer Patil', vehicleTypes: ['bike'], verified: true }]);
 
   await tap(page, /Sample Newcomer/);
   await tap(page, 'Remove from team');
@@ -90,15 +96,20 @@ test('Figures follows the day from empty to its first finished job', async () =>
   await expectAccessible(page, 'figures');
 });
 
-test('a phone-in request is opened once, for a vehicle added on the call, though its reply is lost', async () => {
+test('a phone-in request keeps every edit, through a change of caller and lost replies', async () => {
   const server = await serverForTest();
   const caller = await server.signIn(newPhone(), 'Sample Caller');
+  const misheard = await server.customer();
   const page = await openApp(server, { as: await server.operator(), path: 'phone-in' });
   await fill(page, 'Caller’s number', newPhone());
   await tap(page, 'Find customer');
   await page.getByRole('alert').first().waitFor();
   await expectAccessible(page, 'phone-in-unknown');
 
+  await fill(page, 'Caller’s number', misheard.phone);
+  await tap(page, 'Find customer');
+  await fill(page, 'What the caller says', 'The front tyre burst');
+  await tap(page, 'Change caller');
   await fill(page, 'Caller’s number', caller.phone.slice(3));
   await tap(page, 'Find customer');
   await fill(page, 'Make', 'Bajaj');
@@ -109,7 +120,6 @@ test('a phone-in request is opened once, for a vehicle added on the call, though
   await control(page, /Bajaj Pulsar/, 'radio').waitFor();
   await tap(page, 'Flat tyre', 'radio');
   await expectAccessible(page, 'phone-in-form');
-  await fill(page, 'What the caller says', 'The front tyre burst');
   await fill(page, 'Search a place or paste coordinates', `${PUNE.lat}, ${PUNE.lng}`);
   await tap(page, /^Go to these coordinates/);
   await see(page, 'Covered: Pune');
@@ -120,8 +130,43 @@ test('a phone-in request is opened once, for a vehicle added on the call, though
   await Promise.all([page.waitForEvent('requestfailed'), tap(page, 'Open request')]);
   await fill(page, 'What the caller says', 'The front tyre burst on a nail');
   await tap(page, 'Open request');
-  await see(page, 'Sample Caller has an open request already.');
+  await see(page, 'is open for this caller already');
+  await expectAccessible(page, 'phone-in-clash');
+
+  await loseNextReply(page, /operator\/requests$/);
+  await tap(page, 'Cancel it and open this one');
+  await see(page, 'Not confirmed yet');
+  await fill(page, 'Landmark (optional)', 'Behind the bus stop');
+  await tap(page, 'Open request');
   await see(page, 'No eligible mechanic');
-  const { items } = await caller.call('GET /requests', { query: {} });
-  expect(items).toMatchObject([{ category: 'flat_tyre', landmark: 'By the bus stop', ...PUNE }]);
+  expect((await caller.call('GET /requests', { query: {} })).items).toMatchObject([
+    {
+      status: 'requested',
+      description: 'The front tyre burst on a nail',
+      landmark: 'Behind the bus stop',
+      ...PUNE,
+    },
+    { status: 'cancelled', description: 'The front tyre burst', category: 'flat_tyre' },
+  ]);
+  expect((await misheard.call('GET /requests', { query: {} })).items).toEqual([]);
+
+  await tap(page, 'Correct the pin');
+  await fill(page, 'Landmark (optional)', 'At the petrol pump');
+  await tap(page, 'Save location');
+  await see(page, /^At the petrol pump/);
+});
+
+test('a mechanic sees an ETA on opening a job, before and after setting off', async () => {
+  const server = await serverForTest();
+  const { mechanic, request } = await server.job();
+  const at = { ...PUNE, lat: PUNE.lat + 0.035 };
+  const page = await openApp(server, { as: mechanic, path: `jobs/${request.id}`, at });
+  const eta = shown(page, 'ETA 10 min');
+  expect((await eta.boundingBox())?.y).toBeLessThan(PHONE_SCREEN.height / 3);
+  await tap(page, 'Mark en route');
+  await see(page, 'The customer sees your position');
+  await eta.waitFor();
+  await expectAccessible(page, 'job-eta');
+  await tap(page, 'Mark arrived');
+  await eta.waitFor({ state: 'detached' });
 });

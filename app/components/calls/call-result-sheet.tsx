@@ -8,7 +8,9 @@ import { FormField } from '@/components/ui/form-field';
 import { Stack } from '@/components/ui/layout';
 import { OptionRow } from '@/components/ui/option-row';
 import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
+import { confirmDiscard } from '@/hooks/use-leave-guard';
 import { useSay } from '@/hooks/use-say';
 import { api } from '@/lib/api';
 import { commonTexts } from '@/lib/common.texts';
@@ -20,21 +22,22 @@ import { callStatusNames } from './calls.texts';
 
 interface CallResultSheetProps {
   call: QueuedCall;
-  /** Closing hides the sheet and keeps what was typed. */
-  visible: boolean;
   onClose: () => void;
 }
 
-export function CallResultSheet({ call, visible, onClose }: CallResultSheetProps): ReactNode {
+export function CallResultSheet({ call, onClose }: CallResultSheetProps): ReactNode {
   const say = useSay();
   const online = useOnline();
   const [status, setStatus] = useState<CallOutcome>('called');
-  const { control, handleSubmit } = useForm({ defaultValues: { note: '' } });
+  const { control, handleSubmit, getValues } = useForm({ defaultValues: { note: '' } });
   const save = useAction(async (note: string) => {
     await api('PATCH /operator/calls/:id', { params: { id: call.id }, body: { status, note } });
     onClose();
     toast(say(commonTexts.saved));
   });
+  async function close(): Promise<void> {
+    if (!getValues('note') || (await confirmDiscard())) onClose();
+  }
 
   const footer = (
     <>
@@ -49,12 +52,8 @@ export function CallResultSheet({ call, visible, onClose }: CallResultSheetProps
   );
 
   return (
-    <Sheet
-      visible={visible}
-      title={say(texts.resultOf, { name: call.name })}
-      onClose={onClose}
-      footer={footer}
-    >
+    <Sheet visible title={say(texts.record)} onClose={close} footer={footer}>
+      <Text color="muted">{say(texts.resultOf, { name: call.name })}</Text>
       <Stack gap="sm" role="radiogroup" aria-label={say(texts.result)}>
         {callOutcomes.map((outcome) => (
           <OptionRow

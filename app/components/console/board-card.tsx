@@ -1,43 +1,29 @@
 import type { BoardRequest } from '@shared/api/dispatch';
-import { SECOND_MS } from '@shared/rules/india-time';
 import { isBeforeArrival, isOpen } from '@shared/rules/status';
-import { categoryNames } from '@shared/texts/request';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { CardHeading, Fact } from '@/components/card-parts';
-import { PriorityBadge } from '@/components/priority-badge';
-import { describeVehicle } from '@/components/request-card';
-import { describeStatus, StatusBadge } from '@/components/status-badge';
+import { Fact } from '@/components/card-parts';
+import { ChangeFailure } from '@/components/jobs/lost-reply';
+import { RequestHeading } from '@/components/request-heading';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { categoryIcons } from '@/constants/request-looks';
-import { space } from '@/constants/tokens';
+import { Touchable } from '@/components/ui/touchable';
+import { radius, space } from '@/constants/tokens';
 import { useAction } from '@/hooks/use-action';
 import { useMoment } from '@/hooks/use-moment';
-import { useNow } from '@/hooks/use-now';
 import { useSay } from '@/hooks/use-say';
-import { api } from '@/lib/api';
 import { dial } from '@/lib/dial';
-import { formatDuration } from '@/lib/format';
-import { useLanguage } from '@/lib/language';
 import { navigate } from '@/lib/navigation';
-import { announceAssignment, AssignmentFailure } from './assigning';
+import { assignBest } from './assigning';
 import { alertNames, boardTexts as texts } from './board.texts';
-
-export function WaitTime({ since }: { since: string }): ReactNode {
-  const say = useSay();
-  const duration = formatDuration(useLanguage(), useNow(5 * SECOND_MS) - Date.parse(since));
-  return <Fact icon="timer" text={say(texts.waited, { duration })} />;
-}
+import { WaitTime } from './wait-time';
 
 function Actions({ request: { id, ref, status, mechanic, customer } }: { request: BoardRequest }): ReactNode {
   const say = useSay();
-  const best = useAction(() =>
-    announceAssignment(id, api('POST /operator/requests/:id/assign-best', { params: { id } })),
-  );
+  const best = useAction(() => assignBest(id));
   const button = (label: string) => ({
     label,
     accessibilityLabel: `${label}, #${ref}`,
@@ -61,7 +47,7 @@ function Actions({ request: { id, ref, status, mechanic, customer } }: { request
   }
   return (
     <>
-      <AssignmentFailure failure={best.error} />
+      <ChangeFailure failure={best.error} />
       <Inline wrap>
         <Button {...button(say(mechanic ? texts.manage : texts.choose))} variant="secondary" onPress={open} />
         {mechanicPhone ? (
@@ -79,35 +65,34 @@ function Actions({ request: { id, ref, status, mechanic, customer } }: { request
   );
 }
 
-export function BoardCard({ request }: { request: BoardRequest }): ReactNode {
+export const BoardCard = memo(function BoardCard({ request }: { request: BoardRequest }): ReactNode {
   const say = useSay();
   const moment = useMoment();
-  const { id, ref, category, vehicle, address, priority, status, alerts, mechanic, createdAt } = request;
+  const { id, ref, address, status, alerts, mechanic, createdAt } = request;
   return (
     <Card style={styles.card}>
-      <CardHeading
-        icon={categoryIcons[category]}
-        tone={describeStatus(request).tone}
-        title={say(categoryNames[category])}
-        subtitle={describeVehicle(vehicle)}
+      {/* An open request has a button for this, so the keyboard need not stop here too. */}
+      <Touchable
+        tabIndex={isOpen(status) ? -1 : 0}
+        onPress={() => navigate('dispatch', { requestId: id })}
+        style={styles.summary}
       >
-        {priority && <PriorityBadge />}
-        {status !== 'requested' && <StatusBadge status={status} />}
-      </CardHeading>
-      <Stack gap="xs">
-        {address ? <Fact icon="place" text={address} lines={2} /> : null}
-        {mechanic && <Fact icon="engineering" text={mechanic.name} />}
-        <Inline wrap justify="space-between">
-          {isBeforeArrival(status) ? (
-            <WaitTime since={createdAt} />
-          ) : (
-            <Fact icon="schedule" text={moment(createdAt)} />
-          )}
-          <Text variant="caption" color="muted" bold>
-            #{ref}
-          </Text>
-        </Inline>
-      </Stack>
+        <RequestHeading request={request} standing={status === 'requested' ? null : undefined} />
+        <Stack gap="xs">
+          {address ? <Fact icon="place" text={address} lines={2} /> : null}
+          {mechanic && <Fact icon="engineering" text={mechanic.name} />}
+          <Inline wrap justify="space-between">
+            {isBeforeArrival(status) ? (
+              <WaitTime since={createdAt} />
+            ) : (
+              <Fact icon="schedule" text={moment(createdAt)} />
+            )}
+            <Text variant="caption" color="muted" bold>
+              #{ref}
+            </Text>
+          </Inline>
+        </Stack>
+      </Touchable>
       {alerts.length > 0 && (
         <Inline wrap gap="xs">
           {alerts.map((kind) => (
@@ -124,9 +109,10 @@ export function BoardCard({ request }: { request: BoardRequest }): ReactNode {
       <Actions key={id} request={request} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: space.md },
+  summary: { gap: space.md, margin: -space.sm, padding: space.sm, borderRadius: radius.control },
   share: { flexGrow: 1, paddingHorizontal: space.md },
 });

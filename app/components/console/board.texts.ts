@@ -15,6 +15,7 @@ export const boardTexts = phrases({
   waiting: { en: 'Waiting', mr: 'प्रतीक्षेत', hi: 'इंतज़ार में' },
   alerts: { en: 'Alerts', mr: 'इशारे', hi: 'चेतावनियाँ' },
   expired: { en: 'Expired', mr: 'मुदत संपलेल्या', hi: 'समाप्त' },
+  more: { en: 'Show more', mr: 'आणखी दाखवा', hi: 'और दिखाएँ' },
   list: { en: 'List', mr: 'यादी', hi: 'सूची' },
   map: { en: 'Map', mr: 'नकाशा', hi: 'नक्शा' },
   liveMap: {
@@ -24,6 +25,16 @@ export const boardTexts = phrases({
   },
   region: { en: 'Region', mr: 'सेवा क्षेत्र', hi: 'सेवा क्षेत्र' },
   allRegions: { en: 'All regions', mr: 'सर्व क्षेत्रे', hi: 'सभी क्षेत्र' },
+  regionLoad: {
+    en: '{waiting} waiting · {active} active',
+    mr: '{waiting} प्रतीक्षेत · {active} चालू',
+    hi: '{waiting} इंतज़ार में · {active} चालू',
+  },
+  moreRegions: {
+    en: 'There are more. Type a name to find one.',
+    mr: 'आणखी क्षेत्रे आहेत. शोधण्यासाठी नाव लिहा.',
+    hi: 'और भी क्षेत्र हैं। खोजने के लिए नाम लिखें।',
+  },
   nobodyWaiting: { en: 'Nobody is waiting', mr: 'कोणीही प्रतीक्षेत नाही', hi: 'कोई इंतज़ार में नहीं है' },
   nobodyWaitingWhy: {
     en: 'New requests appear here by themselves, subscribers first.',
@@ -60,11 +71,6 @@ export const boardTexts = phrases({
   manage: { en: 'Manage', mr: 'व्यवस्थापन', hi: 'सँभालें' },
   callMechanic: { en: 'Call mechanic', mr: 'मेकॅनिकला कॉल', hi: 'मैकेनिक को कॉल' },
   callName: { en: 'Call {name}', mr: '{name} यांना कॉल करा', hi: '{name} को कॉल करें' },
-  unconfirmed: {
-    en: 'Not confirmed yet. If it is still here once you are online, assign it again.',
-    mr: 'अजून खात्री झालेली नाही. ऑनलाइन आल्यावरही विनंती इथेच असेल तर पुन्हा नेमा.',
-    hi: 'अभी पुष्टि नहीं हुई। ऑनलाइन होने पर भी अनुरोध यहीं हो तो फिर से सौंपें।',
-  },
   sent: { en: '#{ref} goes to {name}', mr: '#{ref} {name} यांच्याकडे दिले', hi: '#{ref} {name} को सौंपा' },
 });
 

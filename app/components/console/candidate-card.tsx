@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { useLargeText } from '@/components/ui/use-large-text';
 import { space } from '@/constants/tokens';
 import { useNow } from '@/hooks/use-now';
 import { useSay } from '@/hooks/use-say';
@@ -24,6 +25,7 @@ interface CandidateCardProps {
 export function CandidateCard({ candidate, pending, onAssign }: CandidateCardProps): ReactNode {
   const say = useSay();
   const language = useLanguage();
+  const hasLargeText = useLargeText();
   const now = useNow(10 * SECOND_MS);
   const { name, jobs, busyMin, etaMin, onDuty, suggested, position } = candidate;
   const seenAt = position && Date.parse(position.at);
@@ -35,7 +37,7 @@ export function CandidateCard({ candidate, pending, onAssign }: CandidateCardPro
   return (
     <Card selected={suggested} style={{ padding: space.md }}>
       <Inline wrap justify="flex-end">
-        <Stack gap="none" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 170 }}>
+        <Stack gap="none" style={{ flexGrow: 1, flexShrink: 1, flexBasis: hasLargeText ? '100%' : 170 }}>
           <Inline wrap gap="xs">
             <Text variant="cardTitle">{name}</Text>
             {suggested && <Badge label={say(texts.best)} tone="orange" icon="bolt" />}

@@ -12,7 +12,6 @@ export const dispatchTexts = phrases({
     hi: 'इस क्षेत्र और वाहन प्रकार के लिए मैकेनिक जोड़ें या सत्यापित करें।',
   },
   openTeam: { en: 'Open Team', mr: 'टीम उघडा', hi: 'टीम खोलें' },
-  more: { en: 'Show more', mr: 'आणखी दाखवा', hi: 'और दिखाएँ' },
   best: { en: 'Best', mr: 'सर्वोत्तम', hi: 'सबसे सही' },
   onDuty: { en: 'On duty', mr: 'ड्युटीवर', hi: 'ड्यूटी पर' },
   offDuty: { en: 'Off duty', mr: 'ड्युटीवर नाही', hi: 'ड्यूटी पर नहीं' },
@@ -37,13 +36,8 @@ export const dispatchTexts = phrases({
   acknowledged: { en: 'Acknowledged {time}', mr: 'पोच दिली: {time}', hi: 'पुष्टि की: {time}' },
   stepIn: { en: 'Step in', mr: 'हस्तक्षेप करा', hi: 'दखल दें' },
   reassign: { en: 'Reassign', mr: 'दुसऱ्याला द्या', hi: 'किसी और को सौंपें' },
+  keep: { en: 'Keep this mechanic', mr: 'हाच मेकॅनिक ठेवा', hi: 'यही मैकेनिक रखें' },
   reassignTo: { en: 'Reassign to {name}', mr: '{name} यांना द्या', hi: '{name} को सौंपें' },
-  reason: { en: 'Reason', mr: 'कारण', hi: 'कारण' },
-  reasonHint: {
-    en: 'Recorded with your name.',
-    mr: 'तुमच्या नावासह नोंदवले जाते.',
-    hi: 'आपके नाम के साथ दर्ज होता है।',
-  },
   outcome: { en: 'Outcome', mr: 'निकाल', hi: 'नतीजा' },
 });
 

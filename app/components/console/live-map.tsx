@@ -4,7 +4,7 @@ import { SECOND_MS } from '@shared/rules/india-time';
 import { categoryNames, statusNames } from '@shared/texts/request';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { MapMarker } from '@/components/map/map-types';
+import type { MapArea, MapMarker } from '@/components/map/map-types';
 import { MapView } from '@/components/map/map-view';
 import { areaOf, frameOf } from '@/components/regions/on-map';
 import { FailureBanner } from '@/components/ui/failure-banner';
@@ -17,9 +17,12 @@ import { useSay } from '@/hooks/use-say';
 import { navigate } from '@/lib/navigation';
 import { onSocket } from '@/lib/socket';
 import { boardTexts as texts } from './board.texts';
-import { useRegionFilter } from './use-board';
+import { useRegionQuery } from './use-board';
 
 const REDRAW_MS = 5 * SECOND_MS;
+/** A map with more is fetched less often, so that its traffic stays level. Mechanics still move by the socket. */
+const MARKERS_A_REDRAW = 1000;
+const MOST_OUTLINES = 100;
 
 function useMoves(): Readonly<Record<string, Position>> {
   const onScreen = useOnScreen();
@@ -33,19 +36,23 @@ function useMoves(): Readonly<Record<string, Position>> {
   return moves;
 }
 
+function useOutlines(regionId: string | undefined): MapArea[] {
+  const query = { active: 'true', limit: MOST_OUTLINES };
+  const all = useResource('GET /regions', regionId ? null : { query }, { cached: false }).data;
+  const one = useResource('GET /operator/regions/:id', regionId ? { params: { id: regionId } } : null).data;
+  return useMemo(() => (one ? [one] : (all?.items ?? [])).map(areaOf), [one, all]);
+}
+
 export function LiveMap(): ReactNode {
   const say = useSay();
   const now = useNow(REDRAW_MS);
-  const { regionId } = useRegionFilter();
+  const { regionId } = useRegionQuery();
   // In a rush the reply is large and requests change many times a second, so it follows a timer and not each change.
   const live = useResource('GET /operator/map', { query: { regionId } }, { hints: [], cached: false });
-  usePolling(live, REDRAW_MS);
+  const count = live.data ? live.data.requests.length + live.data.mechanics.length : 0;
+  usePolling(live, REDRAW_MS * Math.max(1, Math.ceil(count / MARKERS_A_REDRAW)));
   const moves = useMoves();
-  const regions = useResource('GET /regions', { query: { active: 'true', limit: 100 } }).data;
-  const areas = useMemo(
-    () => (regions?.items ?? []).filter(({ id }) => id === (regionId ?? id)).map(areaOf),
-    [regions, regionId],
-  );
+  const areas = useOutlines(regionId);
 
   const markers = useMemo((): MapMarker[] => {
     const { requests = [], mechanics = [] } = live.data ?? {};

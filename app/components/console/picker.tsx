@@ -1,21 +1,22 @@
 import type { Candidate, Excluded } from '@shared/api/dispatch';
 import type { ServiceRequest } from '@shared/api/requests';
 import { useState, type ReactNode } from 'react';
+import { ChangeFailure } from '@/components/jobs/lost-reply';
+import { ReasonSheet } from '@/components/jobs/reason-sheet';
 import { Loaded } from '@/components/loaded';
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/layout';
 import { Row, RowGroup } from '@/components/ui/row';
 import { useAction } from '@/hooks/use-action';
 import type { PagedResource } from '@/hooks/use-resource';
 import { useSay } from '@/hooks/use-say';
-import { api } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
 import { navigate } from '@/lib/navigation';
-import { announceAssignment, AssignmentFailure } from './assigning';
+import { assignTo } from './assigning';
 import { CandidateCard } from './candidate-card';
 import { dispatchTexts as texts, obstacleNames, usualReasons as usual } from './dispatch.texts';
-import { ReasonSheet } from './reason-sheet';
+import { ShowMore } from './show-more';
+import { WorkRow } from './work-row';
 
 interface PickerProps {
   request: ServiceRequest;
@@ -23,27 +24,13 @@ interface PickerProps {
   onAssigned: () => void;
 }
 
-export function Picker({
-  request: { id, mechanicId: holder },
-  candidates,
-  onAssigned,
-}: PickerProps): ReactNode {
+export function Picker({ request, candidates, onAssigned }: PickerProps): ReactNode {
   const say = useSay();
-  const [chosen, setChosen] = useState<{ candidate: Candidate; replaces: string | null }>();
+  const [chosen, setChosen] = useState<Candidate>();
   const [askingWhy, setAskingWhy] = useState(false);
-
-  async function send({ mechanicId }: Candidate, replaces: string | null, reason?: string): Promise<void> {
-    await announceAssignment(
-      id,
-      api('POST /operator/requests/:id/assign', {
-        params: { id },
-        body: { mechanicId, replaces, reason },
-      }),
-      mechanicId,
-    );
-    onAssigned();
-  }
-  const assign = useAction((candidate: Candidate) => send(candidate, null));
+  const send = ({ mechanicId }: Candidate, reason?: string): Promise<void> =>
+    assignTo(request, mechanicId, reason).then(onAssigned);
+  const assign = useAction(send);
 
   async function choose(candidate: Candidate): Promise<void> {
     const question = {
@@ -52,9 +39,8 @@ export function Picker({
       confirmLabel: say(texts.assignAnyway),
     };
     if (assign.pending || (!candidate.onDuty && !(await confirm(question)))) return;
-    // The holder is noted now, so that another operator's reassignment meanwhile is not overridden unseen.
-    setChosen({ candidate, replaces: holder });
-    if (holder) setAskingWhy(true);
+    setChosen(candidate);
+    if (request.mechanicId) setAskingWhy(true);
     else await assign.run(candidate);
   }
 
@@ -64,14 +50,15 @@ export function Picker({
         {({ excluded }) => (
           <>
             <Section title={say(texts.mechanics)}>
-              <AssignmentFailure failure={assign.error} />
-              {candidates.items.map((candidate) => (
-                <CandidateCard
-                  key={candidate.mechanicId}
-                  candidate={candidate}
-                  pending={assign.pending && chosen?.candidate.mechanicId === candidate.mechanicId}
-                  onAssign={() => choose(candidate)}
-                />
+              <ChangeFailure failure={assign.error} />
+              {candidates.items.map((candidate, place) => (
+                <WorkRow key={candidate.mechanicId} id={candidate.mechanicId} place={place}>
+                  <CandidateCard
+                    candidate={candidate}
+                    pending={assign.pending && chosen?.mechanicId === candidate.mechanicId}
+                    onAssign={() => choose(candidate)}
+                  />
+                </WorkRow>
               ))}
               {candidates.items.length === 0 && (
                 <Banner
@@ -81,14 +68,7 @@ export function Picker({
                   action={{ label: say(texts.openTeam), onPress: () => navigate('team') }}
                 />
               )}
-              {candidates.hasMore && (
-                <Button
-                  variant="plain"
-                  label={say(texts.more)}
-                  loading={candidates.loadingMore}
-                  onPress={candidates.loadMore}
-                />
-              )}
+              <ShowMore list={candidates} />
             </Section>
             {excluded.length > 0 && (
               <Section title={say(texts.excluded)}>
@@ -109,9 +89,9 @@ export function Picker({
       </Loaded>
       {askingWhy && chosen && (
         <ReasonSheet
-          title={say(texts.reassignTo, { name: chosen.candidate.name })}
+          title={say(texts.reassignTo, { name: chosen.name })}
           suggestions={[usual.noAnswer, usual.late]}
-          perform={(reason) => send(chosen.candidate, chosen.replaces, reason)}
+          perform={(reason) => send(chosen, reason)}
           onClose={() => setAskingWhy(false)}
         />
       )}

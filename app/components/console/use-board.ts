@@ -1,16 +1,18 @@
 import type { BoardSummary } from '@shared/api/dispatch';
 import { create } from 'zustand';
 import { usePolling } from '@/hooks/use-polling';
-import { useResource } from '@/hooks/use-resource';
+import { useResource, type Resource } from '@/hooks/use-resource';
 import type { Hint } from '@/lib/resources/hints';
 
 export const boardHints: readonly Hint[] = ['requests', 'team', 'regions'];
 
 /** The region that the console is narrowed to, shared by its screens. */
-export const useRegionFilter = create<{ regionId: string | undefined }>(() => ({ regionId: undefined }));
+export const useChosenRegion = create<{ id: string; name: string } | null>(() => null);
 
-export function useSummary(): BoardSummary | undefined {
-  const summary = useResource('GET /operator/summary', { query: useRegionFilter() }, { hints: boardHints });
+export const useRegionQuery = (): { regionId: string | undefined } => ({ regionId: useChosenRegion()?.id });
+
+export function useSummary(): Resource<BoardSummary> {
+  const summary = useResource('GET /operator/summary', { query: useRegionQuery() }, { hints: boardHints });
   usePolling(summary);
-  return summary.data;
+  return summary;
 }

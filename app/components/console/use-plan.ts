@@ -6,7 +6,7 @@ import { api } from '@/lib/api';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
 import { planTexts as texts } from './plan.texts';
-import { useRegionFilter } from './use-board';
+import { useRegionQuery } from './use-board';
 
 interface Planning {
   plan: QueuePlan | undefined;
@@ -21,7 +21,7 @@ interface Planning {
 /** The plan is fetched only when asked for, never live: what is confirmed is what the operator has read. */
 export function usePlan(): Planning {
   const say = useSay();
-  const query = useRegionFilter();
+  const query = useRegionQuery();
   const [plan, setPlan] = useState<QueuePlan>();
   const [skipped, setSkipped] = useState<readonly string[]>([]);
   const [result, setResult] = useState<PlanResult>();

@@ -10,8 +10,9 @@ import { statusLooks } from '@/constants/request-looks';
 import { useSay } from '@/hooks/use-say';
 import type { Job } from '@/lib/mechanic/job-view';
 import { tapJob, type Move } from '@/lib/mechanic/taps';
-import { DeclineSheet, OutcomeSheet } from './job-sheets';
-import { stepTexts as texts } from './texts';
+import { OutcomeSheet } from './outcome-sheet';
+import { ReasonSheet } from './reason-sheet';
+import { declineReasons, stepTexts as texts } from './texts';
 
 const REST_MS = 0.6 * SECOND_MS;
 
@@ -87,7 +88,16 @@ export function JobSteps({ job, underWay, brief }: JobStepsProps): ReactNode {
         </Inline>
       )}
       {asking === 'completed' && <OutcomeSheet onDone={done} onClose={close} />}
-      {asking === 'requested' && <DeclineSheet onDone={done} onClose={close} />}
+      {asking === 'requested' && (
+        <ReasonSheet
+          destructive
+          title={say(texts.askReason)}
+          action={say(texts.handBack)}
+          suggestions={Object.values(declineReasons)}
+          perform={(reason) => done({ step: 'requested', reason })}
+          onClose={close}
+        />
+      )}
     </>
   );
 }

@@ -1,16 +1,13 @@
 import { distanceM } from '@shared/rules/geo';
-import { isBeforeArrival, isOpen } from '@shared/rules/status';
-import { categoryNames } from '@shared/texts/request';
+import { isBeforeArrival } from '@shared/rules/status';
 import type { ReactNode } from 'react';
-import { CardHeading, Fact } from '@/components/card-parts';
-import { PriorityBadge } from '@/components/priority-badge';
-import { describeVehicle } from '@/components/request-card';
-import { describeStatus, StatusBadge } from '@/components/status-badge';
+import { Fact } from '@/components/card-parts';
+import { RequestHeading } from '@/components/request-heading';
+import { StatusBadge } from '@/components/status-badge';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { categoryIcons } from '@/constants/request-looks';
 import { useSay } from '@/hooks/use-say';
 import { formatDistance } from '@/lib/format';
 import { useLanguage } from '@/lib/language';
@@ -34,20 +31,11 @@ function Standing({ job: { status, outcome, acknowledgedAt } }: { job: Job }): R
 
 /** What broke and where. In the list it is `brief`, and leads on to the job. */
 export function JobSummary({ job, brief }: { job: Job; brief?: boolean }): ReactNode {
-  const say = useSay();
-  const { category, vehicle, description, address, landmark, priority, status } = job;
+  const { description, address, landmark, status } = job;
   const lines = brief ? 2 : undefined;
   return (
     <Stack gap="sm">
-      <CardHeading
-        icon={categoryIcons[category]}
-        tone={describeStatus(job).tone}
-        title={say(categoryNames[category])}
-        subtitle={describeVehicle(vehicle)}
-      >
-        {priority && isOpen(status) && <PriorityBadge />}
-        <Standing job={job} />
-      </CardHeading>
+      <RequestHeading request={job} standing={<Standing job={job} />} />
       {description ? <Text numberOfLines={lines}>{description}</Text> : null}
       <Stack gap="xs">
         {address ? <Fact icon="place" text={address} lines={lines} /> : null}

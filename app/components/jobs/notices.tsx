@@ -2,7 +2,7 @@ import { isStale } from '@shared/rules/fix';
 import { SECOND_MS } from '@shared/rules/india-time';
 import { statusNames } from '@shared/texts/request';
 import { useEffect, useState, type ReactNode } from 'react';
-import { AGE_TICK_MS } from '@/components/tracking/status-card';
+import { AGE_TICK_MS } from '@/components/tracking/eta';
 import { Banner } from '@/components/ui/banner';
 import { useDuty } from '@/hooks/use-jobs';
 import { useNow } from '@/hooks/use-now';

@@ -5,14 +5,13 @@ export const jobTexts = phrases({
   job: { en: 'Job', mr: 'काम', hi: 'काम' },
   none: { en: 'No jobs right now', mr: 'सध्या काम नाही', hi: 'अभी कोई काम नहीं' },
   noneWhy: {
-    en: 'Stay on duty with the app open. New jobs appear here.',
-    mr: 'ड्युटी सुरू आणि ॲप उघडे ठेवा. नवी कामे इथे दिसतील.',
-    hi: 'ड्यूटी चालू और ऐप खुला रखें। नए काम यहाँ दिखेंगे।',
+    en: 'New jobs appear here. Keep the app open while you are on duty.',
+    mr: 'नवी कामे इथे दिसतील. ड्युटीवर असताना ॲप उघडे ठेवा.',
+    hi: 'नए काम यहाँ दिखेंगे। ड्यूटी पर हों तो ऐप खुला रखें।',
   },
   fresh: { en: 'New', mr: 'नवे', hi: 'नया' },
   away: { en: '{distance} away', mr: '{distance} दूर', hi: '{distance} दूर' },
   you: { en: 'You', mr: 'तुम्ही', hi: 'आप' },
-  call: { en: 'Call {name}', mr: '{name} यांना कॉल करा', hi: '{name} को कॉल करें' },
   showsNumber: {
     en: 'Calling shows your number to the customer.',
     mr: 'कॉल केल्यावर ग्राहकाला तुमचा नंबर दिसेल.',
@@ -58,8 +57,6 @@ export const stepTexts = phrases({
   askOutcome: { en: 'How did it end?', mr: 'काम कसे संपले?', hi: 'काम का क्या नतीजा रहा?' },
   close: { en: 'Close job', mr: 'काम बंद करा', hi: 'काम बंद करें' },
   askReason: { en: 'Why can’t you take it?', mr: 'हे काम का घेता येणार नाही?', hi: 'आप यह काम क्यों नहीं ले सकते?' },
-  ownReason: { en: 'Reason', mr: 'कारण', hi: 'कारण' },
-  needsReason: { en: 'Choose or type a reason.', mr: 'कारण निवडा किंवा लिहा.', hi: 'कारण चुनें या लिखें।' },
   handBack: { en: 'Hand it back', mr: 'काम परत करा', hi: 'काम लौटाएँ' },
 });
 

@@ -8,6 +8,7 @@ import { useWideScreen } from '@/hooks/use-wide-screen';
 
 interface MapBesideProps {
   title: string;
+  action?: ReactNode;
   map: MapProps;
   /** The share of a phone's height that the map takes. */
   mapShare?: number;
@@ -20,6 +21,7 @@ interface MapBesideProps {
 /** A screen with a map: within the page on a phone, and at its side on a wide screen. */
 export function MapBeside({
   title,
+  action,
   map,
   mapShare = 0.3,
   above,
@@ -30,7 +32,7 @@ export function MapBeside({
   const { height } = useWindowDimensions();
   if (!isWide) {
     return (
-      <Screen title={title} footer={footer}>
+      <Screen title={title} action={action} footer={footer}>
         {above}
         <MapView {...map} style={{ height: Math.max(200, height * mapShare) }} />
         {children}
@@ -38,7 +40,7 @@ export function MapBeside({
     );
   }
   return (
-    <Screen title={title} wide scroll={false}>
+    <Screen title={title} action={action} wide scroll={false}>
       <View style={styles.panes}>
         <View style={styles.side}>
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { DutySwitch } from '@/components/jobs/duty-switch';
 import { JobSteps } from '@/components/jobs/job-steps';
 import { JobSummary } from '@/components/jobs/job-summary';
@@ -10,6 +11,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Touchable } from '@/components/ui/touchable';
+import { radius, space } from '@/constants/tokens';
 import { useAction } from '@/hooks/use-action';
 import { isUnderWay, useJobs } from '@/hooks/use-jobs';
 import { useSay } from '@/hooks/use-say';
@@ -21,7 +23,7 @@ import { navigate } from '@/lib/navigation';
 function JobCard({ job, underWay }: { job: Job; underWay: Job | undefined }): ReactNode {
   return (
     <Card selected={job === underWay}>
-      <Touchable onPress={() => navigate('job', { requestId: job.id })}>
+      <Touchable onPress={() => navigate('job', { requestId: job.id })} style={styles.summary}>
         <JobSummary job={job} brief />
       </Touchable>
       <JobSteps job={job} underWay={underWay} brief />
@@ -62,3 +64,7 @@ export default function Jobs(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { margin: -space.sm, padding: space.sm, borderRadius: radius.control },
+});

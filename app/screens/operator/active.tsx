@@ -3,12 +3,12 @@ import { BoardCard } from '@/components/console/board-card';
 import { BoardPanes } from '@/components/console/board-panes';
 import { boardTexts as texts } from '@/components/console/board.texts';
 import { LiveMap } from '@/components/console/live-map';
-import { RegionChips } from '@/components/console/region-chips';
+import { RegionFilter } from '@/components/console/region-filter';
 import { Shortcut } from '@/components/console/shortcut';
-import { boardHints, useRegionFilter, useSummary } from '@/components/console/use-board';
+import { boardHints, useRegionQuery, useSummary } from '@/components/console/use-board';
 import { describeLoad } from '@/components/console/wording';
-import { PagedList } from '@/components/paged-list';
-import { Stack } from '@/components/ui/layout';
+import { WorkList } from '@/components/console/work-list';
+import { Inline, Stack } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { EmptyState } from '@/components/ui/states';
@@ -26,9 +26,9 @@ export default function Active(): ReactNode {
   const say = useSay();
   const language = useLanguage();
   const isWide = useWideScreen();
-  const summary = useSummary();
+  const summary = useSummary().data;
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
-  const list = usePagedResource('GET /operator/active', { query: useRegionFilter() }, { hints: boardHints });
+  const list = usePagedResource('GET /operator/active', { query: useRegionQuery() }, { hints: boardHints });
   usePolling(list);
 
   const header = (
@@ -41,7 +41,9 @@ export default function Active(): ReactNode {
           onChange={setView}
         />
       )}
-      <RegionChips counting="active" />
+      <Inline>
+        <RegionFilter />
+      </Inline>
     </>
   );
   const empty = (
@@ -72,7 +74,7 @@ export default function Active(): ReactNode {
         </Stack>
       ) : (
         <BoardPanes>
-          <PagedList
+          <WorkList
             list={list}
             header={header}
             empty={empty}

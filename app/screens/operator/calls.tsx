@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { queueTexts as texts } from '@/components/calls/call-queue.texts';
 import { CallResultSheet } from '@/components/calls/call-result-sheet';
 import { QueuedCallCard } from '@/components/calls/queued-call-card';
-import { PagedList } from '@/components/paged-list';
+import { WorkList } from '@/components/console/work-list';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { EmptyState } from '@/components/ui/states';
@@ -15,7 +15,7 @@ const TABS = ['pending', 'handled'] as const;
 export default function Calls(): ReactNode {
   const say = useSay();
   const [status, setStatus] = useState<(typeof TABS)[number]>('pending');
-  const [sheet, setSheet] = useState<{ call: QueuedCall; visible: boolean }>();
+  const [recording, setRecording] = useState<QueuedCall>();
   const list = usePagedResource(
     'GET /operator/calls',
     { query: { status } },
@@ -39,21 +39,13 @@ export default function Calls(): ReactNode {
 
   return (
     <Screen title={say(texts.title)} scroll={false} padded={false}>
-      <PagedList
+      <WorkList
         list={list}
         header={tabs}
         empty={empty}
-        renderItem={(call) => (
-          <QueuedCallCard call={call} onRecord={() => setSheet({ call, visible: true })} />
-        )}
+        renderItem={(call) => <QueuedCallCard call={call} onRecord={() => setRecording(call)} />}
       />
-      {sheet && (
-        <CallResultSheet
-          key={sheet.call.id}
-          {...sheet}
-          onClose={() => setSheet({ ...sheet, visible: false })}
-        />
-      )}
+      {recording && <CallResultSheet call={recording} onClose={() => setRecording(undefined)} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import type { DemandSpot } from '@shared/api/coverage';
 import { formatCoordinates } from '@shared/rules/coordinates';
+import { LastUpdated } from '@/components/last-updated';
 import type { MapMarker } from '@/components/map/map-types';
 import { ListEnd } from '@/components/regions/list-end';
 import { MapBeside } from '@/components/regions/map-beside';
@@ -49,6 +50,7 @@ export default function Demand(): ReactNode {
         <Button icon="upload-file" label={say(texts.importFile)} onPress={() => navigate('region-import')} />
       }
     >
+      <LastUpdated resource={list} />
       {list.items.length > 0 && (
         <>
           <Text color="muted">{say(demandTexts.about)}</Text>

@@ -1,10 +1,11 @@
 import { SECOND_MS } from '@shared/rules/india-time';
-import { isBeforeArrival } from '@shared/rules/status';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { dispatchTexts as texts } from '@/components/console/dispatch.texts';
+import { Holder } from '@/components/console/holder';
 import { Interventions } from '@/components/console/interventions';
-import { Holder, JobMap, JobSummary } from '@/components/console/job-parts';
+import { JobFacts } from '@/components/console/job-facts';
+import { JobMap } from '@/components/console/job-map';
 import { Picker } from '@/components/console/picker';
 import { Loaded } from '@/components/loaded';
 import { Timeline } from '@/components/timeline';
@@ -23,10 +24,13 @@ export default function Dispatch({ route }: ScreenProps<'dispatch'>): ReactNode 
   const say = useSay();
   const isWide = useWideScreen();
   const resource = useRequest(id);
-  const [reassigning, setReassigning] = useState(false);
-  const status = resource.data?.status;
-  const assignable = status !== undefined && isBeforeArrival(status);
-  const picking = status === 'requested' || (assignable && reassigning);
+  // Reassigning ends once the job changes hands, whoever changed it.
+  const [replacedId, setReplacedId] = useState<string | null>(null);
+  const { status, mechanicId = null } = resource.data ?? {};
+  const isHeld = status === 'assigned' || status === 'en_route';
+  if (replacedId && !(isHeld && replacedId === mechanicId)) setReplacedId(null);
+  const keep = replacedId ? () => setReplacedId(null) : undefined;
+  const picking = status === 'requested' || replacedId !== null;
   // Not refreshed on every change in the queue: the rows would move under the operator's finger.
   const candidates = usePagedResource(
     'GET /operator/requests/:id/candidates',
@@ -37,7 +41,12 @@ export default function Dispatch({ route }: ScreenProps<'dispatch'>): ReactNode 
   usePolling(resource, 5 * SECOND_MS);
 
   return (
-    <Screen title={say(texts.title)} subtitle={resource.data && `#${resource.data.ref}`} wide={isWide}>
+    <Screen
+      title={say(texts.title)}
+      subtitle={resource.data && `#${resource.data.ref}`}
+      wide={isWide}
+      onBack={keep}
+    >
       <Loaded resource={resource}>
         {(request) => {
           const context = (
@@ -53,23 +62,17 @@ export default function Dispatch({ route }: ScreenProps<'dispatch'>): ReactNode 
           return (
             <Inline gap="lg" align="flex-start">
               <Stack grow style={isWide && styles.side}>
-                <JobSummary request={request} />
+                <JobFacts request={request} />
                 <Holder request={request} />
-                {picking && (
-                  <Picker
-                    request={request}
-                    candidates={candidates}
-                    onAssigned={reassigning ? () => setReassigning(false) : goBack}
-                  />
-                )}
-                {assignable && !picking && (
+                {isHeld && (
                   <Button
                     variant="secondary"
-                    icon="swap-horiz"
-                    label={say(texts.reassign)}
-                    onPress={() => setReassigning(true)}
+                    icon={keep ? 'close' : 'swap-horiz'}
+                    label={say(keep ? texts.keep : texts.reassign)}
+                    onPress={keep ?? (() => setReplacedId(mechanicId))}
                   />
                 )}
+                {picking && <Picker request={request} candidates={candidates} onAssigned={keep ?? goBack} />}
                 <Interventions request={request} />
                 {!isWide && context}
               </Stack>

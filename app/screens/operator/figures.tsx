@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { HourChart, OutcomeBars } from '@/components/console/charts';
 import { figureTexts as texts } from '@/components/console/figures.texts';
-import { RegionChips } from '@/components/console/region-chips';
-import { useRegionFilter } from '@/components/console/use-board';
+import { RegionFilter } from '@/components/console/region-filter';
+import { useRegionQuery } from '@/components/console/use-board';
 import { Loaded } from '@/components/loaded';
 import { Card } from '@/components/ui/card';
 import { Inline, Section } from '@/components/ui/layout';
@@ -77,15 +77,13 @@ function Report({ figures }: { figures: Figures }): ReactNode {
 
 export default function FiguresScreen(): ReactNode {
   const say = useSay();
-  const resource = useResource(
-    'GET /operator/figures',
-    { query: useRegionFilter() },
-    { hints: ['requests'] },
-  );
+  const resource = useResource('GET /operator/figures', { query: useRegionQuery() }, { hints: ['requests'] });
   usePolling(resource);
   return (
     <Screen title={say(destinations.figures.title)} subtitle={say(texts.today)}>
-      <RegionChips />
+      <Inline>
+        <RegionFilter />
+      </Inline>
       <Loaded resource={resource}>{(figures) => <Report figures={figures} />}</Loaded>
     </Screen>
   );

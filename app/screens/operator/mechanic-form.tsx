@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { MemberForm } from '@/components/console/member-form';
-import { teamTexts as texts } from '@/components/console/team.texts';
+import { MemberForm } from '@/components/team/member-form';
+import { teamTexts as texts } from '@/components/team/team.texts';
 import { NotLoaded } from '@/components/loaded';
 import { Screen } from '@/components/ui/screen';
 import { useResource } from '@/hooks/use-resource';

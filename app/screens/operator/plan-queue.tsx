@@ -2,9 +2,10 @@ import { categoryNames } from '@shared/texts/request';
 import type { ReactNode } from 'react';
 import { boardTexts } from '@/components/console/board.texts';
 import { planTexts as texts } from '@/components/console/plan.texts';
-import { useRegionFilter, useSummary } from '@/components/console/use-board';
+import { useChosenRegion } from '@/components/console/use-board';
 import { usePlan } from '@/components/console/use-plan';
 import { describeEta } from '@/components/console/wording';
+import { PriorityBadge } from '@/components/priority-badge';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { FailureBanner } from '@/components/ui/failure-banner';
@@ -68,9 +69,10 @@ function Proposals({ plan, accepted, result, toggle, propose }: Planning): React
             <OptionRow
               key={request.id}
               multiple
-              icon={request.priority ? 'bolt' : categoryIcons[request.category]}
-              title={`${say(categoryNames[request.category])} · #${request.ref}`}
-              subtitle={`${request.address}\n→ ${mechanic.name}\n${describeEta(language, mechanic)}`}
+              icon={categoryIcons[request.category]}
+              title={`#${request.ref} → ${mechanic.name}`}
+              subtitle={`${describeEta(language, mechanic)}\n${say(categoryNames[request.category])} · ${request.address}`}
+              value={request.priority && <PriorityBadge />}
               selected={accepted.includes(proposal)}
               onPress={() => toggle(proposal)}
             />
@@ -84,8 +86,7 @@ function Proposals({ plan, accepted, result, toggle, propose }: Planning): React
 export default function PlanQueue(): ReactNode {
   const say = useSay();
   const planning = usePlan();
-  const { regionId } = useRegionFilter();
-  const region = useSummary()?.regions.find(({ id }) => id === regionId);
+  const region = useChosenRegion();
   const { plan, accepted, result, propose, confirm } = planning;
   const footer = result ? (
     <Button label={say(texts.again)} onPress={propose.run} />

@@ -4,14 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { BoardCard } from '@/components/console/board-card';
 import { BoardPanes } from '@/components/console/board-panes';
 import { boardTexts as texts } from '@/components/console/board.texts';
-import { RegionChips } from '@/components/console/region-chips';
+import { RegionFilter } from '@/components/console/region-filter';
 import { Shortcut } from '@/components/console/shortcut';
-import { boardHints, useRegionFilter, useSummary } from '@/components/console/use-board';
+import { boardHints, useRegionQuery, useSummary } from '@/components/console/use-board';
 import { formatMinutes } from '@/components/console/wording';
-import { PagedList } from '@/components/paged-list';
+import { WorkList } from '@/components/console/work-list';
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { Chips } from '@/components/ui/chips';
+import { Chip, Chips } from '@/components/ui/chips';
 import { Inline } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
@@ -48,11 +47,12 @@ type View = keyof typeof views;
 export default function Queue(): ReactNode {
   const say = useSay();
   const language = useLanguage();
+  const isWide = useWideScreen();
   const hours = useService().data;
-  const summary = useSummary();
+  const summary = useSummary().data;
   const [view, setView] = useState<View>('waiting');
   const { route, icon, none, why } = views[view];
-  const list = usePagedResource(route, { query: useRegionFilter() }, { hints: boardHints });
+  const list = usePagedResource(route, { query: useRegionQuery() }, { hints: boardHints });
   usePolling(list);
 
   const countdown =
@@ -73,6 +73,7 @@ export default function Queue(): ReactNode {
         />
       )}
       <Chips
+        wrap={isWide}
         label={say(texts.show)}
         options={(Object.keys(views) as View[]).map((value) => ({
           value,
@@ -82,16 +83,12 @@ export default function Queue(): ReactNode {
         value={view}
         onChange={setView}
       />
-      <RegionChips counting={view === 'waiting' ? view : undefined} />
-      {waiting > 1 && (
-        <Button
-          compact
-          variant="secondary"
-          icon="alt-route"
-          label={say(texts.planQueue)}
-          onPress={() => navigate('plan-queue')}
-        />
-      )}
+      <Inline wrap>
+        <RegionFilter />
+        {waiting > 1 && (
+          <Chip icon="alt-route" label={say(texts.planQueue)} onPress={() => navigate('plan-queue')} />
+        )}
+      </Inline>
     </>
   );
 
@@ -109,10 +106,10 @@ export default function Queue(): ReactNode {
       }
       scroll={false}
       padded={false}
-      wide={useWideScreen()}
+      wide={isWide}
     >
       <BoardPanes>
-        <PagedList
+        <WorkList
           list={list}
           header={header}
           renderItem={(request) => <BoardCard request={request} />}

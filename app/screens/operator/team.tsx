@@ -2,12 +2,12 @@ import type { TeamFilter } from '@shared/api/team';
 import { useState, type ReactNode } from 'react';
 import { boardTexts } from '@/components/console/board.texts';
 import { dispatchTexts, obstacleNames } from '@/components/console/dispatch.texts';
-import { MemberCard } from '@/components/console/member-card';
-import { RegionChips } from '@/components/console/region-chips';
+import { MemberCard } from '@/components/team/member-card';
+import { RegionFilter } from '@/components/console/region-filter';
 import { Shortcut } from '@/components/console/shortcut';
-import { teamTexts as texts } from '@/components/console/team.texts';
-import { boardHints, useRegionFilter } from '@/components/console/use-board';
-import { PagedList } from '@/components/paged-list';
+import { teamTexts as texts } from '@/components/team/team.texts';
+import { boardHints, useRegionQuery } from '@/components/console/use-board';
+import { WorkList } from '@/components/console/work-list';
 import { Chips } from '@/components/ui/chips';
 import { IconButton } from '@/components/ui/icon-button';
 import { Inline } from '@/components/ui/layout';
@@ -25,7 +25,7 @@ export default function Team(): ReactNode {
   const say = useSay();
   const { typed, setTyped, search } = useTypedSearch();
   const [only, setOnly] = useState<TeamFilter['only']>();
-  const { regionId } = useRegionFilter();
+  const { regionId } = useRegionQuery();
   const list = usePagedResource(
     'GET /operator/mechanics',
     { query: { search, only, regionId } },
@@ -45,7 +45,9 @@ export default function Team(): ReactNode {
         value={only}
         onChange={setOnly}
       />
-      <RegionChips />
+      <Inline>
+        <RegionFilter />
+      </Inline>
     </>
   );
   const empty =
@@ -72,7 +74,7 @@ export default function Team(): ReactNode {
       scroll={false}
       padded={false}
     >
-      <PagedList
+      <WorkList
         list={list}
         header={header}
         empty={empty}

@@ -37,9 +37,16 @@ export const teamTexts = phrases({
     mr: 'याच नंबरने ते साइन इन करतील.',
     hi: 'वे इसी नंबर से साइन इन करेंगे।',
   },
+  phoneFixed: {
+    en: 'This is their sign-in, so it cannot be changed. If it is wrong, remove them and add them with the right number.',
+    mr: 'याच नंबरने ते साइन इन करतात, म्हणून तो बदलता येत नाही. चुकीचा असल्यास त्यांना काढा आणि योग्य नंबरने पुन्हा जोडा.',
+    hi: 'इसी नंबर से वे साइन इन करते हैं, इसलिए यह बदला नहीं जा सकता। गलत हो तो उन्हें हटाएँ और सही नंबर से फिर जोड़ें।',
+  },
   repairs: { en: 'Repairs', mr: 'दुरुस्त करतात', hi: 'मरम्मत करते हैं' },
   chooseType: { en: 'Choose at least one.', mr: 'किमान एक निवडा.', hi: 'कम से कम एक चुनें।' },
-  chooseRegion: { en: 'Choose a region.', mr: 'सेवा क्षेत्र निवडा.', hi: 'सेवा क्षेत्र चुनें।' },
+  chooseRegion: { en: 'Choose a region', mr: 'सेवा क्षेत्र निवडा', hi: 'सेवा क्षेत्र चुनें' },
+  needsRegion: { en: 'Choose where they work.', mr: 'ते कुठे काम करतात ते निवडा.', hi: 'चुनें कि वे कहाँ काम करते हैं।' },
+  switchedOff: { en: 'Switched off', mr: 'बंद आहे', hi: 'बंद है' },
   remove: { en: 'Remove from team', mr: 'टीममधून काढा', hi: 'टीम से हटाएँ' },
   removeName: { en: 'Remove {name}?', mr: '{name} यांना काढायचे?', hi: '{name} को हटाएँ?' },
   removeWhy: {

@@ -12,9 +12,9 @@ import { useSay } from '@/hooks/use-say';
 import { api } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
 import { useLanguage } from '@/lib/language';
-import { dispatchTexts } from './dispatch.texts';
+import { dispatchTexts } from '@/components/console/dispatch.texts';
 import { teamTexts as texts } from './team.texts';
-import { describeLoad } from './wording';
+import { describeLoad } from '@/components/console/wording';
 
 interface MemberCardProps extends Pick<RowContentProps, 'trailing'> {
   member: TeamMember;
