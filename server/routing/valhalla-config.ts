@@ -40,7 +40,8 @@ export const buildConfig = (versionDir: string, speedsFile: string): object => (
     shortcuts: true,
     include_bicycle: false,
     include_pedestrian: false,
-    data_processing: { use_admin_db: false },
+    // With this on and no database of countries, traffic keeps to the left, as in India. Off, it keeps to the right.
+    data_processing: { use_admin_db: true },
   },
 });
 

@@ -107,6 +107,11 @@ describe('with roads', () => {
     expect(await travel.matrix([from, start], [goal])).toMatchObject([[fallback(from)], [await eta()]]);
   });
 
+  test('traffic keeps to the left, so a right turn takes longer', async () => {
+    const secondsTo = async (to: Point) => (await travel.journey(junction(6.5, 7), to)).seconds;
+    expect(await secondsTo(junction(7, 7.5))).toBeGreaterThan((await secondsTo(junction(7, 6.5))) + 1);
+  });
+
   test('a router that fails gives the fallback', async () => {
     const fail = () => Promise.reject(new Error('A tile is unreadable'));
     replaceGraph({ route: fail, matrix: fail });
