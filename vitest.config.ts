@@ -15,6 +15,8 @@ const project = (name: string, { folder, database = 'pglite', needs = [] }: Proj
     test: {
       name,
       include: [`tests/${folder}/**/*.test.ts`],
+      // Loading the server takes longer than most files' tests, so the files of one worker share it.
+      isolate: folder === 'system' || folder === 'browser',
       env: { TEST_DATABASE: database },
       globalSetup: needs.map((need) => `tests/support/set-up/${need}.ts`),
     },

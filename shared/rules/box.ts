@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, type Point } from './geo';
+import { METRES_PER_DEGREE, RADIANS, type Point } from './geo';
 
 export interface Box {
   west: number;
@@ -17,6 +17,6 @@ export function boxAround(points: readonly Point[], marginM = 0): Box {
     north = Math.max(north, lat);
   }
   const tall = marginM / METRES_PER_DEGREE;
-  const wide = tall / Math.cos((north * Math.PI) / 180);
+  const wide = tall / Math.cos(north * RADIANS);
   return { west: west - wide, south: south - tall, east: east + wide, north: north + tall };
 }

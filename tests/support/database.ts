@@ -5,7 +5,7 @@ import type { DatabaseConfig } from '../../server/core/config';
 
 let blankCluster: Promise<Blob> | undefined;
 
-/** Creating a cluster is the slow part of starting PGlite, so each test file does it once. */
+/** Creating a cluster is the slow part of starting PGlite, so each worker does it once. */
 async function snapshotBlankCluster() {
   const client = await PGlite.create();
   return client.dumpDataDir('none').finally(() => client.close());

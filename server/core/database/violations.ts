@@ -1,5 +1,5 @@
 /** The name of the constraint or unique index that an error says was broken. Drizzle wraps the driver's error. */
-export function brokenConstraint(error: unknown): string | undefined {
+function brokenConstraint(error: unknown): string | undefined {
   if (!(error instanceof Error)) return undefined;
   return 'constraint' in error && typeof error.constraint === 'string'
     ? error.constraint
