@@ -51,6 +51,7 @@ test('the sign-in screens hold in every state', SWEEP, async () => {
   const start = { path: '', ready: authTexts.promise, fetches: false };
   await sweep(server, {}, [
     { ...start, name: 'phone' },
+    { ...start, name: 'sos', open: (page) => page.getByRole('button').first().click() },
     { ...start, name: 'code', open: toCode },
     {
       ...start,
@@ -96,6 +97,13 @@ test('the screens from a breakdown to its end hold in every state', SWEEP, async
   await sweep(server, visit, [
     { name: 'home-request', path: '', ready: `#${request.ref}`, fetches: false },
     { name: 'tracking', path: `tracking/${request.id}`, ready: trackingTexts.reference },
+    ...([trackingTexts.cancel, trackingTexts.correctPin] as const).map((action): SweptScreen => ({
+      name: `tracking-${action.en.split(' ')[0]?.toLowerCase()}`,
+      path: `tracking/${request.id}`,
+      ready: action,
+      fetches: false,
+      open: (page, words) => tap(page, new RegExp(`^${words(action)}`)),
+    })),
   ]);
 });
 

@@ -17,7 +17,7 @@ export const helpTexts = phrases({
   checkDescription: { en: 'Check the description.', mr: 'वर्णन तपासा.', hi: 'विवरण जाँचें।' },
   checkAddress: { en: 'Check the address.', mr: 'पत्ता तपासा.', hi: 'पता जाँचें।' },
   checkLandmark: { en: 'Shorten the landmark.', mr: 'खूण थोडक्यात लिहा.', hi: 'पास की पहचान छोटी करें।' },
-  needsPin: { en: 'Put the pin on the map.', mr: 'नकाशावर पिन ठेवा.', hi: 'नक़्शे पर पिन रखें।' },
+  needsPin: { en: 'Put the pin on the map.', mr: 'नकाशावर पिन ठेवा.', hi: 'नक्शे पर पिन रखें।' },
   movePin: {
     en: 'The pin is outside the covered area.',
     mr: 'पिन सेवा क्षेत्राबाहेर आहे.',

@@ -7,6 +7,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { Text } from '@/components/ui/text';
+import { useLargeText } from '@/components/ui/use-large-text';
 import { SaveVehicle } from '@/components/vehicle-fields';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useSay } from '@/hooks/use-say';
@@ -62,6 +63,7 @@ function ContinueFooter({ step, draft, incomplete, proceed }: Wizard): ReactNode
 function SubmitFooter({ submit, pin, draft }: Wizard): ReactNode {
   const say = useSay();
   const online = useOnline();
+  const large = useLargeText();
   const closed = useService().data?.open === false;
   // A new attempt clears the error, and would take an open sheet of other help with it.
   const [hasFailed, setHasFailed] = useState(false);
@@ -69,7 +71,12 @@ function SubmitFooter({ submit, pin, draft }: Wizard): ReactNode {
   return (
     <>
       {submit.unconfirmed ? (
-        <Banner tone="amber" icon="sync" title={say(texts.unconfirmed)} message={say(texts.unconfirmedWhy)} />
+        <Banner
+          tone="amber"
+          icon="sync"
+          title={say(texts.unconfirmed)}
+          message={large ? undefined : say(texts.unconfirmedWhy)}
+        />
       ) : (
         <FailureBanner failure={submit.error} fields={['address']} />
       )}

@@ -5,6 +5,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useLargeText } from './use-large-text';
 
 type Variant = 'primary' | 'secondary' | 'danger' | 'assistant' | 'plain';
 
@@ -42,6 +43,7 @@ export function Button(props: ButtonProps): ReactNode {
   // A disabled button would drop the keyboard's focus, so a busy one only ignores presses.
   const disabled = props.disabled && !loading;
   const theme = useTheme();
+  const large = useLargeText();
   const look = looks(theme);
   const { box } = look[disabled && variant !== 'plain' ? 'disabled' : variant];
   const { ink } = look[disabled ? 'disabled' : variant];
@@ -56,7 +58,7 @@ export function Button(props: ButtonProps): ReactNode {
       {loading ? (
         <ActivityIndicator aria-hidden color={theme.colors[ink]} />
       ) : (
-        icon && <Icon name={icon} color={ink} size={20} />
+        icon && !large && <Icon name={icon} color={ink} size={20} />
       )}
       <Text variant={compact ? 'body' : 'large'} bold center color={ink}>
         {label}

@@ -8,6 +8,7 @@ import { KeyboardRoom } from '@/components/phone/keyboard-room';
 import { size, space } from '@/constants/tokens';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useTheme } from '@/hooks/use-theme';
+import { ScreenFooter } from './screen-footer';
 import { BackHeader, TitleHeader, type HeaderProps } from './screen-header';
 import { useBrowserBack } from './use-browser-back';
 
@@ -64,6 +65,7 @@ export function Screen(props: ScreenProps): ReactNode {
         {scroll ? (
           <FieldScrollView
             tabIndex={0}
+            style={styles.fill}
             keyboardShouldPersistTaps="handled"
             refreshControl={refresh && <RefreshControl {...refresh} tintColor={colors.muted} />}
             contentContainerStyle={[styles.scrolled, column, padded && [styles.padded, styles.end]]}
@@ -73,7 +75,7 @@ export function Screen(props: ScreenProps): ReactNode {
         ) : (
           <View style={[styles.fill, column, padded && styles.padded]}>{children}</View>
         )}
-        {footer && <View style={[column, styles.footer, { borderColor: colors.border }]}>{footer}</View>}
+        {footer && <ScreenFooter style={column}>{footer}</ScreenFooter>}
       </KeyboardRoom>
     </View>
   );
@@ -85,5 +87,4 @@ const styles = StyleSheet.create({
   scrolled: { flexGrow: 1 },
   padded: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.md },
   end: { paddingBottom: space.xl },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md, borderTopWidth: 1 },
 });

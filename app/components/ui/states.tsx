@@ -11,6 +11,7 @@ import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { Stack } from './layout';
 import { Text } from './text';
+import { useLargeText } from './use-large-text';
 
 const texts = phrases({
   failed: { en: 'This did not load', mr: 'हे लोड झाले नाही', hi: 'यह लोड नहीं हुआ' },
@@ -26,9 +27,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone = 'neutral', title, message, action }: EmptyStateProps): ReactNode {
+  const large = useLargeText();
   return (
-    <Stack gap="lg" align="center" style={styles.state}>
-      <IconTile icon={icon} tone={tone} size={68} />
+    <Stack gap="lg" align="center" style={large ? styles.crowded : styles.state}>
+      {!large && <IconTile icon={icon} tone={tone} size={68} />}
       <Stack gap="xs" style={styles.words}>
         <Text variant="header" center role="heading" aria-level={2}>
           {title}
@@ -73,5 +75,6 @@ export function ErrorState({ failure, onRetry }: { failure: Failure; onRetry: ()
 
 const styles = StyleSheet.create({
   state: { paddingVertical: 48, paddingHorizontal: space.lg },
+  crowded: { padding: space.lg },
   words: { maxWidth: 320 },
 });

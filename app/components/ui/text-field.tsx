@@ -4,6 +4,7 @@ import { radius, size, space, typeScale } from '@/constants/tokens';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import { Inline, Stack } from './layout';
+import { reveal } from './reveal';
 import { Text } from './text';
 import { SCALE_TO_APPLY, useTextScale } from './text-scale';
 
@@ -59,7 +60,7 @@ export function TextField(props: TextFieldProps): ReactNode {
         {trailing}
       </Inline>
       {error ? (
-        <Text role="alert" aria-live="polite" color="red">
+        <Text ref={reveal} role="alert" aria-live="polite" color="red">
           {error}
         </Text>
       ) : null}

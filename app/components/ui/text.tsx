@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { typeScale, type ColorName } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
@@ -9,6 +9,7 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
   bold?: boolean;
   center?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 // Type that is large already grows less, as in Android's and iOS's own scales.

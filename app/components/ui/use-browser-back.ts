@@ -1,30 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+// A phone's Back reaches a sheet through its modal, and a screen through `useHardwareBack`.
+export function useCloseOnBrowserBack(_onClose: () => void): void {}
 
-/** How to close each open sheet or dialog, the topmost last. */
-const closers: (() => void)[] = [];
-
-export function useCloseOnBrowserBack(onClose: () => void): void {
-  const close = useEffectEvent(onClose);
-  useEffect(() => {
-    const closer = (): void => close();
-    closers.push(closer);
-    return () => void closers.splice(closers.indexOf(closer), 1);
-  }, []);
-}
-
-/** Has a browser's Back button do as Android's does: close a sheet, else call `onBack`, else leave the screen. */
-export function useBrowserBack(onBack: (() => void) | undefined): void {
-  const navigation = useNavigation();
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', (event) => {
-        const stepBack = closers.at(-1) ?? onBack;
-        // React Navigation follows the browser's history by resetting its state.
-        if (!stepBack || event.data.action.type !== 'RESET' || !navigation.isFocused()) return;
-        event.preventDefault();
-        stepBack();
-      }),
-    [navigation, onBack],
-  );
-}
+export function useBrowserBack(_onBack: (() => void) | undefined): void {}

@@ -61,7 +61,7 @@ export function layoutFaults(leastFontSize: number): string[] {
       if (isBroken && word.length <= LONGEST_WORD) faults.add(`broken word: ${word} in ${nameOf(element)}`);
     }
     const isSmall = parseFloat(getComputedStyle(element).fontSize) < leastFontSize;
-    if (isSmall && !element.closest('[aria-hidden=true], [role=img], [role=navigation]'))
+    if (isSmall && !element.closest('[aria-hidden=true], [role=img]'))
       faults.add(`not enlarged: ${nameOf(element)}`);
   }
 
