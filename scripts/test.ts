@@ -2,17 +2,18 @@ import { availableParallelism } from 'node:os';
 import concurrently, { type CloseEvent } from 'concurrently';
 import { buildServer } from './lib/build-server';
 import { inProject } from './lib/project';
-import { chromium, installMissing, postgres, remedyFor } from './lib/tools';
+import { chromium, fonts, installMissing, postgres, remedyFor, type Tool } from './lib/tools';
 
 const projectsNeeding = new Map([
   [postgres, ['api-postgres', 'system']],
-  [chromium, ['browser']],
+  ...[chromium, ...fonts].map((tool): [Tool, string[]] => [tool, ['browser']]),
 ]);
-const projects = ['rules', 'api-pglite'];
 
 const missing = installMissing([...projectsNeeding.keys()]);
-const skipped = missing.flatMap((tool) => projectsNeeding.get(tool) ?? []);
-for (const [tool, names] of projectsNeeding) if (!missing.includes(tool)) projects.push(...names);
+const skipped = [...new Set(missing.flatMap((tool) => projectsNeeding.get(tool) ?? []))];
+const projects = ['rules', 'api-pglite', 'api-postgres', 'system', 'browser'].filter(
+  (name) => !skipped.includes(name),
+);
 const remedies = missing.map((tool) => `${tool.name} was not found: ${remedyFor(tool)}.`).join('\n');
 
 if (missing.length > 0 && process.env.CI === 'true') {
