@@ -2,11 +2,10 @@ import type { ServiceRequest } from '@shared/api/requests';
 import { phrases } from '@shared/phrase';
 import type { ReactNode } from 'react';
 import { useSay } from '@/hooks/use-say';
-import { dial } from '@/lib/dial';
+import { CallButton } from './call-button';
 import { Avatar } from './ui/avatar';
 import { Badge } from './ui/badge';
 import { Card } from './ui/card';
-import { IconButton } from './ui/icon-button';
 import { Inline, Stack } from './ui/layout';
 import { Text } from './ui/text';
 
@@ -18,7 +17,6 @@ const texts = phrases({
     hi: '★ {rating} ({count} रेटिंग)',
   },
   unrated: { en: 'No ratings yet', mr: 'अजून रेटिंग नाही', hi: 'अभी कोई रेटिंग नहीं' },
-  call: { en: 'Call {name}', mr: '{name} यांना कॉल करा', hi: '{name} को कॉल करें' },
   showsNumber: {
     en: 'Calling shows your number to the mechanic.',
     mr: 'कॉल केल्यावर मेकॅनिकला तुमचा नंबर दिसेल.',
@@ -47,14 +45,7 @@ export function MechanicCard({ mechanic, children }: MechanicCardProps): ReactNo
             </Text>
           </Inline>
         </Stack>
-        {phone ? (
-          <IconButton
-            icon="call"
-            tone="green"
-            label={say(texts.call, { name })}
-            onPress={() => dial(phone)}
-          />
-        ) : null}
+        {phone ? <CallButton name={name} phone={phone} /> : null}
       </Inline>
       {phone ? (
         <Text variant="caption" color="muted">

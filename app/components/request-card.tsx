@@ -15,8 +15,6 @@ interface RequestCardProps {
   children?: ReactNode;
 }
 
-export { describeVehicle } from './request-heading';
-
 export function RequestCard({ request, onPress, selected, children }: RequestCardProps): ReactNode {
   const moment = useMoment();
   const { address } = request;

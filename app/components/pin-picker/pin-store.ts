@@ -6,7 +6,7 @@ import { checkAddress } from '@shared/rules/request';
 import { api } from '@/lib/api';
 import { locateDevice, type DeviceFix } from '@/lib/device-position';
 
-export interface ChosenPin extends Point {
+interface ChosenPin extends Point {
   address: string;
 }
 

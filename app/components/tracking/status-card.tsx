@@ -11,8 +11,6 @@ import { useSay, type Say } from '@/hooks/use-say';
 import { Eta } from './eta';
 import { noteTexts } from './texts';
 
-export { AGE_TICK_MS } from './eta';
-
 function noteOf(say: Say, { status, outcome, queuePlace: place }: RequestDetail): string | undefined {
   if (status === 'en_route') return undefined;
   if (status === 'completed') return outcome ? say(noteTexts[outcome]) : undefined;

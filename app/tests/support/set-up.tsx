@@ -1,12 +1,16 @@
 import { runInThisContext } from 'node:vm';
 import { jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import WebSocket from 'ws';
 
 // The presets have no network, so Node's own is put in its place.
 Object.assign(globalThis, { WebSocket, fetch: runInThisContext('fetch') });
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// The presets describe a phone whose text is set to 200%.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 // Replies and socket messages arrive when they will, so no `act` can wrap them.
 const reportError = console.error;
