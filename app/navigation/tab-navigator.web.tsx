@@ -14,10 +14,13 @@ export function TabNavigator({ children }: { children: ReactNode }): ReactNode {
   if (!opened.includes(state.index)) setOpened([...opened, state.index]);
   return (
     <NavigationContent>
-      <View style={{ flex: 1 }}>
-        {state.routes.map(({ key }, index) => opened.includes(index) && descriptors[key]?.render())}
+      {/* The bar is drawn last but reached first: the Tab key never gets past a list that keeps loading. */}
+      <View style={{ flex: 1, flexDirection: 'column-reverse' }}>
+        <TabBar state={state} navigation={navigation} />
+        <View style={{ flex: 1 }}>
+          {state.routes.map(({ key }, index) => opened.includes(index) && descriptors[key]?.render())}
+        </View>
       </View>
-      <TabBar state={state} navigation={navigation} />
     </NavigationContent>
   );
 }

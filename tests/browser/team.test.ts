@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@shared/rules/india-time';
 import { expect, test } from 'vitest';
 import { newPhone, PUNE, serverForTest } from '../support';
+import { polygon, squareAround } from '../support/boundaries';
 import { control, expectAccessible, fill, gone, openApp, PHONE_SCREEN, see, shown, tap } from './support';
 import { loseNextReply } from './support/patchy-link';
 
@@ -45,6 +46,30 @@ test('the operator adds, finds, verifies, edits and removes a mechanic', async (
   await page.getByRole('dialog').getByRole('button', { name: 'Remove from team' }).click();
   await see(page, 'No mechanic matches');
   expect(await added()).toEqual([]);
+});
+
+test('of many regions only a few are listed, and any is found by name', async () => {
+  const server = await serverForTest();
+  const operator = await server.operator();
+  for (let town = 10; town < 35; town++) {
+    const outline = polygon(squareAround({ lat: 16 + town / 7, lng: 76 }));
+    await operator.call('POST /operator/regions', {
+      body: { name: `Town ${town}`, polygon: outline, active: true },
+    });
+  }
+  const page = await openApp(server, { as: operator, path: 'team' });
+  await tap(page, 'Region: All regions');
+  await see(page, 'There are more');
+  expect(await page.getByRole('dialog').getByRole('radio').count()).toBe(12);
+  await fill(page, 'Search regions', 'town 34');
+  await tap(page, 'Town 34', 'radio');
+  await control(page, 'Region: Town 34').waitFor();
+
+  await tap(page, 'Regions');
+  await control(page, 'Show more').waitFor();
+  expect(await control(page, 'Edit Pune').count()).toBe(0);
+  await fill(page, 'Search regions', 'pune');
+  await control(page, 'Edit Pune').waitFor();
 });
 
 test('a plan assigns only what the operator confirms, and names the row that was refused', async () => {

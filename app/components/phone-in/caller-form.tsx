@@ -14,6 +14,7 @@ import { Section } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { categoryIcons } from '@/constants/request-looks';
 import { useSay } from '@/hooks/use-say';
+import { useWideScreen } from '@/hooks/use-wide-screen';
 import { destinations } from '@/lib/destinations';
 import { navigate } from '@/lib/navigation';
 import { CallerRow } from './caller-row';
@@ -24,6 +25,7 @@ import { usePhoneIn } from './use-phone-in';
 export function CallerForm({ firstCaller }: { firstCaller: Caller }): ReactNode {
   const say = useSay();
   const { caller, changeCaller, form, pin, clash, submit, pending, error } = usePhoneIn(firstCaller);
+  const isAtDesk = useWideScreen();
   const { control } = form;
   const vehicle = useController({ control, name: 'vehicleId', rules: { required: true } });
   const category = useController({ control, name: 'category' }).field;
@@ -79,6 +81,7 @@ export function CallerForm({ firstCaller }: { firstCaller: Caller }): ReactNode 
         <FormField
           {...field}
           multiline
+          autoFocus={isAtDesk && caller.vehicles.length > 0}
           name="description"
           rule={checkDescription}
           label={say(texts.description)}

@@ -7,6 +7,11 @@ export const phoneInTexts = phrases({
     mr: 'ते ज्या नंबरने साइन इन करतात तो.',
     hi: 'वह नंबर जिससे वे साइन इन करते हैं।',
   },
+  closed: {
+    en: 'No request can be opened until then.',
+    mr: 'तोपर्यंत विनंती नोंदवता येणार नाही.',
+    hi: 'तब तक कोई अनुरोध दर्ज नहीं हो सकता।',
+  },
   find: { en: 'Find customer', mr: 'ग्राहक शोधा', hi: 'ग्राहक खोजें' },
   hasOpen: {
     en: '{name} has an open request already.',

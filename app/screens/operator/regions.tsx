@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
+import { Shortcut } from '@/components/console/shortcut';
 import { boardHints } from '@/components/console/use-board';
 import { LastUpdated } from '@/components/last-updated';
 import { ListEnd } from '@/components/regions/list-end';
@@ -7,7 +8,6 @@ import { areaOf, frameOf } from '@/components/regions/on-map';
 import { RegionCard } from '@/components/regions/region-card';
 import { texts } from '@/components/regions/texts';
 import { Chip } from '@/components/ui/chips';
-import { IconButton } from '@/components/ui/icon-button';
 import { Inline } from '@/components/ui/layout';
 import { SearchField } from '@/components/ui/search-field';
 import { EmptyState } from '@/components/ui/states';
@@ -30,7 +30,7 @@ export default function Regions(): ReactNode {
   return (
     <MapBeside
       title={say(texts.regions)}
-      action={<IconButton icon="trending-up" label={say(texts.demand)} onPress={() => navigate('demand')} />}
+      action={<Shortcut to="demand" />}
       map={{
         accessibilityLabel: say(texts.map),
         areas,
