@@ -14,7 +14,6 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
-import { useLargeText } from '@/components/ui/use-large-text';
 import { isUnderWay, useJobs } from '@/hooks/use-jobs';
 import { usePolling } from '@/hooks/use-polling';
 import { useRequest } from '@/hooks/use-request';
@@ -26,7 +25,6 @@ import { navigate, type ScreenProps } from '@/lib/navigation';
 export default function JobScreen({ route }: ScreenProps<'job'>): ReactNode {
   const { requestId } = route.params;
   const say = useSay();
-  const hasLargeText = useLargeText();
   const jobs = useJobs().items;
   const detail = useRequest(requestId);
   const taps = useTaps(({ waiting }) => waiting);
@@ -53,21 +51,15 @@ export default function JobScreen({ route }: ScreenProps<'job'>): ReactNode {
   const inHand = isOpen(job.status) && job.status !== 'requested';
   const underWay = jobs.find(isUnderWay);
   const isAhead = inHand && isBeforeArrival(job.status);
-  const notices = (
+  const footer = (
     <>
       <Refusals />
       <WaitingTaps job={job} />
-    </>
-  );
-  const footer = (
-    <>
-      {!hasLargeText && notices}
       {inHand ? <JobSteps job={job} underWay={underWay} /> : toJobs}
     </>
   );
   return (
     <Screen title={say(texts.job)} subtitle={`#${job.ref}`} footer={footer}>
-      {hasLargeText && notices}
       {job.status === 'cancelled' && <Banner tone="red" title={say(texts.cancelled)} />}
       {isAhead && (underWay ?? job) === job && <JobEta place={job} detail={detail.data} />}
       {job.status === 'en_route' && <SharingNotice enRoute />}
