@@ -1,4 +1,5 @@
 import { Command, Option } from 'commander';
+import { desc } from 'drizzle-orm';
 import { checkPhone, formatPhone } from '@shared/rules/phone';
 import { checkName } from '@shared/rules/profile';
 import { vehicleTypes, type VehicleType } from '@shared/rules/vehicle';
@@ -30,11 +31,13 @@ async function regionFor(core: Core, wanted?: string): Promise<{ id: string; nam
   const all = await core.db
     .select({ id: regions.id, name: regions.name, active: regions.active })
     .from(regions)
-    .orderBy(regions.seq);
-  const region =
+    .orderBy(desc(regions.seq));
+  const [region, namesake] =
     wanted === undefined
-      ? (all.find(({ active }) => active) ?? all[0])
-      : all.find(({ name }) => name.toLowerCase() === wanted.trim().toLowerCase());
+      ? [all.find(({ active }) => active) ?? all[0]]
+      : all.filter(({ name }) => name.toLowerCase() === wanted.trim().toLowerCase());
+  if (namesake)
+    throw new Error(`Several regions are named ${namesake.name}. Rename one in the console first.`);
   if (region) return region;
   throw new Error(`--region must be one of: ${all.map(({ name }) => name).join(', ')}.`);
 }
@@ -47,7 +50,7 @@ staffCommand
   .addOption(phoneOption())
   .requiredOption('--name <name>', 'their name', ruledArgument(checkName))
   .addOption(new Option('--role <role>').choices(['operator', 'mechanic']).makeOptionMandatory())
-  .option('--region <name>', 'a mechanic’s region (default: the first active one)')
+  .option('--region <name>', 'a mechanic’s region (default: the newest active one)')
   .addOption(
     new Option('--vehicle-types <type...>', 'what a mechanic repairs')
       .choices(vehicleTypes)
