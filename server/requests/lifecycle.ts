@@ -6,6 +6,7 @@ import type { Sightings } from '../mechanics/sightings';
 import type { Notifier } from '../notifications/notifier';
 import type { Travel } from '../routing/travel';
 import { createChanger, type Decide } from './changer';
+import { requestChanged } from './changes';
 import { requestCreator, type Submission } from './create';
 import * as edits from './edits';
 import { eligibleAmong } from './eligibility';
@@ -39,7 +40,7 @@ interface Needs extends Core {
 }
 
 export function createLifecycle(needs: Needs): Lifecycle {
-  const { driver, chores, coverage, reader, sightings, travel } = needs;
+  const { driver, bus, chores, coverage, reader, sightings, travel } = needs;
   const changer = createChanger(needs);
   const { change, changeTogether } = changer;
   const create = requestCreator(needs);
@@ -66,9 +67,13 @@ export function createLifecycle(needs: Needs): Lifecycle {
     const arrival = changed.status === 'arrived' && changed.events.at(-1);
     if (arrival && travel.hasRoads())
       chores.inBackground('finish trip', travel.trips.finish(id, Date.parse(arrival.at)));
-    if (changed.status === 'requested') chores.inBackground('drop trip', travel.trips.drop(id));
     return reader.present(changed, actor);
   }
+
+  // However a job leaves its mechanic, the next one's trip must not count from this one's start.
+  bus.subscribe(requestChanged, ({ id, releasedMechanicId }) => {
+    if (releasedMechanicId) chores.inBackground('drop trip', travel.trips.drop(id));
+  });
 
   return {
     create: async (submission) => reader.present(await create(submission), submission.actor),
@@ -83,7 +88,6 @@ export function createLifecycle(needs: Needs): Lifecycle {
         if (!edit) return undefined;
         const mechanic = (await eligibleAmong(driver, [{ ...assignment, requestId: id }])).get(id);
         if (!mechanic) throw notEligible();
-        if (request.mechanic) await travel.trips.drop(id);
         return { ...edit, mechanic };
       }),
 

@@ -164,7 +164,7 @@ describe('learning', () => {
     socket.send({ type: 'position', ...start, accuracyM: 5, at: iso(server.clock.now()) });
     await expect.poll(logged).toHaveLength(1);
     socket.close();
-    return { advance, logged };
+    return { advance, logged, mechanic };
   }
 
   test('a job records its predicted and actual time', async () => {
@@ -180,6 +180,14 @@ describe('learning', () => {
   test('a job that is handed back teaches nothing', async () => {
     const { advance, logged } = await setOff();
     await advance('requested');
+    await expect.poll(logged).toEqual([]);
+  });
+
+  test('nor does one whose mechanic loses their verification', async () => {
+    const { logged, mechanic: params } = await setOff();
+    await (
+      await server.operator()
+    ).call('PATCH /operator/mechanics/:id', { params, body: { verified: false } });
     await expect.poll(logged).toEqual([]);
   });
 
