@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { accountRoutes } from '@shared/api/account';
 import type { Profile } from '@shared/api/profiles';
 import { phrases } from '@shared/phrase';
@@ -8,12 +8,13 @@ import type { Core } from '../core/core';
 import type { Db } from '../core/database/driver';
 import { conflict } from '../core/errors';
 import type { Handlers } from '../core/http/handlers';
-import { lockReferrerOf } from '../profiles/lock-profile';
 import { profileChanged } from '../profiles/profiles';
 import { profiles } from '../profiles/tables';
 import { audiences, type Hub } from '../realtime/hub';
 import { isOpenSql, serviceRequests } from '../requests/tables';
 import { anonymiseRequests, involving } from './anonymise-requests';
+
+const DELETION_LOCK = 46_000_002;
 
 const texts = phrases({
   openRequest: {
@@ -30,7 +31,8 @@ const texts = phrases({
 
 /** The profile's foreign keys take its vehicles, chats, files, calls, notifications, plan and wallet with it. */
 async function deleteProfile(tx: Db, { id, role }: Profile): Promise<void> {
-  await lockReferrerOf(tx, id);
+  // Deletions take turns, since two people who share a past job or a referral would deadlock.
+  await tx.execute(sql`select pg_advisory_xact_lock(${DELETION_LOCK})`);
   // Locking every operator stops the last two from leaving at once. Any lock keeps new requests and jobs out.
   const locked = await tx
     .select({ id: profiles.id })

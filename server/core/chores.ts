@@ -1,6 +1,6 @@
 import type { Log } from './log';
 
-/** Timed work. Every instance runs every chore, so a chore claims its rows in SQL to act once. */
+/** Timed work. Every instance runs every chore, so a chore claims its rows, or writes on condition, to act once. */
 export interface Chores {
   /** Runs `work` at start-up and then every `intervalMs`, never overlapping itself. */
   every: (name: string, intervalMs: number, work: () => Promise<unknown>) => void;

@@ -48,6 +48,7 @@ const columns = sql.raw(
 
 // One statement, so each row, its event and its notifications commit together in one round trip. The share
 // lock makes a withdrawal of verification wait for an assignment, and so find the job to hand back.
+// The profile is locked before it, in the order that deleting the account takes them.
 const writeEdits = (edits: SQL, whenLocked: SQL): SQL => sql`
   with changed as (
     update service_requests r
@@ -57,7 +58,9 @@ const writeEdits = (edits: SQL, whenLocked: SQL): SQL => sql`
        "updatedAt", "expiresAt", "assignedAt", "acknowledgedAt")
     from ${edits} e
     where r.id = e.id and r.version = e.version - 1 and ("newMechanicId" is null
-      or exists (select from mechanics where profile_id = "newMechanicId" and ${isEligible} for share ${whenLocked}))
+      or exists (select from profiles join mechanics on profile_id = profiles.id
+        where profiles.id = "newMechanicId" and ${isEligible}
+        for key share of profiles ${whenLocked} for share of mechanics ${whenLocked}))
     returning e.*
   ), event as (
     insert into status_events (request_id, version, status, eta_min, actor_id, released_mechanic_id, reason, at)

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { canFollow, statuses } from '@shared/rules/status';
@@ -165,4 +166,25 @@ test('random actions, several at once, break no invariant', async () => {
     }
   }
   expect(seen.size).toBeGreaterThanOrEqual(5);
+});
+
+test('a mechanic who deletes their account while being sent either goes or keeps the job', async () => {
+  for (let round = 0; round < 10; round++) {
+    const mechanic = await server.mechanic();
+    const requests = await times(1 + (round % 2), async () => (await server.customer()).ask());
+    const assignments = requests.map(({ id }) => ({ requestId: id, mechanicId: mechanic.id }));
+    const [deletion, plan] = await Promise.all([
+      sleep(round).then(() => mechanic.attempt('DELETE /me')),
+      operator.call('POST /operator/queue/plan', { body: { assignments } }),
+    ]);
+    expect(deletion.status).toBe(plan.assigned > 0 ? 409 : 204);
+  }
+});
+
+test('a customer and their past mechanic can delete their accounts at once', async () => {
+  for (let round = 0; round < 5; round++) {
+    const { customer, mechanic } = await server.job('completed');
+    const replies = await Promise.all([customer, mechanic].map((person) => person.attempt('DELETE /me')));
+    expect(replies.map(({ status }) => status)).toEqual([204, 204]);
+  }
 });
