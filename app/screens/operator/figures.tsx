@@ -12,6 +12,7 @@ import { Inline, Section } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { useLargeText } from '@/components/ui/use-large-text';
 import { space } from '@/constants/tokens';
 import { usePolling } from '@/hooks/use-polling';
 import { useResource } from '@/hooks/use-resource';
@@ -21,8 +22,9 @@ import { formatDuration } from '@/lib/format';
 import { useLanguage } from '@/lib/language';
 
 function Tile({ name, value, note }: { name: string; value: string | number; note: string }): ReactNode {
+  const hasLargeText = useLargeText();
   return (
-    <Card style={styles.tile}>
+    <Card style={[styles.tile, hasLargeText && styles.whole]}>
       <Text variant="section" color="muted">
         {name}
       </Text>
@@ -89,4 +91,7 @@ export default function FiguresScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: 140, gap: 0, padding: space.md } });
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: 140, gap: 0, padding: space.md },
+  whole: { flexBasis: '100%' },
+});
