@@ -85,6 +85,10 @@ describe('the lists', () => {
 
     await openApp(operator);
     await tap(/Calls/, 'tab');
+    // A row takes no tap until it has held its place for a moment.
+    await waitFor(() =>
+      expect(screen.UNSAFE_getAllByProps({ role: 'article' }).at(-1)).toHaveStyle({ pointerEvents: 'auto' }),
+    );
     await tap('Call Test Customer');
     await waitFor(() => expect(openUrl).toHaveBeenCalledWith(`tel:${customer.profile.phone}`));
     await tap('Record result');

@@ -1,6 +1,6 @@
 import type { BoardRequest } from '@shared/api/dispatch';
 import { isBeforeArrival, isOpen } from '@shared/rules/status';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Fact } from '@/components/card-parts';
 import { ChangeFailure } from '@/components/jobs/lost-reply';
@@ -65,7 +65,7 @@ function Actions({ request: { id, ref, status, mechanic, customer } }: { request
   );
 }
 
-export const BoardCard = memo(function BoardCard({ request }: { request: BoardRequest }): ReactNode {
+export function BoardCard({ request }: { request: BoardRequest }): ReactNode {
   const say = useSay();
   const moment = useMoment();
   const { id, ref, address, status, alerts, mechanic, createdAt } = request;
@@ -109,7 +109,7 @@ export const BoardCard = memo(function BoardCard({ request }: { request: BoardRe
       <Actions key={id} request={request} />
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { padding: space.md },
