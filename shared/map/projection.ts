@@ -22,7 +22,8 @@ export const MAX_ZOOM = 18;
 export const ZOOM_STEP = 0.5;
 
 const CLOSEST_FIT = 15;
-const FIT_MARGIN: Size = { width: 120, height: 88 };
+/** Half of it on each side keeps a whole marker clear of the zoom buttons. */
+const FIT_MARGIN: Size = { width: 148, height: 88 };
 const LAST_LATITUDE = 85;
 
 const clamp = (value: number, least: number, most: number): number => Math.min(most, Math.max(least, value));
