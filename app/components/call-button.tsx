@@ -8,5 +8,7 @@ const texts = phrases({ call: { en: 'Call {name}', mr: '{name} यांना �
 
 export function CallButton({ name, phone }: { name: string; phone: string }): ReactNode {
   const say = useSay();
-  return <IconButton icon="call" tone="green" label={say(texts.call, { name })} onPress={() => dial(phone)} />;
+  return (
+    <IconButton icon="call" tone="green" label={say(texts.call, { name })} onPress={() => dial(phone)} />
+  );
 }

@@ -1,5 +1,4 @@
 import type { InboxItem } from '@shared/api/notifications';
-import { phrases } from '@shared/phrase';
 import type { ReactNode } from 'react';
 import { callLooks } from '@/components/calls/call-parts';
 import { CardHeading } from '@/components/card-parts';
@@ -20,18 +19,7 @@ import { useUnreadCount } from '@/hooks/use-unread-count';
 import { api } from '@/lib/api';
 import { useOnline } from '@/lib/online';
 import { openNotification } from '@/lib/push/open-notification';
-
-const texts = phrases({
-  title: { en: 'Inbox', mr: 'इनबॉक्स', hi: 'इनबॉक्स' },
-  unread: { en: 'New', mr: 'नवीन', hi: 'नया' },
-  readAll: { en: 'Mark all read', mr: 'सर्व वाचले', hi: 'सभी को पढ़ा हुआ मानें' },
-  empty: { en: 'No notifications yet', mr: 'अजून सूचना नाहीत', hi: 'अभी कोई सूचना नहीं' },
-  emptyWhy: {
-    en: 'Each step of a job is reported here as it happens.',
-    mr: 'कामाची प्रत्येक पायरी घडताच इथे कळवली जाईल.',
-    hi: 'काम का हर चरण होते ही यहाँ बताया जाएगा।',
-  },
-});
+import { inboxTexts as texts } from './inbox.texts';
 
 const looks: Readonly<Record<string, Look>> = {
   ...statusLooks,
