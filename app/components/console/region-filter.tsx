@@ -1,4 +1,5 @@
 import type { BoardSummary } from '@shared/api/dispatch';
+import { compact } from '@shared/rules/typed-text';
 import { useState, type ReactNode } from 'react';
 import { NotLoaded } from '@/components/loaded';
 import { Chip } from '@/components/ui/chips';
@@ -19,7 +20,7 @@ function FilterSheet({ onClose }: { onClose: () => void }): ReactNode {
   // Kept as first seen, so that no row moves while one is being chosen.
   const [regions, setRegions] = useState<Load[]>();
   if (summary.data && !regions) setRegions([...summary.data.regions].sort(busiestFirst));
-  const wanted = typed.trim().toLowerCase();
+  const wanted = compact(typed);
   const options = [
     { id: undefined, name: say(texts.allRegions) },
     ...(regions ?? []).map(({ id, name, waiting, active }) => ({
@@ -30,7 +31,7 @@ function FilterSheet({ onClose }: { onClose: () => void }): ReactNode {
   ];
   return (
     <RegionSheet
-      options={options.filter(({ name }) => name.toLowerCase().includes(wanted))}
+      options={options.filter(({ name }) => compact(name).includes(wanted))}
       pending={!regions && <NotLoaded resource={summary} />}
       chosenId={useChosenRegion()?.id}
       typed={typed}
