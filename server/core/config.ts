@@ -24,6 +24,8 @@ export interface Config {
   accessTokenSeconds: number;
   /** The most sign-in codes, and the most notification texts, to send in a day. */
   dailyTexts: { codes: number; alerts: number };
+  /** The most connections that one instance holds, and the most of them that are sockets. */
+  ceilings: { connections: number; sockets: number };
   /** How many proxies stand in front, each adding to X-Forwarded-For. */
   proxyHops: number;
   tls?: { cert: string; key: string };
@@ -41,5 +43,6 @@ export const defaults = {
   rateLimits: true,
   accessTokenSeconds: 900,
   dailyTexts: { codes: 20_000, alerts: 20_000 },
+  ceilings: { connections: 30_000, sockets: 20_000 },
   proxyHops: 0,
 } satisfies Partial<Config>;

@@ -17,6 +17,12 @@ export class Refusal extends Error {
   }
 }
 
+/** For `catch`: gives a refusal as a value, and lets a fault go on. */
+export function asRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  throw error;
+}
+
 const texts = phrases({
   unauthorised: { en: 'Please sign in again.', mr: 'कृपया पुन्हा साइन इन करा.', hi: 'कृपया फिर से साइन इन करें।' },
   forbidden: {

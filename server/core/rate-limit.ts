@@ -8,7 +8,9 @@ import { keyedHash } from './keyed-hash';
 export interface RateLimit {
   /** Counts one use, or throws the 429. */
   spend: (key: string) => Promise<void>;
-  refund: (key: string) => Promise<void>;
+  /** Counts several uses, and gives how many of them were within the allowance. */
+  spendMany: (key: string, count: number) => Promise<number>;
+  refund: (key: string, count?: number) => Promise<void>;
 }
 
 interface Allowance {
@@ -18,12 +20,18 @@ interface Allowance {
   refusal?: Phrase;
 }
 
+const unlimited: RateLimit = {
+  spend: () => Promise.resolve(),
+  spendMany: (_key, count) => Promise.resolve(count),
+  refund: () => Promise.resolve(),
+};
+
 /** Counted in the database, so across instances, on real time. Keys are stored hashed. */
 export function createRateLimit(
   { config, driver }: Core,
   { name, uses, perMs, refusal }: Allowance,
 ): RateLimit {
-  if (!config.rateLimits) return { spend: () => Promise.resolve(), refund: () => Promise.resolve() };
+  if (!config.rateLimits) return unlimited;
   const limiter = new RateLimiterPostgres({
     storeClient: { query: async (query: Query) => ({ rows: await driver.query(query) }) },
     storeType: 'pool',
@@ -40,6 +48,10 @@ export function createRateLimit(
         throw reason instanceof RateLimiterRes ? rateLimited(reason.msBeforeNext, refusal) : reason;
       });
     },
-    refund: async (key) => void (await limiter.reward(hidden(key))),
+    async spendMany(key, count) {
+      const { consumedPoints } = await limiter.penalty(hidden(key), count);
+      return Math.max(0, count - Math.max(0, consumedPoints - uses));
+    },
+    refund: async (key, count = 1) => void (await limiter.reward(hidden(key), count)),
   };
 }

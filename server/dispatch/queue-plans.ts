@@ -3,7 +3,7 @@ import type { Proposal, QueuePlan } from '@shared/api/dispatch';
 import type { Profile } from '@shared/api/profiles';
 import type { ServiceRequest } from '@shared/api/requests';
 import { PLAN_LIMIT } from '@shared/rules/dispatch';
-import { Refusal } from '../core/errors';
+import { asRefusal, Refusal } from '../core/errors';
 import { isOnDutySql } from '../mechanics/duty';
 import type { Assignment } from '../requests/edits';
 import type { Pairing } from '../requests/eligibility';
@@ -35,23 +35,23 @@ export async function proposePlan(needs: DispatchNeeds, regionId: string | undef
   return { proposals, unplanned: Math.max(0, (await countWaiting(needs, regionId)) - proposals.length) };
 }
 
-/** The lines whose request still waits, each with an ETA that counts the lines before it. */
+/** The first line for each request. Those that still wait get an ETA that counts the lines before. */
 async function timedLines(
   needs: DispatchNeeds,
   lines: readonly Pairing[],
 ): Promise<Map<StoredRequest, Assignment>> {
   const { reader, clock, travel } = needs;
   const [requests, crew] = await Promise.all([
-    reader.loadAll(
-      sql`select id from service_requests where status = 'requested' and id in ${lines.map((line) => line.requestId)}`,
-    ),
+    reader.loadAll(sql`select id from service_requests where id in ${lines.map((line) => line.requestId)}`),
     loadCrew(needs, sql`profile_id in ${lines.map((line) => line.mechanicId)}`),
   ]);
   const timed = new Map<StoredRequest, Assignment>();
   for (const { requestId, mechanicId } of lines) {
     const request = requests.find(({ id }) => id === requestId);
     const worker = crew.find(({ id }) => id === mechanicId);
-    if (!request || !worker || timed.has(request)) continue;
+    if (!request || timed.has(request)) continue;
+    timed.set(request, { mechanicId, etaMin: null });
+    if (!worker || request.status !== 'requested') continue;
     const [arrival] = await rankMechanics([worker], request, clock.now(), routerIn(travel, request.regionId));
     timed.set(request, { mechanicId, etaMin: arrival?.etaMin ?? null });
     worker.jobs = [
@@ -62,7 +62,7 @@ async function timedLines(
   return timed;
 }
 
-/** Commits together the lines that still hold. Any other is tried alone, which gives its refusal. */
+/** Decides and commits the lines together. One that is contested, repeated or unknown is tried alone. */
 export async function confirmPlan(
   needs: DispatchNeeds,
   dispatcher: Dispatcher,
@@ -70,16 +70,14 @@ export async function confirmPlan(
   operator: Profile,
 ): Promise<{ requestId: string; refusal: Refusal }[]> {
   if (lines.length === 0) return [];
-  const assigned = await needs.lifecycle.assignTogether(await timedLines(needs, lines), operator);
+  const results = await needs.lifecycle.assignTogether(await timedLines(needs, lines), operator);
   const refused = [];
   for (const { requestId, mechanicId } of lines) {
-    if (assigned.get(requestId)?.mechanicId === mechanicId) continue;
-    try {
-      await dispatcher.assign(requestId, operator, { mechanicId });
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      refused.push({ requestId, refusal: error });
-    }
+    const result =
+      results.get(requestId) ??
+      (await dispatcher.assign(requestId, operator, { mechanicId }).catch(asRefusal));
+    results.delete(requestId);
+    if (result instanceof Refusal) refused.push({ requestId, refusal: result });
   }
   return refused;
 }

@@ -1,9 +1,8 @@
-import { eq, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import type { Language } from '@shared/phrase';
 import { DAY_MS, iso, MINUTE_MS, SECOND_MS } from '@shared/rules/india-time';
 import type { Core } from '../core/core';
 import { prepare } from '../core/database/statement';
-import { Refusal } from '../core/errors';
 import { createRateLimit } from '../core/rate-limit';
 import type { SmsSender } from '../core/sms';
 import type { NotificationKind, NotificationParams } from './kinds';
@@ -49,27 +48,35 @@ export function sendFallbackTexts(needs: Core & { sms: SmsSender }): void {
   // A budget of its own, so that a rush of alerts never uses up the sign-in codes.
   const budget = createRateLimit(needs, { name: 'alerts', uses: config.dailyTexts.alerts, perMs: DAY_MS });
 
-  async function send(due: DueText): Promise<void> {
+  async function wasSent(due: DueText): Promise<boolean> {
     const { kind, phone, language } = due;
-    const { title, body } = render(language, due);
-    await budget.spend('all');
-    await sms
-      .send({ to: phone, template: `${kind}.${language}`, text: `Roadside: ${title}. ${body}` })
-      .catch(async (error: unknown) => {
-        await budget.refund('all');
-        throw error;
-      });
+    try {
+      const { title, body } = render(language, due);
+      await sms.send({ to: phone, template: `${kind}.${language}`, text: `Roadside: ${title}. ${body}` });
+      return true;
+    } catch (err) {
+      log.warn({ err, kind }, 'A text was not sent, and will be retried');
+      return false;
+    }
   }
 
-  async function settle(due: DueText): Promise<void> {
-    try {
-      if (due.isWanted) await send(due);
-    } catch (err) {
-      if (!(err instanceof Refusal))
-        return log.warn({ err, kind: due.kind }, 'A text was not sent, and will be retried');
-      log.warn({ kind: due.kind }, 'A text was dropped: today’s budget for alerts is spent');
-    }
-    await db.update(notifications).set({ textDueAt: null }).where(eq(notifications.id, due.id));
+  /** Gives those that the gateway did not take. */
+  async function send(wanted: DueText[]): Promise<DueText[]> {
+    if (wanted.length === 0) return [];
+    const afforded = wanted.slice(0, await budget.spendMany('all', wanted.length));
+    const dropped = wanted.length - afforded.length;
+    if (dropped > 0) log.warn({ dropped }, 'Texts were dropped: today’s budget for alerts is spent');
+    const results = await Promise.all(afforded.map(wasSent));
+    const failed = afforded.filter((_, index) => !results[index]);
+    if (dropped + failed.length > 0) await budget.refund('all', dropped + failed.length);
+    return failed;
+  }
+
+  async function settle(batch: DueText[]): Promise<void> {
+    const failed = await send(batch.filter(({ isWanted }) => isWanted));
+    const done = batch.filter((due) => !failed.includes(due)).map(({ id }) => id);
+    if (done.length > 0)
+      await db.update(notifications).set({ textDueAt: null }).where(inArray(notifications.id, done));
   }
 
   chores.every('send fallback texts', SECOND_MS, async () => {
@@ -77,7 +84,7 @@ export function sendFallbackTexts(needs: Core & { sms: SmsSender }): void {
     do {
       const now = clock.now();
       batch = await claim({ now: iso(now), retryAt: iso(now + RETRY_MS) });
-      await Promise.all(batch.map(settle));
+      await settle(batch);
     } while (batch.length === BATCH);
   });
 }

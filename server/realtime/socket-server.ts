@@ -8,7 +8,6 @@ import { profileChanged } from '../profiles/profiles';
 import { Connection, type ConnectionNeeds } from './connection';
 
 const FRAME_BYTES = 4096;
-const SOCKETS_PER_INSTANCE = 20_000;
 const GOODBYE_MS = 500;
 
 /** Serves /ws, and returns the function that sends every app to another instance. */
@@ -20,7 +19,7 @@ export function serveSockets(server: Server, needs: ConnectionNeeds): () => void
     path: '/ws',
     maxPayload: FRAME_BYTES,
     clientTracking: false,
-    verifyClient: (_request, answer) => answer(connections.size < SOCKETS_PER_INSTANCE, 503),
+    verifyClient: (_request, answer) => answer(connections.size < needs.config.ceilings.sockets, 503),
   });
 
   sockets.on('connection', (socket) => {

@@ -1,6 +1,6 @@
 import type { Profile } from '@shared/api/profiles';
 import type { Core } from '../core/core';
-import { found, notFound, Refusal } from '../core/errors';
+import { asRefusal, found, notFound, Refusal } from '../core/errors';
 import type { Notifier } from '../notifications/notifier';
 import { committer } from './commit';
 import type { Edit } from './edits';
@@ -13,17 +13,15 @@ export type Decide = (request: StoredRequest, now: number) => Edit | undefined |
 export interface Changer {
   /** When another change got in between, decides again. */
   change: (id: string, actor: Profile | null, decide: Decide) => Promise<StoredRequest>;
-  /** Writes many in one statement. Gives those that it changed, by id, leaving out any refused or contested. */
+  /** Writes many in one statement. Gives what came of each, by id, leaving out any that another change contested. */
   changeTogether: (
     requests: readonly StoredRequest[],
     actor: Profile | null,
     decide: Decide,
-  ) => Promise<Map<string, StoredRequest>>;
+  ) => Promise<Results>;
 }
 
-function unlessRefused(error: unknown): undefined {
-  if (!(error instanceof Refusal)) throw error;
-}
+export type Results = Map<string, StoredRequest | Refusal>;
 
 export function createChanger(needs: Core & { notifier: Notifier; reader: RequestReader }): Changer {
   const { clock, reader } = needs;
@@ -54,8 +52,8 @@ export function createChanger(needs: Core & { notifier: Notifier; reader: Reques
     async change(id, actor, decide) {
       // The copy last seen usually spares the read. Only a write proves it current, so any other answer is asked again.
       const lastSeen = reader.lastSeen(id);
-      const guessed = lastSeen && (await attempt(lastSeen, actor, decide).catch(unlessRefused));
-      if (guessed && guessed !== lastSeen) return guessed;
+      const guessed = lastSeen && (await attempt(lastSeen, actor, decide).catch(asRefusal));
+      if (guessed && guessed !== lastSeen && !(guessed instanceof Refusal)) return guessed;
       for (;;) {
         const changed = await attempt(found(await reader.load(id)), actor, decide);
         if (changed) return changed;
@@ -63,14 +61,18 @@ export function createChanger(needs: Core & { notifier: Notifier; reader: Reques
     },
 
     async changeTogether(requests, actor, decide) {
+      const results: Results = new Map();
       const amendments = [];
       for (const before of requests) {
-        const edit = await editOf(before, actor, decide).catch(unlessRefused);
-        if (edit) amendments.push({ before, edit });
+        const edit = await editOf(before, actor, decide).catch(asRefusal);
+        if (!edit || edit instanceof Refusal) results.set(before.id, edit ?? before);
+        else amendments.push({ before, edit });
       }
-      const changed = await commit(amendments, actor);
-      changed.forEach(reader.remember);
-      return new Map(changed.map((request) => [request.id, request]));
+      for (const changed of await commit(amendments, actor)) {
+        reader.remember(changed);
+        results.set(changed.id, changed);
+      }
+      return results;
     },
   };
 }

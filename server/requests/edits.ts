@@ -5,7 +5,7 @@ import { iso } from '@shared/rules/india-time';
 import { canFollow, isBeforeArrival, isOpen, type Status } from '@shared/rules/status';
 import { forbidden } from '../core/errors';
 import type { StoredRequest } from './reader';
-import { alreadyAssigned, alreadyRated, badTransition, oldTap, reasonNeeded } from './refusals';
+import { alreadyAssigned, alreadyRated, badTransition, notEligible, oldTap, reasonNeeded } from './refusals';
 
 type Editable =
   'mechanicId' | 'etaMin' | 'outcome' | 'rating' | 'expiresAt' | 'assignedAt' | 'acknowledgedAt' | keyof Pin;
@@ -74,9 +74,11 @@ export interface Assignment {
   etaMin: number | null;
 }
 
+/** `eligible` is the chosen mechanic, if they may be sent. */
 export function assignment(
   request: ServiceRequest,
   { mechanicId, replaces, reason, etaMin }: Assignment,
+  eligible: Edit['mechanic'],
   now: number,
 ): Edit | undefined {
   const { status, mechanic } = request;
@@ -84,7 +86,9 @@ export function assignment(
   if (!isBeforeArrival(status)) throw badTransition(status);
   if (mechanic?.id === mechanicId) return undefined;
   if (mechanic && mechanic.id !== replaces) throw alreadyAssigned(mechanic.name);
+  if (!eligible) throw notEligible();
   return {
+    mechanic: eligible,
     fields: { mechanicId, etaMin, assignedAt: iso(now), acknowledgedAt: null, expiresAt: null },
     step: { status: 'assigned', at: now, reason },
   };

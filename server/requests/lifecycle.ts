@@ -1,28 +1,29 @@
 import type { Profile } from '@shared/api/profiles';
 import type { Pin, RequestDetail, StatusChange } from '@shared/api/requests';
 import type { Core } from '../core/core';
+import { found } from '../core/errors';
 import type { Coverage } from '../coverage/coverage';
 import type { Sightings } from '../mechanics/sightings';
 import type { Notifier } from '../notifications/notifier';
 import type { Travel } from '../routing/travel';
-import { createChanger, type Decide } from './changer';
+import { createChanger, type Decide, type Results } from './changer';
 import { requestChanged } from './changes';
 import { requestCreator, type Submission } from './create';
 import * as edits from './edits';
 import { eligibleAmong } from './eligibility';
 import type { RequestReader, StoredRequest } from './reader';
-import { notEligible, otherRegion } from './refusals';
+import { otherRegion } from './refusals';
 import { startSweeps } from './sweeps';
 
 /** Everything that can happen to a request. Each call checks who asks, and answers as they may see it. */
 export interface Lifecycle {
   create: (submission: Submission) => Promise<RequestDetail>;
   assign: (id: string, operator: Profile, assignment: edits.Assignment) => Promise<RequestDetail>;
-  /** Assigns waiting requests in one commit. Gives those assigned, by id; `assign` names the obstacle to any other. */
+  /** Assigns many in one commit. Any that another change contested is left out, for `assign` to decide. */
   assignTogether: (
     assignments: ReadonlyMap<StoredRequest, edits.Assignment>,
     operator: Profile,
-  ) => Promise<Map<string, StoredRequest>>;
+  ) => Promise<Results>;
   changeStatus: (id: string, actor: Profile, change: StatusChange) => Promise<RequestDetail>;
   movePin: (id: string, actor: Profile, pin: Pin) => Promise<RequestDetail>;
   acknowledge: (id: string, mechanic: Profile) => Promise<RequestDetail>;
@@ -84,21 +85,16 @@ export function createLifecycle(needs: Needs): Lifecycle {
 
     assign: (id, operator, assignment) =>
       changeAs(id, operator, async (request, now) => {
-        const edit = edits.assignment(request, assignment, now);
-        if (!edit) return undefined;
-        const mechanic = (await eligibleAmong(driver, [{ ...assignment, requestId: id }])).get(id);
-        if (!mechanic) throw notEligible();
-        return { ...edit, mechanic };
+        const eligible = await eligibleAmong(driver, [{ ...assignment, requestId: id }]);
+        return edits.assignment(request, assignment, eligible.get(id), now);
       }),
 
     async assignTogether(assignments, operator) {
       const pairings = [...assignments].map(([{ id }, { mechanicId }]) => ({ requestId: id, mechanicId }));
       const eligible = await eligibleAmong(driver, pairings);
-      return changeTogether([...assignments.keys()], operator, (request, now) => {
-        const [assignment, mechanic] = [assignments.get(request), eligible.get(request.id)];
-        const edit = assignment && mechanic && edits.assignment(request, assignment, now);
-        return edit ? { ...edit, mechanic } : undefined;
-      });
+      return changeTogether([...assignments.keys()], operator, (request, now) =>
+        edits.assignment(request, found(assignments.get(request)), eligible.get(request.id), now),
+      );
     },
 
     movePin: (id, actor, pin) =>

@@ -18,8 +18,8 @@ export function startSweeps(
   async function sweep(ids: SQL, actor: Profile | null, decide: Decide): Promise<void> {
     for (let isFull = true; isFull;) {
       const due = await reader.loadAll(sql`${ids} limit ${BATCH}`);
-      const changed = await changeTogether(due, actor, decide);
-      for (const { id } of due) if (!changed.has(id)) await change(id, actor, decide);
+      const settled = await changeTogether(due, actor, decide);
+      for (const { id } of due) if (!settled.has(id)) await change(id, actor, decide);
       isFull = due.length === BATCH;
     }
   }

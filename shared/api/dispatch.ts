@@ -64,6 +64,7 @@ const liveMap = z.object({
     point.extend({ id, ref: z.string(), status: z.enum(statuses), category: z.enum(categories) }),
   ),
   mechanics: z.array(position.extend({ mechanicId: id, name: z.string() })),
+  partial: z.boolean().describe('More than 5,000 requests or mechanics match, and the rest are left out'),
 });
 export type LiveMap = z.output<typeof liveMap>;
 

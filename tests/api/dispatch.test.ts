@@ -289,3 +289,24 @@ test('an operator opens one request for a registered customer who rings in', asy
   ]);
   expect(await open(caller.vehicle)).toMatchObject(refusal('open_request'));
 });
+
+test('the live map says when it leaves mechanics out', async () => {
+  const { id } = await onDutyAt(1);
+  const addColleagues = (from: number, to: number) =>
+    server.sql(
+      `with people as (
+         insert into profiles (phone, name, role, referral_code, created_at)
+         select '+916' || lpad(n::text, 9, '0'), 'Mechanic', 'mechanic', 'M' || n, now()
+         from generate_series($2::int, $3::int) n returning id
+       )
+       insert into mechanics (profile_id, region_id, vehicle_types, verified, duty_ends_at)
+       select people.id, region_id, vehicle_types, verified, duty_ends_at from mechanics, people where profile_id = $1`,
+      id,
+      from,
+      to,
+    );
+  await addColleagues(2, 5000);
+  expect(await operator.call('GET /operator/map')).toMatchObject({ partial: false });
+  await addColleagues(5001, 5001);
+  expect(await operator.call('GET /operator/map')).toMatchObject({ partial: true });
+});

@@ -1,15 +1,16 @@
 import { once } from 'node:events';
 import { request as httpRequest } from 'node:http';
-import { expect, test } from 'vitest';
+import { connect } from 'node:net';
+import { expect, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { socketCloses } from '@shared/rules/socket-closes';
-import { serverForFile } from '../support';
+import { serverForFile, serverForTest } from '../support';
 
 const server = await serverForFile({ config: { rateLimits: true } });
 const MESSAGE_TOO_BIG = 1009;
 
-async function rawSocket() {
-  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/ws`);
+async function rawSocket({ url } = server) {
+  const socket = new WebSocket(`${url.replace('http', 'ws')}/ws`);
   await once(socket, 'open');
   return { socket, closed: once(socket, 'close').then(([code]) => code) };
 }
@@ -77,4 +78,24 @@ test('a socket that stops reading is dropped, and others carry on', async () => 
     .toBe(0);
   expect(await healthy.roundTrip()).toMatchObject({ type: 'pong' });
   stalled.close();
+});
+
+test('a socket past the ceiling gets 503, until another leaves', async () => {
+  const small = await serverForTest({ config: { ceilings: { connections: 100, sockets: 2 } } });
+  const customer = await small.customer();
+  const [leaving] = [await customer.socket(), await customer.socket()];
+  await expect(rawSocket(small)).rejects.toThrow('503');
+  leaving.close();
+  await vi.waitFor(() => rawSocket(small), 5000);
+});
+
+test('a connection past the ceiling is dropped, until another leaves', async () => {
+  const small = await serverForTest({ config: { ceilings: { connections: 1, sockets: 1 } } });
+  const holder = connect(Number(new URL(small.url).port), '127.0.0.1');
+  await once(holder, 'connect');
+  const health = () => once(httpRequest(`${small.url}/health`, { agent: false }).end(), 'response');
+  await expect(health()).rejects.toThrow(/hang up|ECONNRESET|EPIPE/);
+  holder.destroy();
+  const [response] = await vi.waitFor(health, 5000);
+  expect(response.resume().statusCode).toBe(200);
 });

@@ -169,4 +169,22 @@ describe('the text fallback', () => {
     ]);
     expect(await small.sql('select from notifications where text_due_at is not null')).toEqual([]);
   });
+
+  test('texts that the gateway refused cost nothing from the budget', async () => {
+    const sms = { isDown: true, taken: 0 };
+    const send = async () => (sms.isDown ? Promise.reject(new Error('down')) : void sms.taken++);
+    const small = await serverForTest({
+      parts: { sms: { send } },
+      config: { rateLimits: true, dailyTexts: { codes: 5, alerts: 60 }, logLevel: 'silent' },
+    });
+    await small.sql(
+      `insert into notifications (user_id, kind, params, text_due_at, created_at)
+       select id, 'job_cancelled', '{}', $1, $1 from profiles, generate_series(1, 70)`,
+      TUESDAY_10,
+    );
+    await small.setClock(small.clock.now());
+    sms.isDown = false;
+    await small.setClock(small.clock.now() + 2 * MINUTE_MS);
+    expect(sms.taken).toBe(60);
+  });
 });

@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildServer, type Parts } from '../../server/build-server';
-import type { Config } from '../../server/core/config';
-import { inPackage } from '../../server/core/package-root';
+import { defaults, type Config } from '../../server/core/config';
 import type { TextMessage } from '../../server/core/sms';
 import { localReceipts } from '../../server/demo/local-receipts';
 import { movableClock } from '../../server/demo/movable-clock';
@@ -25,18 +24,14 @@ export async function startServer({ now = TUESDAY_10, config: overrides, parts }
   const clock = movableClock(Date.parse(now));
   const texts: TextMessage[] = [];
   const config: Config = {
+    ...defaults,
     mode: 'demo',
-    host: '127.0.0.1',
     port: 0,
     database: overrides?.database ?? (await newDatabase()),
     secret: 'a secret that only the tests use',
     roadsFolder: join(tmpdir(), `no-roads-${randomUUID()}`),
-    webFolder: inPackage('dist/web'),
     supportPhone: '+919000000000',
     rateLimits: false,
-    accessTokenSeconds: 900,
-    dailyTexts: { codes: 1000, alerts: 1000 },
-    proxyHops: 0,
     logLevel: 'error',
     ...overrides,
   };

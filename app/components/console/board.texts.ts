@@ -23,6 +23,16 @@ export const boardTexts = phrases({
     mr: 'विनंत्या आणि मेकॅनिक यांचा थेट नकाशा',
     hi: 'अनुरोधों और मैकेनिकों का लाइव नक्शा',
   },
+  markersLeftOut: {
+    en: 'There are too many to draw, so the map leaves some out. The lists have them all.',
+    mr: 'संख्या खूप असल्याने नकाशावर काही दिसत नाहीत. याद्यांमध्ये सर्व आहेत.',
+    hi: 'संख्या बहुत ज़्यादा है, इसलिए नक्शे पर कुछ नहीं दिखते। सूचियों में सभी हैं।',
+  },
+  outlinesLeftOut: {
+    en: 'Only {count} outlines are drawn. Choose a region to see its own.',
+    mr: 'फक्त {count} हद्दी दाखवल्या आहेत. एखाद्या क्षेत्राची हद्द पाहण्यासाठी ते निवडा.',
+    hi: 'सिर्फ़ {count} सीमाएँ दिखाई गई हैं। किसी क्षेत्र की सीमा देखने के लिए उसे चुनें।',
+  },
   region: { en: 'Region', mr: 'सेवा क्षेत्र', hi: 'सेवा क्षेत्र' },
   allRegions: { en: 'All regions', mr: 'सर्व क्षेत्रे', hi: 'सभी क्षेत्र' },
   regionLoad: {

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import type { MapArea, MapMarker } from '@/components/map/map-types';
 import { MapView } from '@/components/map/map-view';
 import { areaOf, frameOf } from '@/components/regions/on-map';
+import { Banner } from '@/components/ui/banner';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { Stack } from '@/components/ui/layout';
 import { useNow } from '@/hooks/use-now';
@@ -36,11 +37,12 @@ function useMoves(): Readonly<Record<string, Position>> {
   return moves;
 }
 
-function useOutlines(regionId: string | undefined): MapArea[] {
+function useOutlines(regionId: string | undefined): { areas: MapArea[]; hasMore: boolean } {
   const query = { active: 'true', limit: MOST_OUTLINES };
   const all = useResource('GET /regions', regionId ? null : { query }, { cached: false }).data;
   const one = useResource('GET /operator/regions/:id', regionId ? { params: { id: regionId } } : null).data;
-  return useMemo(() => (one ? [one] : (all?.items ?? [])).map(areaOf), [one, all]);
+  const areas = useMemo(() => (one ? [one] : (all?.items ?? [])).map(areaOf), [one, all]);
+  return { areas, hasMore: Boolean(all?.nextCursor) };
 }
 
 export function LiveMap(): ReactNode {
@@ -52,7 +54,7 @@ export function LiveMap(): ReactNode {
   const count = live.data ? live.data.requests.length + live.data.mechanics.length : 0;
   usePolling(live, REDRAW_MS * Math.max(1, Math.ceil(count / MARKERS_A_REDRAW)));
   const moves = useMoves();
-  const areas = useOutlines(regionId);
+  const { areas, hasMore } = useOutlines(regionId);
 
   const markers = useMemo((): MapMarker[] => {
     const { requests = [], mechanics = [] } = live.data ?? {};
@@ -82,6 +84,11 @@ export function LiveMap(): ReactNode {
   return (
     <Stack grow>
       {!live.error?.isNetwork && <FailureBanner failure={live.error} onRetry={live.refresh} />}
+      {live.data?.partial ? (
+        <Banner tone="amber" message={say(texts.markersLeftOut)} />
+      ) : (
+        hasMore && <Banner message={say(texts.outlinesLeftOut, { count: MOST_OUTLINES })} />
+      )}
       <MapView
         accessibilityLabel={say(texts.liveMap)}
         frame={markers.length > 0 ? markers.map(({ point }) => point) : frameOf(areas)}

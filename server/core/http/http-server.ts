@@ -14,7 +14,6 @@ import { webApp } from './web-app';
 // Longer than a proxy's or a phone's usual idle time, so that they, not the server, close first.
 const KEEP_ALIVE_MS = 75_000;
 const DRAIN_MS = 10_000;
-const CONNECTIONS = 30_000;
 const STALLED_MS = 60_000;
 // A 10 MB report has five minutes, which allows for a poor signal.
 const timeLimits = { headersTimeout: 20_000, requestTimeout: 300_000, connectionsCheckingInterval: 5000 };
@@ -61,12 +60,12 @@ function createApp(core: Core, identify: Identify, { routes, handlers }: Api): E
 }
 
 export async function listen(core: Core, identify: Identify, api: Api): Promise<Listening> {
-  const { tls, host, port } = core.config;
+  const { tls, host, port, ceilings } = core.config;
   const app = createApp(core, identify, api);
   const server = tls
     ? https.createServer({ ...timeLimits, ...tls, handshakeTimeout: timeLimits.headersTimeout }, app)
     : http.createServer(timeLimits, app);
-  server.maxConnections = CONNECTIONS;
+  server.maxConnections = ceilings.connections;
   server.timeout = STALLED_MS;
   server.keepAliveTimeout = KEEP_ALIVE_MS;
   await once(server.listen(port, host), 'listening');
