@@ -5,12 +5,11 @@ import { StyleSheet } from 'react-native';
 import { useAction } from '@/hooks/use-action';
 import { useSay } from '@/hooks/use-say';
 import { api } from '@/lib/api';
-import { useOnline } from '@/lib/online';
-import { Button } from './ui/button';
 import { Card } from './ui/card';
 import { FailureBanner } from './ui/failure-banner';
 import { Icon } from './ui/icon';
 import { Inline } from './ui/layout';
+import { SubmitButton } from './ui/submit-button';
 import { Text } from './ui/text';
 import { Touchable } from './ui/touchable';
 
@@ -41,7 +40,6 @@ export function Stars({ rating, size = 18 }: { rating: number; size?: number }):
 /** Asks for a completed job's rating and saves it. A rating is final, so a star's tap alone does not send it. */
 export function RatingInput({ request }: { request: Pick<ServiceRequest, 'id' | 'rating'> }): ReactNode {
   const say = useSay();
-  const online = useOnline();
   const [rating, setRating] = useState(0);
   const save = useAction(() =>
     api('POST /requests/:id/rating', { params: { id: request.id }, body: { rating } }),
@@ -74,13 +72,7 @@ export function RatingInput({ request }: { request: Pick<ServiceRequest, 'id' | 
           </Inline>
           <FailureBanner failure={save.error} />
           {rating > 0 && (
-            <Button
-              label={say(texts.send)}
-              compact
-              onPress={save.run}
-              loading={save.pending}
-              disabled={!online}
-            />
+            <SubmitButton label={say(texts.send)} compact onPress={save.run} loading={save.pending} />
           )}
         </>
       )}

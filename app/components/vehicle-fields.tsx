@@ -5,11 +5,11 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useSay } from '@/hooks/use-say';
 import type { VehicleForm } from '@/hooks/use-vehicle-form';
 import { vehicleIcons } from '@/lib/vehicle';
-import { Button } from './ui/button';
 import { FailureBanner } from './ui/failure-banner';
 import { FormField } from './ui/form-field';
 import { Stack } from './ui/layout';
 import { Segments } from './ui/segments';
+import { SubmitButton } from './ui/submit-button';
 import { vehicleTexts as texts } from './vehicle.texts';
 
 const examples = { bike: { make: 'Honda', model: 'Activa' }, car: { make: 'Maruti Suzuki', model: 'Swift' } };
@@ -83,7 +83,7 @@ export function SaveVehicle({ submit, pending, error }: VehicleForm): ReactNode 
   return (
     <>
       <FailureBanner failure={error} fields={['regNo', 'make', 'model', 'year']} />
-      <Button label={say(texts.save)} loading={pending} onPress={submit} />
+      <SubmitButton label={say(texts.save)} loading={pending} onPress={submit} />
     </>
   );
 }

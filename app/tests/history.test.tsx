@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { afterEach, beforeAll, describe, expect, jest, test } from '@jest/globals';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
-import { AccessibilityInfo, AppState, Linking, Share, Vibration } from 'react-native';
+import { AccessibilityInfo, AppState, Linking, RefreshControl, Share, Vibration } from 'react-native';
 import { api, type ApiError } from '@/lib/api';
 import { navigate } from '@/lib/navigation';
 import { writeEntry } from '@/lib/resources/store';
@@ -34,6 +34,20 @@ const connected = () => waitFor(() => expect(useSocketReady.getState()).toBe(tru
 const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 describe('the lists', () => {
+  test('pulling History down fetches it again, and the spinner then stops', async () => {
+    await openApp(await newCustomer());
+    await connected();
+    await tap(/History/, 'tab');
+    await screen.findByText(/^No .* yet/);
+    const asked: string[] = [];
+    axios.interceptors.request.use((call) => (asked.push(call.url!), call));
+    const control = () => screen.UNSAFE_getAllByType(RefreshControl).at(-1)!;
+    fireEvent(control(), 'refresh');
+    expect(control().props.refreshing).toBe(true);
+    await waitFor(() => expect(control().props.refreshing).toBe(false));
+    expect(asked).toContainEqual(expect.stringMatching(/\/requests$/));
+  });
+
   test('History and the inbox follow a job live, with a buzz and an announcement for each step', async () => {
     const vibrate = jest.spyOn(Vibration, 'vibrate');
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });

@@ -193,3 +193,18 @@ test('acceptance 12: offline, History shows its cached copy and Get Help cannot 
   await page.context().setOffline(false);
   await gone(page, 'You are offline');
 });
+
+test('offline, a sheet shows the banner, holds what was typed, and saves once back online', async () => {
+  const page = await openApp(server, { as: await server.customer(), path: 'settings' });
+  await tap(page, /Change name/);
+  await fill(page, /name/i, 'Renamed Rider');
+  await page.context().setOffline(true);
+  await page.getByRole('dialog').getByText('You are offline').waitFor();
+  expect(await control(page, 'Save').isDisabled()).toBe(true);
+  await expectAccessible(page, 'sheet-offline');
+
+  await page.context().setOffline(false);
+  await tap(page, 'Save');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await see(page, 'Renamed Rider');
+});

@@ -2,19 +2,18 @@ import type { QueuedCall } from '@shared/api/calls';
 import { callOutcomes, checkCallNote, type CallOutcome } from '@shared/rules/call';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button } from '@/components/ui/button';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { FormField } from '@/components/ui/form-field';
 import { Stack } from '@/components/ui/layout';
 import { OptionRow } from '@/components/ui/option-row';
 import { Sheet } from '@/components/ui/sheet';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
 import { confirmDiscard } from '@/hooks/use-leave-guard';
 import { useSay } from '@/hooks/use-say';
 import { api } from '@/lib/api';
 import { commonTexts } from '@/lib/common.texts';
-import { useOnline } from '@/lib/online';
 import { toast } from '@/lib/toast';
 import { callLooks } from './call-parts';
 import { queueTexts as texts } from './call-queue.texts';
@@ -27,7 +26,6 @@ interface CallResultSheetProps {
 
 export function CallResultSheet({ call, onClose }: CallResultSheetProps): ReactNode {
   const say = useSay();
-  const online = useOnline();
   const [status, setStatus] = useState<CallOutcome>('called');
   const { control, handleSubmit, getValues } = useForm({ defaultValues: { note: '' } });
   const save = useAction(async (note: string) => {
@@ -42,9 +40,8 @@ export function CallResultSheet({ call, onClose }: CallResultSheetProps): ReactN
   const footer = (
     <>
       <FailureBanner failure={save.error} fields={['note']} />
-      <Button
+      <SubmitButton
         label={say(commonTexts.save)}
-        disabled={!online}
         loading={save.pending}
         onPress={handleSubmit(({ note }) => save.run(note))}
       />

@@ -11,6 +11,7 @@ import { Card } from '@/components/ui/card';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Row, RowGroup } from '@/components/ui/row';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
 import { useMoment } from '@/hooks/use-moment';
@@ -64,7 +65,7 @@ function Waiting({ call, onRecord }: QueuedCallCardProps): ReactNode {
       <FailureBanner failure={ring.error ?? release.error} />
       {(!holder || isMine) && (
         <Inline wrap>
-          <Button
+          <SubmitButton
             compact
             icon="call"
             label={say(texts.call)}
@@ -84,7 +85,7 @@ function Waiting({ call, onRecord }: QueuedCallCardProps): ReactNode {
         </Inline>
       )}
       {isMine && (
-        <Button
+        <SubmitButton
           compact
           variant="plain"
           label={say(texts.release)}

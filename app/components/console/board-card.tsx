@@ -9,6 +9,7 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Inline, Stack } from '@/components/ui/layout';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, space } from '@/constants/tokens';
@@ -58,7 +59,7 @@ function Actions({ request: { id, ref, status, mechanic, customer } }: { request
             onPress={() => dial(mechanicPhone)}
           />
         ) : (
-          <Button {...button(say(texts.assignBest))} loading={best.pending} onPress={best.run} />
+          <SubmitButton {...button(say(texts.assignBest))} loading={best.pending} onPress={best.run} />
         )}
       </Inline>
     </>

@@ -3,9 +3,9 @@ import { isStale } from '@shared/rules/fix';
 import { SECOND_MS } from '@shared/rules/india-time';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Inline, Stack } from '@/components/ui/layout';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
 import { useLargeText } from '@/components/ui/use-large-text';
 import { space } from '@/constants/tokens';
@@ -50,7 +50,7 @@ export function CandidateCard({ candidate, pending, onAssign }: CandidateCardPro
             {load.filter(Boolean).join(' · ')}
           </Text>
         </Stack>
-        <Button
+        <SubmitButton
           compact
           label={say(texts.assign)}
           accessibilityLabel={say(texts.assignName, { name })}

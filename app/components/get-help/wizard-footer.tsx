@@ -6,6 +6,7 @@ import type { PinDraft } from '@/components/pin-picker';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { FailureBanner } from '@/components/ui/failure-banner';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
 import { useLargeText } from '@/components/ui/use-large-text';
 import { SaveVehicle } from '@/components/vehicle-fields';
@@ -87,11 +88,11 @@ function SubmitFooter({ submit, pin, draft }: Wizard): ReactNode {
       )}
       <Fault fault={placeFault(pin, draft.landmark)} />
       {hasFailed && <OtherHelpButton point={pin.point ?? undefined} />}
-      <Button
+      <SubmitButton
         label={say(texts.submit)}
         onPress={submit.run}
         loading={submit.pending}
-        disabled={!online || closed}
+        disabled={closed}
       />
     </>
   );

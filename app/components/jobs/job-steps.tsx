@@ -91,6 +91,7 @@ export function JobSteps({ job, underWay, brief }: JobStepsProps): ReactNode {
       {asking === 'requested' && (
         <ReasonSheet
           destructive
+          worksOffline
           title={say(texts.askReason)}
           action={say(texts.handBack)}
           suggestions={Object.values(declineReasons)}

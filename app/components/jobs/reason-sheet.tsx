@@ -9,6 +9,7 @@ import { Chips } from '@/components/ui/chips';
 import { FormField } from '@/components/ui/form-field';
 import { Section } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { useAction } from '@/hooks/use-action';
 import { confirmDiscard } from '@/hooks/use-leave-guard';
 import { useSay } from '@/hooks/use-say';
@@ -31,6 +32,8 @@ interface ReasonSheetProps {
   action?: string;
   suggestions: readonly Phrase[];
   destructive?: boolean;
+  /** `perform` keeps the change on the device until there is a signal. */
+  worksOffline?: boolean;
   perform: (reason: string) => unknown;
   onClose: () => void;
   children?: ReactNode;
@@ -41,7 +44,7 @@ const checkGivenReason: FieldRule<string> = (typed) =>
 
 /** Asks why, then acts. It stays open, with what was typed, until `perform` succeeds. */
 export function ReasonSheet(props: ReasonSheetProps): ReactNode {
-  const { title, action = title, suggestions, destructive, perform, onClose, children } = props;
+  const { title, action = title, suggestions, destructive, worksOffline, perform, onClose, children } = props;
   const say = useSay();
   const { control, handleSubmit, setValue } = useForm({ defaultValues: { reason: '' } });
   const typed = useWatch({ control, name: 'reason' });
@@ -56,10 +59,11 @@ export function ReasonSheet(props: ReasonSheetProps): ReactNode {
     if (!typed || usual.includes(typed) || (await confirmDiscard())) onClose();
   }
 
+  const Send = worksOffline ? Button : SubmitButton;
   const footer = (
     <>
       <ChangeFailure failure={act.error} fields={['reason']} />
-      <Button
+      <Send
         label={action}
         variant={destructive ? 'danger' : 'primary'}
         loading={act.pending}

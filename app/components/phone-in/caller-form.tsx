@@ -6,12 +6,12 @@ import { useController } from 'react-hook-form';
 import { reasonTexts } from '@/components/jobs/reason-sheet';
 import { PinPicker } from '@/components/pin-picker';
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { Chips } from '@/components/ui/chips';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { FormField } from '@/components/ui/form-field';
 import { Section } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { categoryIcons } from '@/constants/request-looks';
 import { useSay } from '@/hooks/use-say';
 import { useWideScreen } from '@/hooks/use-wide-screen';
@@ -48,7 +48,7 @@ export function CallerForm({ firstCaller }: { firstCaller: Caller }): ReactNode 
           fields={['description', 'landmark', 'reason']}
         />
       )}
-      <Button
+      <SubmitButton
         label={say(clash?.status === 'requested' ? texts.replace : texts.open)}
         loading={pending}
         onPress={submit}

@@ -4,11 +4,11 @@ import type { BoundaryPreview } from '@shared/api/coverage';
 import { checkRegionName } from '@shared/rules/region';
 import type { MapArea } from '@/components/map/map-types';
 import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { FormField } from '@/components/ui/form-field';
 import { Inline, Section, Stack } from '@/components/ui/layout';
 import { OptionRow } from '@/components/ui/option-row';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
@@ -89,7 +89,7 @@ export function ImportPreview({ file, children }: { file: BoundaryFile; children
       footer={
         <>
           <FailureBanner failure={save.error} fields={['name']} />
-          <Button
+          <SubmitButton
             label={say(replaced ? importTexts.replaceOutline : texts.add)}
             loading={save.pending}
             onPress={submit}

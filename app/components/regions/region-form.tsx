@@ -10,6 +10,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { FormField } from '@/components/ui/form-field';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { useAction } from '@/hooks/use-action';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSay } from '@/hooks/use-say';
@@ -97,7 +98,7 @@ export function RegionForm({ region }: { region?: ManagedRegion }): ReactNode {
       footer={
         <>
           <FailureBanner failure={tooFew ?? save.error} fields={['name']} />
-          <Button
+          <SubmitButton
             label={say(region ? commonTexts.save : texts.add)}
             loading={save.pending}
             onPress={handleSubmit(save.run)}

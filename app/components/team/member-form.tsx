@@ -5,10 +5,10 @@ import { vehicleTypes } from '@shared/rules/vehicle';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { CallButton } from '@/components/call-button';
-import { Button } from '@/components/ui/button';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { FormField } from '@/components/ui/form-field';
 import { Screen } from '@/components/ui/screen';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { useAction } from '@/hooks/use-action';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSay } from '@/hooks/use-say';
@@ -64,7 +64,7 @@ export function MemberForm({ member }: { member?: TeamMember }): ReactNode {
   const footer = (
     <>
       <FailureBanner failure={save.error ?? remove.error} fields={['name', 'phone']} />
-      <Button
+      <SubmitButton
         label={say(member ? commonTexts.save : texts.add)}
         loading={save.pending}
         onPress={() => handleSubmit((values) => save.run(values))()}
@@ -103,7 +103,7 @@ export function MemberForm({ member }: { member?: TeamMember }): ReactNode {
         invalid={region.fieldState.invalid}
       />
       {member && (
-        <Button
+        <SubmitButton
           variant="danger"
           label={say(texts.remove)}
           loading={remove.pending}

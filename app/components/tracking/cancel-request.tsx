@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
 import { FailureBanner } from '@/components/ui/failure-banner';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { useAction } from '@/hooks/use-action';
 import { useSay } from '@/hooks/use-say';
 import { api } from '@/lib/api';
@@ -25,7 +25,7 @@ export function CancelRequest({ requestId: id }: { requestId: string }): ReactNo
   return (
     <>
       <FailureBanner failure={cancel.error} />
-      <Button variant="danger" label={say(texts.cancel)} onPress={ask} loading={cancel.pending} />
+      <SubmitButton variant="danger" label={say(texts.cancel)} onPress={ask} loading={cancel.pending} />
     </>
   );
 }

@@ -3,9 +3,9 @@ import { checkLandmark } from '@shared/rules/request';
 import { useState, type ReactNode } from 'react';
 import { PlaceFields } from '@/components/get-help/place-fields';
 import { usePinDraft } from '@/components/pin-picker';
-import { Button } from '@/components/ui/button';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { Sheet } from '@/components/ui/sheet';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { useAction } from '@/hooks/use-action';
 import { confirmDiscard } from '@/hooks/use-leave-guard';
 import { useSay } from '@/hooks/use-say';
@@ -41,7 +41,7 @@ export function PinCorrection({
   const footer = (
     <>
       <FailureBanner failure={save.error} fields={['address']} />
-      <Button label={say(texts.savePin)} onPress={save.run} loading={save.pending} />
+      <SubmitButton label={say(texts.savePin)} onPress={save.run} loading={save.pending} />
     </>
   );
   return (

@@ -9,7 +9,7 @@ import { useLargeText } from './use-large-text';
 
 type Variant = 'primary' | 'secondary' | 'danger' | 'assistant' | 'plain';
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: Variant;

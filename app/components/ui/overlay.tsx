@@ -20,13 +20,15 @@ export interface OverlayProps {
   children: ReactNode;
   /** Stays in view while the children scroll. */
   footer?: ReactNode;
+  /** Stays in view under the title. */
+  notice?: ReactNode;
   above?: ReactNode;
 }
 
 const CORNER = 24;
 
 /** The panel that sheets and the confirm dialog share. */
-export function Overlay({ title, onClose, children, footer, above }: OverlayProps): ReactNode {
+export function Overlay({ title, onClose, children, footer, notice, above }: OverlayProps): ReactNode {
   const say = useSay();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -52,6 +54,7 @@ export function Overlay({ title, onClose, children, footer, above }: OverlayProp
             </Text>
             <IconButton icon="close" label={say(commonTexts.close)} onPress={onClose} />
           </Inline>
+          {notice}
           <FieldScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </FieldScrollView>

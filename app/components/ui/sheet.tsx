@@ -1,5 +1,6 @@
 import { useEffect, useId, type ReactNode } from 'react';
 import { create } from 'zustand';
+import { OfflineBanner } from '@/components/offline-banner';
 import { useOnScreen } from '@/hooks/use-on-screen';
 import { useSay } from '@/hooks/use-say';
 import { commonTexts } from '@/lib/common.texts';
@@ -55,8 +56,13 @@ export function DialogHost(): ReactNode {
 }
 
 /** Rises from the bottom of a phone, and sits in the middle of a wide screen. */
-export function Sheet({ visible, ...props }: Omit<OverlayProps, 'above'> & { visible: boolean }): ReactNode {
+export function Sheet({
+  visible,
+  ...props
+}: Omit<OverlayProps, 'above' | 'notice'> & { visible: boolean }): ReactNode {
   // A browser's Back button can leave a tab while its sheet is open.
   const onScreen = useOnScreen();
-  return visible && onScreen ? <Overlay {...props} above={<DialogHost />} /> : null;
+  if (!visible || !onScreen) return null;
+  // It covers the screen's own banner, which would explain a disabled button in its footer.
+  return <Overlay {...props} notice={props.footer && <OfflineBanner />} above={<DialogHost />} />;
 }

@@ -1,22 +1,20 @@
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { Section } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
 import { useSay } from '@/hooks/use-say';
 import { api } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
-import { useOnline } from '@/lib/online';
 import { endSignIn } from '@/lib/session-store';
 import { toast } from '@/lib/toast';
 import { deletionTexts as texts } from './delete-account.texts';
 
 export default function DeleteAccount(): ReactNode {
   const say = useSay();
-  const online = useOnline();
   const deletion = useAction(async () => {
     await api('DELETE /me');
     await endSignIn('user');
@@ -36,12 +34,11 @@ export default function DeleteAccount(): ReactNode {
   const footer = (
     <>
       <FailureBanner failure={deletion.error} />
-      <Button
+      <SubmitButton
         label={say(texts.start)}
         variant="danger"
         icon="delete-forever"
         loading={deletion.pending}
-        disabled={!online}
         onPress={ask}
       />
     </>

@@ -4,12 +4,12 @@ import { callLooks } from '@/components/calls/call-parts';
 import { CardHeading } from '@/components/card-parts';
 import { PagedList } from '@/components/paged-list';
 import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { Inline } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { statusLooks, type Look } from '@/constants/request-looks';
 import { useAction } from '@/hooks/use-action';
 import { useMoment } from '@/hooks/use-moment';
@@ -17,7 +17,6 @@ import { usePagedResource } from '@/hooks/use-resource';
 import { useSay } from '@/hooks/use-say';
 import { useUnreadCount } from '@/hooks/use-unread-count';
 import { api } from '@/lib/api';
-import { useOnline } from '@/lib/online';
 import { openNotification } from '@/lib/push/open-notification';
 import { inboxTexts as texts } from './inbox.texts';
 
@@ -48,7 +47,6 @@ function InboxRow({ item }: { item: InboxItem }): ReactNode {
 
 export default function Inbox(): ReactNode {
   const say = useSay();
-  const online = useOnline();
   const list = usePagedResource('GET /notifications');
   const unread = useUnreadCount();
   const readAll = useAction(() => api('POST /notifications/read-all'));
@@ -56,12 +54,11 @@ export default function Inbox(): ReactNode {
   const header = unread > 0 && (
     <>
       <Inline justify="flex-end">
-        <Button
+        <SubmitButton
           compact
           variant="plain"
           icon="done-all"
           label={say(texts.readAll)}
-          disabled={!online}
           loading={readAll.pending}
           onPress={readAll.run}
         />

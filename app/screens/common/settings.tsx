@@ -4,13 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { AlertSettings } from '@/components/alert-settings';
 import { LanguageSwitch, languageTexts } from '@/components/language-switch';
-import { Button } from '@/components/ui/button';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { FormField } from '@/components/ui/form-field';
 import { Section } from '@/components/ui/layout';
 import { Row, RowGroup } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { useAction } from '@/hooks/use-action';
 import { useSay } from '@/hooks/use-say';
 import { commonTexts } from '@/lib/common.texts';
@@ -39,7 +39,7 @@ function NameRow({ name }: { name: string }): ReactNode {
         visible={editing}
         title={say(texts.changeName)}
         onClose={() => setEditing(false)}
-        footer={<Button label={say(commonTexts.save)} loading={save.pending} onPress={submit} />}
+        footer={<SubmitButton label={say(commonTexts.save)} loading={save.pending} onPress={submit} />}
       >
         <FormField
           control={control}

@@ -11,6 +11,7 @@ import { Card } from '@/components/ui/card';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { Row, RowGroup } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
 import { useResource } from '@/hooks/use-resource';
@@ -18,7 +19,6 @@ import { useSay, type Say } from '@/hooks/use-say';
 import { api } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
 import { navigate, type ScreenProps } from '@/lib/navigation';
-import { useOnline } from '@/lib/online';
 
 function stepsOf({ status, withdrawn, createdAt, claimedAt, handledAt }: Call, say: Say): TimelineStep[] {
   const end = status === 'pending' ? 'called' : status;
@@ -60,7 +60,6 @@ function Sections({ call }: { call: Call }): ReactNode {
 
 export default function CallDetail({ route }: ScreenProps<'call-detail'>): ReactNode {
   const say = useSay();
-  const online = useOnline();
   const params = { id: route.params.callId };
   const resource = useResource('GET /calls/:id', { params });
   const call = resource.data;
@@ -80,10 +79,9 @@ export default function CallDetail({ route }: ScreenProps<'call-detail'>): React
     <>
       <FailureBanner failure={withdraw.error} />
       {call.status === 'pending' ? (
-        <Button
+        <SubmitButton
           label={say(texts.withdraw)}
           variant="danger"
-          disabled={!online}
           loading={withdraw.pending}
           onPress={withdraw.run}
         />

@@ -6,12 +6,12 @@ import { CallExpectation } from '@/components/calls/call-parts';
 import { callTexts as texts, callTopics } from '@/components/calls/calls.texts';
 import { RequestLinkPicker } from '@/components/calls/request-link-picker';
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chips';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { FormField } from '@/components/ui/form-field';
 import { Inline } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { TextField } from '@/components/ui/text-field';
 import { useAction } from '@/hooks/use-action';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
@@ -20,7 +20,6 @@ import { useSay } from '@/hooks/use-say';
 import { api, newIdempotencyKey } from '@/lib/api';
 import { destinations } from '@/lib/destinations';
 import { navigate, type ScreenProps } from '@/lib/navigation';
-import { useOnline } from '@/lib/online';
 import { useSession } from '@/lib/session';
 import { toast } from '@/lib/toast';
 
@@ -28,7 +27,6 @@ const BLANK = { topic: '', note: '' };
 
 export default function RequestCall({ route }: ScreenProps<'request-call'>): ReactNode {
   const say = useSay();
-  const online = useOnline();
   const phone = useSession(({ profile }) => profile?.phone ?? '');
   const waiting = usePagedResource('GET /calls').items.find(({ status }) => status === 'pending');
   const [requestId, setRequestId] = useState(route.params?.requestId);
@@ -51,10 +49,9 @@ export default function RequestCall({ route }: ScreenProps<'request-call'>): Rea
   const footer = (
     <>
       <FailureBanner failure={submit.error} fields={Object.keys(BLANK)} />
-      <Button
+      <SubmitButton
         label={say(texts.requestCall)}
         icon="phone-callback"
-        disabled={!online}
         loading={submit.pending}
         onPress={handleSubmit((typed) => submit.run(typed))}
       />

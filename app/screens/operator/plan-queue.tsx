@@ -15,6 +15,7 @@ import { OptionRow } from '@/components/ui/option-row';
 import { Row, RowGroup } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
 import { categoryIcons } from '@/constants/request-looks';
 import { useSay } from '@/hooks/use-say';
@@ -94,7 +95,7 @@ export default function PlanQueue(): ReactNode {
     Boolean(plan?.proposals.length) && (
       <>
         <FailureBanner failure={confirm.error} />
-        <Button
+        <SubmitButton
           label={say(texts.confirm, { count: accepted.length })}
           disabled={accepted.length === 0}
           loading={confirm.pending}

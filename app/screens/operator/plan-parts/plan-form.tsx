@@ -2,11 +2,11 @@ import type { Plan } from '@shared/api/billing';
 import { checkBenefits, checkPlanName, checkProductId, periods } from '@shared/rules/plan';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { Button } from '@/components/ui/button';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { FormField } from '@/components/ui/form-field';
 import { Segments } from '@/components/ui/segments';
 import { Sheet } from '@/components/ui/sheet';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { useAction } from '@/hooks/use-action';
 import { confirmDiscard } from '@/hooks/use-leave-guard';
 import { useSay } from '@/hooks/use-say';
@@ -43,7 +43,7 @@ export function PlanForm({ plan, onClose }: { plan?: Plan; onClose: () => void }
   const footer = (
     <>
       <FailureBanner failure={saving.error} fields={['name', 'benefits', 'storeProductId']} />
-      <Button
+      <SubmitButton
         label={say(commonTexts.save)}
         loading={saving.pending}
         onPress={handleSubmit((values) => saving.run(values))}
