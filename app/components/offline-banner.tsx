@@ -47,6 +47,6 @@ export function OfflineBanner(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: space.lg, marginTop: space.sm },
+  banner: { marginHorizontal: space.lg, marginTop: space.sm, marginBottom: space.xs },
   strip: { paddingLeft: space.lg, paddingRight: space.xs },
 });
