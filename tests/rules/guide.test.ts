@@ -23,6 +23,11 @@ describe('trouble codes', () => {
     ['P0\u200b301', ['P0301']],
     ['P030100 P0171-16', ['P0301', 'P0171']],
     ['P0301/P0302', ['P0301', 'P0302']],
+    ['P018200 P242F00 U041600', ['P0182', 'P242F', 'U0416']],
+    ['पी ०४२०, P0 171 and p0300p0301', ['P0420', 'P0171', 'P0300', 'P0301']],
+    ['Fault No: P1644, battery flat P0562', ['P1644', 'P0562']],
+    ['Plot C1234, Flat B1203. Invoice No: P2027/114, Job card C0231', []],
+    ['RJ 14 P 0301, UP-32-P-0420', []],
     ['my bike MH 12 P 0301 and car MH12C0035', []],
     ['Flat B-1203, the pigeon cooed, part P1234567', []],
   ])('%s holds %j', (text, codes) => expect(findCodes(text)).toEqual(codes));
@@ -56,6 +61,22 @@ describe('trouble codes', () => {
   test('a follow-up is about the last code', () => {
     expect(answer('is it safe to drive?', ask('P0217').subject)).toMatch(/P0217.*Safe to drive on\? No/s);
   });
+
+  test.each([
+    'can I ride home?',
+    'why?',
+    'kya main chala sakta hu?',
+    'गाडी चालवू का?',
+    'क्या मैं गाड़ी चला सकता हूँ?',
+  ])('"%s" follows up, also after small talk', (text) =>
+    expect(answer(text, ask('ok thanks', ask('P0420').subject).subject)).toContain('P0420'),
+  );
+
+  test('words that are not understood never get, or keep, a mild code’s verdict', () => {
+    const { subject } = ask('P0420');
+    expect(answer('the axle gave way, can I drive?', subject)).toBe(guideTexts.describe.en);
+    expect(answer('can I drive?', ask('the axle gave way', subject).subject)).toBe(guideTexts.describe.en);
+  });
 });
 
 const emergencies = {
@@ -65,6 +86,12 @@ const emergencies = {
     'smoke from my engine',
     'गाडीतून धूर येत आहे',
     'sparks from the battery',
+    'aag nahi bujh rahi',
+    'thick black smoke from engine near silencer',
+    'car burning',
+    'gadi petli',
+    'EV battery blast',
+    'बॅटरीचा स्फोट झाला',
     'gaadi me aag lag gayi',
     'गाडीला आग लागली',
     'इंजन से धुआँ निकल रहा है',
@@ -77,6 +104,8 @@ const emergencies = {
     'पेट्रोलचा वास येतोय',
     'डीज़ल टपक रहा है',
     'CNG leak',
+    'patrol leak ho raha hai',
+    'petrol galtay',
   ],
   brakes: [
     'brakes failed',
@@ -88,6 +117,9 @@ const emergencies = {
     'ब्रेक लागत नाही',
     'ब्रेक फ़ेल हो गया',
     'brake fluid leak',
+    'brake light on and pedal goes to floor',
+    'brake cable snapped',
+    'ब्रेक टूट गया',
   ],
   injury: [
     'my friend is bleeding',
@@ -96,7 +128,13 @@ const emergencies = {
     'dost ko chot lagi hai',
     'अपघात झाला आहे',
     'वह घायल है',
+    'axident hua hai',
+    'ॲक्सिडेंट झाला',
+    'bike se gir gayi',
+    'मी गाडीवरून पडले',
+    'car overturned',
   ],
+  danger: ['SOS', 'वाचवा', 'heart attack', 'baby locked inside car', 'stuck on railway crossing'],
 };
 
 describe('emergencies', () => {
@@ -118,6 +156,11 @@ describe('emergencies', () => {
     'breakdown, not working',
     'no fire, nobody is hurt',
     'black smoke from the exhaust',
+    'head light broken',
+    'spark plug not sparking',
+    'hand brake not releasing',
+    'clutch pedal is soft',
+    'chot nahi lagi',
   ])('%s is not one', (text) => expect(ask(text).urgent).toEqual([]));
 
   test('no words around an emergency hide it', () => {
@@ -154,6 +197,9 @@ describe('symptoms', () => {
   ])('%s', (name, texts) => {
     for (const text of texts) expect(answer(text), text).toContain(name);
   });
+
+  test('Marathi’s "hot" is not heat', () =>
+    expect(answer('gadi chalu hot nahi')).not.toContain('Overheating'));
 
   test('every suggestion that the app offers is understood', () => {
     for (const language of languages) {

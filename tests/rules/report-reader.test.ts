@@ -40,6 +40,16 @@ test('reads a PDF that mixes text and scanned pages', async () => {
   expect(await codesIn(await pdfOf(['P0505'], await scan()))).toEqual(['P0505', ...REPORT_CODES]);
 });
 
+test.each([1, 6])('reads a scan under a letterhead of %i lines of text', async (lines) => {
+  const pdf = await PDFDocument.load(
+    await pdfOf(
+      Array(lines).fill('Sample Auto Works, Shop B1203, Karve Road, Pune. Terms and conditions apply.'),
+    ),
+  );
+  pdf.getPage(0).drawImage(await pdf.embedJpg(new Uint8Array(await scan())), { width: 595, height: 400 });
+  expect(await codesIn(await pdf.save())).toEqual(REPORT_CODES);
+});
+
 test.each([{ ColorSpace: 'DeviceGray' }, { ImageMask: true }])(
   'reads a black-and-white scan: %j',
   async (kind) => {
@@ -50,7 +60,7 @@ test.each([{ ColorSpace: 'DeviceGray' }, { ImageMask: true }])(
   },
 );
 
-test.each([0, 4, 90, 180, 270])('reads a photo of a report turned by %i degrees', async (angle) => {
+test.each([0, 4, 12, -8, 90, 180, 270])('reads a photo of a report turned by %i degrees', async (angle) => {
   const photo = await (await printedPage()).rotate(angle, { background: 'white' }).jpeg().toBuffer();
   expect(await codesIn(photo)).toEqual(REPORT_CODES);
 });

@@ -1,10 +1,11 @@
 import { say, type Language, type Phrase } from '@shared/phrase';
 import type { AttachmentType } from '@shared/rules/assistant';
 import type { Verdict } from './codes/family';
-import { anyOf, cue, leak, simplify } from './cues';
+import { cue, leak, simplify } from './cues';
 import { emergenciesIn } from './emergencies';
 import { explainCodes } from './explain-codes';
 import { findCodes } from './find-codes';
+import { asksMore, isSmallTalk } from './follow-up';
 import { judgeLeak, leakCluesIn, type LeakClues } from './leaks';
 import { symptoms } from './symptoms';
 import { colourAnswers, guideTexts, placeAnswers, verdictTexts } from './texts';
@@ -36,9 +37,6 @@ export interface Guidance {
 
 const MOST_SYMPTOMS = 3;
 const LEAK = cue(leak);
-const FOLLOW_UP = cue(
-  anyOf(`safe, drive, ride, serious, cause*, why, mean*, fix, chala*, चला*, चालव*, सुरक्षित, कारण*, गंभीर`),
-);
 
 function subjectOf({ text, files, subject: last }: Question, words: string, urgent: boolean): Subject {
   const codes = [...new Set([...findCodes(text), ...files.flatMap((file) => file.codes)])];
@@ -53,7 +51,7 @@ function subjectOf({ text, files, subject: last }: Question, words: string, urge
     const leak = { colour: clues.colour ?? last.leak?.colour, place: clues.place ?? last.leak?.place };
     return { codes, symptoms: named, leak };
   }
-  return !isNew && files.length === 0 && FOLLOW_UP.test(words) ? last : { codes, symptoms: named };
+  return files.length === 0 && asksMore(words) ? last : { codes, symptoms: named };
 }
 
 function leakQuestion(clues: LeakClues | undefined): { ask: Phrase; answers: Phrase[] } | undefined {
@@ -71,6 +69,12 @@ function remarksOn({ files, language }: Question): string[] {
     ...(unread.has('report') ? [guideTexts.noCodesRead[language]] : []),
     ...(unread.has('photo') ? [guideTexts.cannotSee[language]] : []),
   ];
+}
+
+/** Words that were not understood may tell of something grave, so only an open question outlasts them. */
+function subjectAfterMiss({ subject }: Question, words: string): Subject {
+  if (isSmallTalk(words)) return subject;
+  return leakQuestion(subject.leak) ? { leak: subject.leak } : {};
 }
 
 /** The built-in guide's answer to one message. */
@@ -102,6 +106,6 @@ export function consult(question: Question): Guidance {
     paragraphs: [...remarksOn(question), ...facts, ...(closing ? [closing[language]] : [])],
     suggestions: asked?.answers.map((answer) => answer[language]) ?? [],
     // After an emergency, a follow-up must not bring back a milder verdict.
-    subject: urgent.length > 0 ? {} : understood ? subject : question.subject,
+    subject: urgent.length > 0 ? {} : understood ? subject : subjectAfterMiss(question, words),
   };
 }

@@ -26,18 +26,20 @@ export const cue = (...patterns: string[]): RegExp => new RegExp(`(?<!\\S)(?:${p
 
 // Words that several cues share, in English, romanised Hindi and Marathi, Hindi and Marathi.
 export const not = anyOf(
-  'not, no, wont, doesnt, dont, isnt, arent, cant, didnt, nahi*, nhi, nai, नहीं, नही, नाही*',
+  'not, nt, no, wont, doesnt, dont, isnt, arent, cant, didnt, nahi*, nhi, nai, नहीं, नही, नाही*',
 );
-export const brake = anyOf('brake*, braking, breaks, break(?! ?down), brek*, ब्रेक*');
+export const brake = anyOf(
+  'brake*, braking, breaks, breake*, break(?! ?down), brek*, brak, braks, brack, ब्रेक*',
+);
 export const fuel = anyOf(
-  'petrol*, diesel*, fuel, cng, lpg, gas, पेट्रोल*, डीजल, डिझेल*, सीएनजी, गैस, गॅस*, इंधन*',
+  'petrol*, patrol, petorl, diesel*, disel, deisel, desel, fuel, cng, lpg, gas, पेट्रोल*, डीजल, डिझेल*, सीएनजी, गैस, गॅस*, इंधन*',
 );
 export const leak = anyOf(
-  `leak*, drip*, puddle*, seep*, tapak*, galat, galti, लीक*, लिक, लिकेज, टपक*, रिस*, गळ*, ठिबक*`,
+  `leak*, leek*, lick, drip*, puddle*, seep*, tapak*, galat, galt*, लीक*, लिक, लिकेज, टपक*, रिस*, गळ*, ठिबक*`,
 );
 export const smell = anyOf(
-  `smel*, odour, odor, stink*, fumes, badbu, badboo, gandh, mahak, vaas, vas, गंध, बदबू, महक, बू, वास`,
+  `smel*, odour, odor, stink*, fumes, badbu, badboo, gandh, mahak, vaas, vas, स्मेल, गंध, बदबू, महक, बू, वास`,
 );
 export const noise = anyOf('nois*, sound*, awaz, awaaz, aawaz, awaj, aawaj, avaj, आवाज*');
 export const engine = anyOf('engine*, injan, इंजन, इंजिन*');
-export const smoke = anyOf('smok*, dhua*, dhuwa*, dhur, धुआं, धुंआ, धुआ, धुएं, धूर, धुर');
+export const smoke = anyOf('smok*, dhua*, dhuwa*, duaa*, dhur, dhoor, धुआं, धुंआ, धुआ, धुएं, धूर, धुर');

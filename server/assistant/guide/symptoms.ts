@@ -19,7 +19,7 @@ export const symptoms: readonly Symptom[] = [
     name: 'Will not start',
     sign: cue(
       near(not, anyOf('start*, crank*, chalu, suru, shuru, स्टार्ट, चालू, सुरू, सुरु, शुरू')),
-      anyOf('starting problem, starting trouble, self not working'),
+      anyOf('starting problem, starting trouble, self not working, self nahi*'),
     ),
     advice:
       'If it only clicks or the lights are dim, the battery is flat or a terminal is loose. If it turns over but does not catch, suspect fuel or spark. Check the fuel and that it is in neutral or park; on a bike, also the kill switch and side stand. Crank for no more than 5 seconds at a time.',
@@ -61,7 +61,8 @@ export const symptoms: readonly Symptom[] = [
       anyOf('overheat*, over heat*, steam*, boiling, ओवरहीट, ओव्हरहीट, भाप, वाफ'),
       near(
         anyOf('engine*, temperature, temp, gaadi, gadi, इंजन, इंजिन*, गाडी'),
-        anyOf('hot, high, heating, garam, गरम, गर्म, तापल*, तापत*'),
+        // Romanised Marathi has a "hot" of its own: "chalu hot nahi".
+        anyOf('hot(?! nahi*| nhi| nai| aa?he), high, heating, garam, गरम, गर्म, तापल*, तापत*'),
       ),
     ),
     advice:
@@ -204,7 +205,11 @@ export const symptoms: readonly Symptom[] = [
   },
   {
     name: 'Lights or horn not working',
-    sign: cue(anyOf('headl*, indicator*, horn, fuse*, brake light*, tail light*, हेडलाइट, हेडलाईट, हॉर्न, फ्यूज')),
+    sign: cue(
+      anyOf(
+        'headl*, head light*, head lamp*, indicator*, horn, fuse*, brake light*, tail light*, हेडलाइट, हेडलाईट, हॉर्न, फ्यूज',
+      ),
+    ),
     advice:
       'One dead lamp is usually its bulb; several at once are a fuse or the battery. Replace a fuse only with one of the same rating. Do not drive after dark without lights.',
   },

@@ -54,10 +54,11 @@ export const guideTexts = phrases({
     mr: 'ते कुठे गळते आहे? चाकाजवळ असेल तर ते ब्रेक फ्लुइड असू शकते; तसे असल्यास वाहन चालवू नका.',
     hi: 'यह कहाँ टपक रहा है? पहिए के पास हो तो ब्रेक फ़्लुइड हो सकता है; ऐसे में गाड़ी न चलाएँ।',
   },
+  /** For a message that was not understood, which may tell of an emergency. */
   describe: {
-    en: 'Tell me what you see, hear or smell, or send a trouble code such as P0301. I know the common faults of bikes and cars. I cannot send a mechanic myself: use Get Help for that.',
-    mr: 'तुम्हाला काय दिसते, ऐकू येते किंवा कसला वास येतो ते सांगा, किंवा P0301 सारखा ट्रबल कोड पाठवा. मला बाइक आणि कारचे नेहमीचे बिघाड माहीत आहेत. मी स्वतः मेकॅनिक पाठवू शकत नाही: त्यासाठी “मदत मागवा” वापरा.',
-    hi: 'बताइए कि क्या दिख रहा है, कैसी आवाज़ या गंध आ रही है, या P0301 जैसा ट्रबल कोड भेजें। मुझे बाइक और कार की आम खराबियाँ पता हैं। मैं खुद मैकेनिक नहीं भेज सकता: उसके लिए “मदद बुलाएँ” दबाएँ।',
+    en: 'If anyone is in danger, call 112 now. Otherwise, tell me what you see, hear or smell, or send a trouble code such as P0301. I know the common faults of bikes and cars. I cannot send a mechanic myself: use Get Help for that.',
+    mr: 'कोणाला धोका असेल तर लगेच 112 वर कॉल करा. नसेल तर तुम्हाला काय दिसते, ऐकू येते किंवा कसला वास येतो ते सांगा, किंवा P0301 सारखा ट्रबल कोड पाठवा. मला बाइक आणि कारचे नेहमीचे बिघाड माहीत आहेत. मी स्वतः मेकॅनिक पाठवू शकत नाही: त्यासाठी “मदत मागवा” वापरा.',
+    hi: 'किसी को खतरा हो तो तुरंत 112 पर कॉल करें। नहीं तो बताइए कि क्या दिख रहा है, कैसी आवाज़ या गंध आ रही है, या P0301 जैसा ट्रबल कोड भेजें। मुझे बाइक और कार की आम खराबियाँ पता हैं। मैं खुद मैकेनिक नहीं भेज सकता: उसके लिए “मदद बुलाएँ” दबाएँ।',
   },
   safetyNote: {
     en: 'Safety note: this is guidance, not a diagnosis. Stay clear of traffic, and call 112 if anyone is in danger. For a mechanic, use Get Help.',

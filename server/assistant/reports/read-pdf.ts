@@ -6,6 +6,16 @@ import { readPicture } from './read-picture';
 
 type Pdf = Awaited<ReturnType<typeof getDocumentProxy>>;
 
+// Node 20 lacks this, and without it PDF.js drops, in silence, all that a page draws after its first font.
+if (!('transferToFixedLength' in ArrayBuffer.prototype)) {
+  // eslint-disable-next-line no-extend-native
+  Object.defineProperty(ArrayBuffer.prototype, 'transferToFixedLength', {
+    value(this: ArrayBuffer, length: number) {
+      return this.slice(0, length);
+    },
+  });
+}
+
 /** A page with no code and less text than this, such as a scanner's stamp, may be a scan. */
 const TEXT_OF_A_SCAN = 300;
 /** Anything smaller is a logo. */
@@ -57,12 +67,13 @@ async function scansOn(pdf: Pdf, pageNumber: number): Promise<PdfImage[]> {
 
 async function takeApart(pdf: Pdf): Promise<{ codes: string[]; scans: PdfImage[] }> {
   if (pdf.numPages > MAX_PAGES) throw new UnreadableFile(refusals.tooManyPages);
-  const codes: string[] = [];
+  const pages = (await extractText(pdf)).text.map((text) => ({ text, codes: findCodes(text) }));
+  const codes = pages.flatMap((page) => page.codes);
   const scans: PdfImage[] = [];
-  for (const [index, text] of (await extractText(pdf)).text.entries()) {
-    const found = findCodes(text);
-    codes.push(...found);
-    if (found.length === 0 && text.length < TEXT_OF_A_SCAN) scans.push(...(await scansOn(pdf, index + 1)));
+  for (const [index, page] of pages.entries()) {
+    // With no code in any text, a scan may lie under a long letterhead.
+    const mayBeScan = codes.length === 0 || (page.codes.length === 0 && page.text.length < TEXT_OF_A_SCAN);
+    if (mayBeScan) scans.push(...(await scansOn(pdf, index + 1)));
     if (scans.length > MAX_SCANS) throw new UnreadableFile(refusals.tooManyPages);
   }
   return { codes, scans };

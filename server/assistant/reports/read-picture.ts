@@ -6,6 +6,10 @@ import { findCodes } from '../guide/find-codes';
 
 const READING_EDGE = 2000;
 const TURNS = [0, 90, 270, 180];
+/** Tesseract finds lines only within about 5 degrees of level. */
+const TILTS = [9, -9];
+/** Neighbouring pixels of blank paper differ by no more, of 255. */
+const PAPER_GRAIN = 3;
 /** Tesseract's confidence, of 100. Gravel and upside-down print read as words, but not as sure ones. */
 const SURE_WORD = 70;
 const POSSIBLE_CODE = 25;
@@ -28,11 +32,21 @@ let reader: Promise<Worker> | undefined;
 
 async function readWords(picture: Buffer): Promise<{ text: string; confidence: number }[]> {
   reader ??= startReader();
-  const { data } = await (await reader).recognize(picture, {}, { text: false, blocks: true });
+  const { data } = await (
+    await reader
+  ).recognize(picture, { rotateAuto: true }, { text: false, blocks: true });
   return (data.blocks ?? [])
     .flatMap((block) => block.paragraphs)
     .flatMap((paragraph) => paragraph.lines)
     .flatMap((line) => line.words);
+}
+
+/** Paper is mostly smooth. Gravel is not, and takes many seconds to read at a tilt. */
+function mayBePaper(grey: Buffer): boolean {
+  let smooth = 0;
+  for (let at = 1; at < grey.length; at++)
+    if (Math.abs((grey[at] ?? 0) - (grey[at - 1] ?? 0)) <= PAPER_GRAIN) smooth++;
+  return smooth > grey.length / 2;
 }
 
 /** The trouble codes printed in a picture, whichever way up it lies. */
@@ -43,9 +57,10 @@ export async function readPicture(picture: Sharp): Promise<string[]> {
     .greyscale()
     .raw()
     .toBuffer({ resolveWithObject: true });
-  for (const turn of TURNS) {
+  const { dominant: background } = await sharp(data, { raw: info }).stats();
+  for (const turn of mayBePaper(data) ? [...TURNS, ...TILTS] : TURNS) {
     const turned = await sharp(data, { raw: info })
-      .rotate(turn)
+      .rotate(turn, { background })
       .toColourspace('b-w')
       .png({ compressionLevel: 0 })
       .toBuffer();
