@@ -13,10 +13,17 @@ export interface Locality extends Point {
   city: string | null;
 }
 
+interface Key {
+  letters: string;
+  sounds: string;
+}
+
 interface Entry {
   locality: Locality;
   /** Each name from each of its words on, with the city after it. */
-  keys: { letters: string; sounds: string; isStart: boolean }[];
+  keys: (Key & { isStart: boolean })[];
+  /** Each whole name, alone. */
+  names: Key[];
 }
 
 const lettersOf = (text: string): string => compact(text).replace(/[^\p{L}\p{M}\p{N}]/gu, '');
@@ -29,15 +36,19 @@ const soundsOf = (letters: string): string =>
     .replace(/(\D)\1+/g, '$1');
 
 const FEWEST_SOUNDS = 3;
+const MOST_WORDS_IN_A_NAME = 4;
+
+const keyOf = (text: string): Key => ({ letters: lettersOf(text), sounds: soundsOf(lettersOf(text)) });
 
 function entryOf(locality: Locality, otherNames: readonly string[] = []): Entry {
-  const keys = [locality.name, ...otherNames].flatMap((name) =>
-    name.split(/[\s-]+/).map((_, word, words) => {
-      const letters = lettersOf(words.slice(word).join('') + (locality.city ?? ''));
-      return { letters, sounds: soundsOf(letters), isStart: word === 0 };
-    }),
+  const names = [locality.name, ...otherNames];
+  const keys = names.flatMap((name) =>
+    name.split(/[\s-]+/).map((_, word, words) => ({
+      ...keyOf(words.slice(word).join('') + (locality.city ?? '')),
+      isStart: word === 0,
+    })),
   );
-  return { locality, keys };
+  return { locality, keys, names: names.map(keyOf) };
 }
 
 const bundledEntry = ([name, lat, lng, ...otherNames]: PlaceRow, city: string | null): Entry =>
@@ -85,8 +96,7 @@ export class Gazetteer {
 
   /** Those spelt as typed, then those that only sound like it. */
   search(typed: string, near: Point | undefined, limit: number): { spelt: Locality[]; alike: Locality[] } {
-    const letters = lettersOf(typed);
-    const sounds = soundsOf(letters);
+    const { letters, sounds } = keyOf(typed);
     const found = (letters ? this.entries : [])
       .flatMap((entry) => {
         const match = matchOf(entry, letters, sounds);
@@ -102,5 +112,22 @@ export class Gazetteer {
       spelt: found.filter(({ match }) => match < 2).map(({ locality }) => locality),
       alike: found.filter(({ match }) => match === 2).map(({ locality }) => locality),
     };
+  }
+
+  /** Those named somewhere in the text, as Swargate is in "near Swargate bus stand"; towns, being vaguest, last. */
+  mentionedIn(typed: string, near: Point | undefined): Locality[] {
+    const words = typed.split(/[\s,-]+/);
+    const runs = words.flatMap((_, from) =>
+      words
+        .slice(from, from + MOST_WORDS_IN_A_NAME)
+        .map((_word, more) => keyOf(words.slice(from, from + more + 1).join(''))),
+    );
+    const spellings = new Set(runs.map((run) => run.letters).filter((letters) => /\p{L}/u.test(letters)));
+    const sounds = new Set(runs.map((run) => run.sounds).filter(({ length }) => length > FEWEST_SOUNDS));
+    const awayM = (locality: Locality): number => (near ? distanceM(near, locality) : 0);
+    return this.entries
+      .filter(({ names }) => names.some((name) => spellings.has(name.letters) || sounds.has(name.sounds)))
+      .map(({ locality }) => locality)
+      .sort((a, b) => Number(a.source === 'town') - Number(b.source === 'town') || awayM(a) - awayM(b));
   }
 }

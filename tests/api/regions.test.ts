@@ -97,6 +97,10 @@ describe('addresses', () => {
     ['Vadgaon Sheri', 'Wadgaon Sheri'],
     ['saudagar', 'Pimple Saudagar'],
     ['bombay', 'Mumbai'],
+    ['andheri east', 'Andheri'],
+    ['Hinjawadi phase 1', 'Hinjewadi'],
+    ['near swargate bus stand, Pune', 'Swargate'],
+    ['near the bus stand', undefined],
     ['%_\\', undefined],
   ])('searching %j finds %s', async (q, name) => {
     expect((await operator.call('GET /geo/search', { query: { q } })).items[0]?.name).toBe(name);

@@ -53,6 +53,16 @@ describe('the same area, as different tools save it', () => {
     ['one feature to a line', `${textOf(ward(square))}\n${textOf(ward(square))}\n`],
     ['KML', kmlOf({ Solapur: square })],
     ['KML with a byte-order mark, unclosed', `\ufeff${kmlOf({ Solapur: square.slice(0, -1) })}`],
+    [
+      'KML with a prefix on every element',
+      kmlOf({ Solapur: square })
+        .replace(/(<\/?)(?=\w)/g, '$1kml:')
+        .replace('xmlns', 'xmlns:kml'),
+    ],
+    [
+      'KML with an undeclared gx prefix',
+      kmlOf({ Solapur: square }).replace('<Polygon>', '<Polygon><gx:drawOrder>1</gx:drawOrder>'),
+    ],
     ['KML with spaces after its commas', kmlOf({ Solapur: square }, ', ')],
     [
       'KML with ArcGIS’s undeclared prefix',
@@ -115,6 +125,12 @@ describe('a refusal names its cause', () => {
     ['GeoJSON cut short', textOf(solapurWards).slice(0, 200), /GeoJSON file is damaged/],
     ['KML cut short', kmlOf({ Solapur: square }).slice(0, 220), /KML file is damaged/],
     ['a KMZ', 'PK\u0003\u0004doc.kml', /Unzip/],
+    ['TopoJSON', { type: 'Topology', objects: {}, arcs: [square] }, /not a GeoJSON or KML/],
+    [
+      'Esri’s JSON',
+      { features: [{ attributes: {}, geometry: { rings: [square] } }] },
+      /not a GeoJSON or KML/,
+    ],
     ['a spreadsheet', 'lat,lng\n17.6,75.9', /not a GeoJSON or KML/],
     ['a saved web page', '<!DOCTYPE html><html><body><br></body></html>', /not a GeoJSON or KML/],
   ])('%s', (_, file, cause) => {

@@ -11,12 +11,16 @@ export interface Shape {
   properties: Record<string, unknown>;
 }
 
-// ArcGIS writes xsi:schemaLocation without declaring the prefix.
-const UNDECLARED_PREFIXES = { xsi: 'http://www.w3.org/2001/XMLSchema-instance' };
+// ArcGIS writes xsi:schemaLocation without declaring the prefix, and a trimmed file may have lost the declaration of gx.
+const UNDECLARED_PREFIXES = {
+  xsi: 'http://www.w3.org/2001/XMLSchema-instance',
+  gx: 'http://www.google.com/kml/ext/2.2',
+};
 
 function parseKml(text: string): unknown {
   const parser = new DOMParser({ onError: onErrorStopParsing, xmlns: UNDECLARED_PREFIXES });
-  const document = parser.parseFromString(text, 'text/xml');
+  // The converter knows elements only by their bare names.
+  const document = parser.parseFromString(text.replace(/(?<=<\/?)kml:/g, ''), 'text/xml');
   // Google Earth reads "73.8, 18.5" as one point; the converter would drop it in silence.
   for (const list of document.getElementsByTagName('coordinates')) {
     list.textContent = (list.textContent ?? '').replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
@@ -70,6 +74,8 @@ const MAX_NESTING = 12;
 function shapesIn(node: unknown, depth: number): Shape[] {
   if (!isRecord(node) || depth > MAX_NESTING) return [];
   if (Array.isArray(node)) return node.flatMap((child) => shapesIn(child, depth + 1));
+  // TopoJSON and Esri's JSON pass for GeoJSON at a glance.
+  if (node.type === 'Topology' || node.rings) throw new Flaw(refusals.unreadable);
   if (node.type === 'Polygon') return [{ polygons: readPolygons([node.coordinates]), properties: {} }];
   if (node.type === 'MultiPolygon') return [{ polygons: readPolygons(node.coordinates), properties: {} }];
   if (node.features) return shapesIn(node.features, depth + 1);
