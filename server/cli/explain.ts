@@ -13,5 +13,6 @@ export function explain(error: unknown): string {
   if (code === 'EADDRINUSE') return `Port ${port} is in use. Stop what uses it, or choose another port.`;
   if (code === 'ECONNREFUSED') return `No database answers at ${address}:${port}. Is PostgreSQL running?`;
   if (code === 'ENOENT') return `There is no file ${path}.`;
+  if (code === 'EISDIR') return 'That is a folder. Name the file in it.';
   return error.message;
 }

@@ -52,7 +52,7 @@ staffCommand
   .addOption(new Option('--role <role>').choices(['operator', 'mechanic']).makeOptionMandatory())
   .option('--region <name>', 'a mechanic’s region (default: the newest active one)')
   .addOption(
-    new Option('--vehicle-types <type...>', 'what a mechanic repairs')
+    new Option('--vehicle-types <type...>', 'what a mechanic repairs, parted by spaces')
       .choices(vehicleTypes)
       .default(vehicleTypes),
   )
@@ -62,9 +62,12 @@ staffCommand
       const { phone, name, role } = flags;
       const region = role === 'mechanic' ? await regionFor(core, flags.region) : undefined;
       const posting = region && { regionId: region.id, vehicleTypes: [...new Set(flags.vehicleTypes)] };
+      const customer = await profileByPhone(core.db, phone);
       const subjectId = await addStaff(core, { phone, name, role, ...posting });
       await audit(core, { actorId: null, action: 'staff add', subjectId, input: { role, ...posting } });
       console.log(`${name} can sign in with ${formatPhone(phone)} as ${role}.`);
+      if (customer)
+        console.log(`That was the customer ${customer.name}. If it is the wrong number, use staff remove.`);
       if (region) console.log(`They get jobs in ${region.name} once an operator verifies them.`);
     }),
   );

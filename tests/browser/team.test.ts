@@ -195,3 +195,23 @@ test('a mechanic sees an ETA on opening a job, before and after setting off', as
   await tap(page, 'Mark arrived');
   await eta.waitFor({ state: 'detached' });
 });
+
+test('the console asks before a customer’s number becomes a mechanic’s', async () => {
+  const customer = await server.customer({ name: 'Sample Subscriber' });
+  const page = await openApp(server, { as: operator, path: 'mechanic-form' });
+  await fill(page, 'Name', 'Sample Garage');
+  await fill(page, 'Phone number', customer.phone);
+  await tap(page, 'Choose a region');
+  await tap(page, 'Pune', 'radio');
+  await tap(page, 'Add mechanic');
+  await see(page, 'This number is the customer Sample Subscriber');
+  await expectAccessible(page, 'mechanic-is-customer');
+  await tap(page, 'Cancel');
+  expect(await customer.call('GET /me')).toMatchObject({ role: 'customer', name: 'Sample Subscriber' });
+
+  await tap(page, 'Add mechanic');
+  await tap(page, 'Make them a mechanic');
+  await expect
+    .poll(() => customer.call('GET /me'))
+    .toMatchObject({ role: 'mechanic', name: 'Sample Garage' });
+});

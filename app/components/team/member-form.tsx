@@ -4,6 +4,7 @@ import { checkName } from '@shared/rules/profile';
 import { vehicleTypes } from '@shared/rules/vehicle';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { useChosenRegion } from '@/components/console/use-board';
 import { CallButton } from '@/components/call-button';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { FormField } from '@/components/ui/form-field';
@@ -11,8 +12,9 @@ import { Screen } from '@/components/ui/screen';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { useAction } from '@/hooks/use-action';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { useSay } from '@/hooks/use-say';
+import { useSay, type Say } from '@/hooks/use-say';
 import { api } from '@/lib/api';
+import { toApiError } from '@/lib/api-error';
 import { commonTexts } from '@/lib/common.texts';
 import { confirm } from '@/lib/confirm';
 import { goBack } from '@/lib/navigation';
@@ -20,10 +22,23 @@ import { toast } from '@/lib/toast';
 import { MemberCard } from './member-card';
 import { RegionField, RepairsField, type NamedRegion } from './posting-fields';
 import { teamTexts as texts } from './team.texts';
-import { useChosenRegion } from '@/components/console/use-board';
 
 interface Values extends Pick<TeamMember, 'name' | 'phone' | 'vehicleTypes'> {
   region: NamedRegion | null;
+}
+
+/** A mistyped number could be a customer's, who would lose Get Help and their name. */
+async function mayTakeNumber(say: Say, { phone, name }: Pick<Values, 'phone' | 'name'>): Promise<boolean> {
+  const customer = await api('POST /operator/callers/find', { body: { phone } }).catch((thrown: unknown) => {
+    if (toApiError(thrown).code !== 'not_found') throw thrown;
+  });
+  if (!customer) return true;
+  return confirm({
+    title: say(texts.isCustomer, { name: customer.name }),
+    message: say(texts.isCustomerWhy, { name: name.trim() }),
+    confirmLabel: say(texts.makeMechanic),
+    destructive: true,
+  });
 }
 
 /** Edits `member`, or adds one to the region that the console is narrowed to. */
@@ -42,7 +57,8 @@ export function MemberForm({ member }: { member?: TeamMember }): ReactNode {
   const save = useAction(async ({ region: to, ...values }: Values) => {
     const body = { ...values, regionId: to?.id ?? '' };
     if (member) await api('PATCH /operator/mechanics/:id', { params: { id: member.id }, body });
-    else await api('POST /operator/mechanics', { body });
+    else if (await mayTakeNumber(say, values)) await api('POST /operator/mechanics', { body });
+    else return;
     toast(member ? say(commonTexts.saved) : say(texts.added, { name: body.name.trim() }));
     allowLeaving();
     goBack();

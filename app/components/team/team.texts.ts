@@ -10,6 +10,17 @@ export const teamTexts = phrases({
     mr: 'जोडले. पाठवण्यापूर्वी {name} यांची पडताळणी करा.',
     hi: 'जोड़ा गया। भेजने से पहले {name} को सत्यापित करें।',
   },
+  isCustomer: {
+    en: 'This number is the customer {name}',
+    mr: 'हा नंबर {name} या ग्राहकाचा आहे',
+    hi: 'यह नंबर ग्राहक {name} का है',
+  },
+  isCustomerWhy: {
+    en: 'As a mechanic they will be named {name}, and cannot ask for help or use a plan.',
+    mr: 'मेकॅनिक म्हणून त्यांचे नाव {name} होईल, आणि त्यांना मदत मागवता किंवा प्लॅन वापरता येणार नाही.',
+    hi: 'मैकेनिक के रूप में उनका नाम {name} होगा, और वे मदद नहीं बुला सकेंगे, न प्लान इस्तेमाल कर सकेंगे।',
+  },
+  makeMechanic: { en: 'Make them a mechanic', mr: 'मेकॅनिक करा', hi: 'मैकेनिक बनाएँ' },
   none: { en: 'No mechanics yet', mr: 'अजून मेकॅनिक नाहीत', hi: 'अभी कोई मैकेनिक नहीं' },
   noneWhy: {
     en: 'Add one by phone number, then verify them.',

@@ -11,6 +11,11 @@ import { jsonReader, uploadReader } from './read-body';
 import { jsonAnswer, refusalAnswer, send, type Answer } from './replies';
 
 const texts = phrases({
+  noProfile: {
+    en: 'Set up your profile first.',
+    mr: 'आधी तुमची प्रोफाइल तयार करा.',
+    hi: 'पहले अपनी प्रोफ़ाइल बनाएँ।',
+  },
   idempotencyKey: {
     en: 'An Idempotency-Key has at most 200 characters.',
     mr: 'Idempotency-Key मध्ये जास्तीत जास्त 200 अक्षरे असतात.',
@@ -23,7 +28,8 @@ export type Identify = (accessToken: string) => Promise<Identity | undefined>;
 function admit(access: Exclude<Access, 'public'>, identity: Identity | undefined): unknown {
   if (!identity) throw unauthorised();
   if (access === 'signed_in') return identity;
-  if (identity.profile && access.includes(identity.profile.role)) return identity.profile;
+  if (!identity.profile) throw forbidden(texts.noProfile);
+  if (access.includes(identity.profile.role)) return identity.profile;
   throw forbidden();
 }
 
