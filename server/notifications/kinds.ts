@@ -7,6 +7,7 @@ export type NotificationKind =
   | 'in_progress'
   | 'completed'
   | 'cancelled'
+  | 'cancelled_by_team'
   | 'expired'
   | 'handed_back'
   | 'job_assigned'
@@ -31,6 +32,7 @@ export const keyKinds: readonly NotificationKind[] = [
   'assigned',
   'arrived',
   'expired',
+  'cancelled_by_team',
   'job_assigned',
   'job_removed',
   'job_cancelled',

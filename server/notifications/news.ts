@@ -5,6 +5,8 @@ import { constants } from '../core/database/columns';
 // One that is older than the present assignment speaks of another mechanic's turn.
 const isOfThisTurn = sql`r.assigned_at <= notifications.created_at`;
 const isReadersJob = sql`r.mechanic_id = notifications.user_id and ${isOfThisTurn}`;
+const hasNotAskedAgain = sql`not exists (
+  select from service_requests where customer_id = r.customer_id and status in ${constants(openStatuses)})`;
 
 const isStillTrue = sql`case notifications.kind
   when 'assigned' then r.status in ('assigned', 'en_route') and ${isOfThisTurn}
@@ -12,8 +14,8 @@ const isStillTrue = sql`case notifications.kind
   when 'arrived' then r.status = 'arrived'
   when 'in_progress' then r.status = 'in_progress'
   when 'handed_back' then r.status = 'requested'
-  when 'expired' then not exists (
-    select from service_requests where customer_id = r.customer_id and status in ${constants(openStatuses)})
+  when 'expired' then ${hasNotAskedAgain}
+  when 'cancelled_by_team' then ${hasNotAskedAgain}
   when 'job_assigned' then r.status = 'assigned' and r.acknowledged_at is null and ${isReadersJob}
   when 'job_pin_moved' then r.status in ('assigned', 'en_route') and ${isReadersJob}
   when 'job_removed' then r.mechanic_id is distinct from notifications.user_id

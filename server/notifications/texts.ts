@@ -8,6 +8,11 @@ export const titles = phrases({
   in_progress: { en: 'Work has started', mr: 'काम सुरू झाले', hi: 'काम शुरू हो गया' },
   completed: { en: 'Job completed', mr: 'काम पूर्ण झाले', hi: 'काम पूरा हुआ' },
   cancelled: { en: 'Request cancelled', mr: 'विनंती रद्द झाली', hi: 'अनुरोध रद्द हुआ' },
+  cancelled_by_team: {
+    en: 'Request cancelled by our team',
+    mr: 'आमच्या टीमने विनंती रद्द केली',
+    hi: 'हमारी टीम ने अनुरोध रद्द किया',
+  },
   expired: { en: 'Request expired', mr: 'विनंतीची मुदत संपली', hi: 'अनुरोध का समय समाप्त' },
   handed_back: { en: 'Finding another mechanic', mr: 'दुसरा मेकॅनिक शोधत आहोत', hi: 'दूसरा मैकेनिक खोज रहे हैं' },
   job_assigned: { en: 'New job', mr: 'नवे काम', hi: 'नया काम' },
@@ -51,6 +56,11 @@ export const bodies = phrases({
     en: 'Request #{ref} is cancelled, and no mechanic is coming.',
     mr: 'विनंती #{ref} रद्द झाली आहे. मेकॅनिक येणार नाही.',
     hi: 'अनुरोध #{ref} रद्द हो गया है। मैकेनिक नहीं आएगा।',
+  },
+  cancelled_by_team: {
+    en: 'No mechanic is coming for #{ref}. In danger, call 112; on a highway, 1033.',
+    mr: '#{ref} साठी मेकॅनिक येणार नाही. धोका असल्यास 112, महामार्गावर 1033 वर कॉल करा.',
+    hi: '#{ref} के लिए मैकेनिक नहीं आएगा। ख़तरे में 112 और हाईवे पर 1033 पर कॉल करें।',
   },
   expired: {
     en: 'We found no mechanic for #{ref} before closing, so nobody is coming. In danger, call 112; on a highway, 1033.',

@@ -16,7 +16,8 @@ export function noticesOf(
     if (userId && userId !== actorId) notices.push({ userId, kind, requestId, params: { ref } });
   };
   if (step && customerId) {
-    const kind = status === 'requested' ? 'handed_back' : status;
+    const isCalledOff = status === 'cancelled' && actorId !== customerId;
+    const kind = isCalledOff ? 'cancelled_by_team' : status === 'requested' ? 'handed_back' : status;
     const subject = after.mechanic ?? before.mechanic;
     notices.push({ userId: customerId, kind, requestId, subject, params: { ref, etaMin, outcome } });
   }

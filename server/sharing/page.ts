@@ -3,6 +3,7 @@ import { fitCamera, toPixel, type Pixel } from '@shared/map/projection';
 import { STREETS_CREDIT, TILE_PX, tilesInView, tileUrl } from '@shared/map/tiles';
 import { say, type Language } from '@shared/phrase';
 import { isStale } from '@shared/rules/fix';
+import { givenName } from '@shared/rules/profile';
 import { categoryNames, statusNames } from '@shared/texts/request';
 import { formatTime } from '@shared/texts/time';
 import { describeEta, progressNames } from '@shared/texts/tracking';
@@ -60,7 +61,7 @@ export function trackingPage(language: Language, request: RequestDetail, now: nu
     ({ status, at }) =>
       markup`<li>${say(language, statusNames[status])} <time>${formatTime(language, Date.parse(at))}</time></li>`,
   );
-  const content = markup`<h1>${say(language, texts.helpFor, { name: customer?.name.split(' ')[0] ?? '' })}</h1>
+  const content = markup`<h1>${say(language, texts.helpFor, { name: givenName(customer?.name ?? '') })}</h1>
 ${statusOf(language, request, now)}${mapOf(language, request, now)}
 <dl><dt style="--dot:var(--place)">${say(language, texts.place)}</dt><dd>${withoutPhones(address)}</dd>
 ${mechanicName && markup`<dt style="--dot:var(--mechanic)">${say(language, texts.mechanic)}</dt><dd>${mechanicName}</dd>`}

@@ -130,6 +130,15 @@ describe('the text fallback', () => {
     ]);
   });
 
+  test('tells of an operator’s cancellation, unless a new request has replaced it', async () => {
+    const [left, replaced] = [await server.customer(), await server.customer()];
+    const operator = await server.operator();
+    for (const customer of [left, replaced]) await step(operator, await customer.ask(), 'cancelled');
+    await replaced.ask();
+    await wait(MINUTE_MS);
+    expect([textsTo(left), textsTo(replaced)]).toEqual([['cancelled_by_team.en'], []]);
+  });
+
   test('tells of an expiry', async () => {
     const customer = await server.customer();
     await server.setClock((await customer.ask()).expiresAt!);
