@@ -13,6 +13,7 @@ import { followServer } from './resources/watching';
 import { endSignIn, readStoredSignIn, toCredentials, updateSignIn, useSession } from './session-store';
 import { stopAll } from './signal';
 import { eventsMissed, keepSocketOpen, onSocket } from './socket';
+import { retrySignOut, tellServerOfSignOut } from './unsent-sign-out';
 
 export { useSession };
 
@@ -39,7 +40,7 @@ export const updateProfile = (body: RouteInput<'PATCH /me'>['body']): Promise<vo
 /** Signs out at once, also offline, and wipes what the device holds of the account. */
 export async function signOut(): Promise<void> {
   const refreshToken = useSession.getState().credentials?.refreshToken;
-  if (refreshToken) api('POST /auth/sign-out', { body: { refreshToken } }).catch(() => undefined);
+  if (refreshToken) tellServerOfSignOut(refreshToken);
   await endSignIn('user');
 }
 
@@ -103,5 +104,11 @@ export function startSession(): () => void {
     await wipeAbandonedAccounts(profile?.id);
   }
   void restore();
-  return stopAll(() => (running = false), watchReachability(), followServer(), followAccount());
+  return stopAll(
+    () => (running = false),
+    watchReachability(),
+    retrySignOut(),
+    followServer(),
+    followAccount(),
+  );
 }

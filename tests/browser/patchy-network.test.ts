@@ -160,6 +160,7 @@ test('a mechanic with six jobs works on without a signal, and the server hears e
   link.slow(50);
   link.restore();
   await see(page, `Job #${second.request.ref} was cancelled`);
+  await see(page, 'This happened before your update arrived');
   await gone(page, 'Waiting to send');
   await expectAccessible(page, 'jobs-refused');
 

@@ -197,6 +197,8 @@ test('a mechanic sees an ETA on opening a job, before and after setting off', as
 });
 
 test('the console asks before a customer’s number becomes a mechanic’s', async () => {
+  const server = await serverForTest();
+  const operator = await server.operator();
   const customer = await server.customer({ name: 'Sample Subscriber' });
   const page = await openApp(server, { as: operator, path: 'mechanic-form' });
   await fill(page, 'Name', 'Sample Garage');

@@ -1,7 +1,7 @@
 import type { ServiceRequest } from '@shared/api/requests';
-import type { Point } from '@shared/rules/geo';
 import { HOUR_MS } from '@shared/rules/india-time';
 import type { Category } from '@shared/rules/request';
+import type { KeptPin } from '@/components/pin-picker';
 import { readForAccount, writeForAccount } from '@/lib/account-storage';
 import { newIdempotencyKey } from '@/lib/api';
 
@@ -21,7 +21,7 @@ export interface Draft {
   description: string;
   landmark: string;
   /** Kept once the customer has placed or submitted it. Until then the device's position is fresher. */
-  pin: (Point & { address: string }) | null;
+  pin: KeptPin | null;
   againFrom?: string;
 }
 

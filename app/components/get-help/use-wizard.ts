@@ -6,6 +6,7 @@ import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import type { PagedResource } from '@/hooks/use-resource';
 import { useVehicleForm, type VehicleForm } from '@/hooks/use-vehicle-form';
 import { useVehicles } from '@/hooks/use-vehicles';
+import { rest } from '@/lib/resting';
 import { saveDraft, type Draft, type Step } from './draft';
 import { useSubmission, type Submission } from './use-submission';
 
@@ -39,16 +40,18 @@ export function useWizard(start: Draft): Wizard {
 
   const submit = useSubmission(draft, pin, (key) => setDraft((held) => ({ ...held, key })));
   const { attempted, done } = submit;
-  const { point, address } = pin;
+  const { point, address, addressTyped, isTownCentre } = pin;
   const keepsPin = pin.touched || attempted;
   useEffect(() => {
     if (done || (draft === start && !keepsPin)) return;
-    void saveDraft({ ...draft, pin: keepsPin && point ? { ...point, address } : draft.pin });
-  }, [draft, start, keepsPin, point, address, done]);
+    const kept = keepsPin && point ? { ...point, address, addressTyped, isTownCentre } : draft.pin;
+    void saveDraft({ ...draft, pin: kept });
+  }, [draft, start, keepsPin, point, address, addressTyped, isTownCentre, done]);
 
   function change(next: Partial<Draft>): void {
     setDraft((held) => ({ ...held, ...next }));
     if (!next.step) return;
+    if (next.step === 'place') rest();
     setIncomplete(false);
     submit.reset();
   }

@@ -15,6 +15,7 @@ import { useSay } from '@/hooks/use-say';
 import { useService } from '@/hooks/use-service';
 import { commonTexts } from '@/lib/common.texts';
 import { useOnline } from '@/lib/online';
+import { useResting } from '@/lib/resting';
 import type { Draft } from './draft';
 import { isServerFault } from './send-request';
 import { helpTexts as texts } from './texts';
@@ -65,6 +66,7 @@ function SubmitFooter({ submit, pin, draft }: Wizard): ReactNode {
   const say = useSay();
   const online = useOnline();
   const large = useLargeText();
+  const resting = useResting();
   const closed = useService().data?.open === false;
   // A new attempt clears the error, and would take an open sheet of other help with it.
   const [hasFailed, setHasFailed] = useState(false);
@@ -92,7 +94,7 @@ function SubmitFooter({ submit, pin, draft }: Wizard): ReactNode {
         label={say(texts.submit)}
         onPress={submit.run}
         loading={submit.pending}
-        disabled={closed}
+        disabled={closed || resting}
       />
     </>
   );

@@ -1,8 +1,6 @@
-import { SECOND_MS } from '@shared/rules/india-time';
 import { canFollow, nextSteps } from '@shared/rules/status';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { create } from 'zustand';
 import { Button } from '@/components/ui/button';
 import { Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -10,19 +8,10 @@ import { statusLooks } from '@/constants/request-looks';
 import { useSay } from '@/hooks/use-say';
 import type { Job } from '@/lib/mechanic/job-view';
 import { tapJob, type Move } from '@/lib/mechanic/taps';
+import { rest, useResting } from '@/lib/resting';
 import { OutcomeSheet } from './outcome-sheet';
 import { ReasonSheet } from './reason-sheet';
 import { declineReasons, stepTexts as texts } from './texts';
-
-const REST_MS = 0.6 * SECOND_MS;
-
-/** After a tap, another step's or job's button takes its place, and a double tap must not press both. */
-const useResting = create<boolean>(() => false);
-
-function rest(): void {
-  useResting.setState(true, true);
-  setTimeout(() => useResting.setState(false, true), REST_MS);
-}
 
 interface JobStepsProps {
   job: Job;

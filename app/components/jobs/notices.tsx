@@ -9,10 +9,10 @@ import { useNow } from '@/hooks/use-now';
 import { useSay } from '@/hooks/use-say';
 import type { Job } from '@/lib/mechanic/job-view';
 import { useOwnPosition } from '@/lib/mechanic/own-position';
-import { dismissRefusal, useTaps } from '@/lib/mechanic/taps';
 import { useOnline } from '@/lib/online';
 import { useSocketReady } from '@/lib/socket';
 import { dutyTexts, tapTexts } from './texts';
+import type { JobNotice } from './use-job-notices';
 
 const stepNames = { ...statusNames, acknowledged: tapTexts.acknowledged, requested: tapTexts.requested };
 
@@ -36,15 +36,15 @@ function WaitingNotice({ waiting }: Pick<Job, 'waiting'>): ReactNode {
 }
 
 /** Each stays until it is dismissed, since the mechanic may be riding when it comes. */
-export function Refusals(): ReactNode {
+export function JobNotices({ notices }: { notices: readonly JobNotice[] }): ReactNode {
   const say = useSay();
-  return useTaps(({ refusals }) => refusals).map(({ requestId, ref, cause, message }) => (
+  return notices.map(({ requestId, title, message, dismiss }) => (
     <Banner
       key={requestId}
       tone="red"
-      title={say(tapTexts[cause], { ref })}
-      message={cause === 'other' ? message : say(tapTexts.tooLate)}
-      action={{ label: say(tapTexts.dismiss), onPress: () => dismissRefusal(requestId) }}
+      title={title}
+      message={message}
+      action={{ label: say(tapTexts.dismiss), onPress: dismiss }}
     />
   ));
 }

@@ -66,7 +66,12 @@ export function PinPicker({ draft, error }: PinPickerProps): ReactNode {
     <Section title={say(texts.cities)}>
       <Inline wrap>
         {regions.map(({ id, name, centre }) => (
-          <Chip key={id} label={name} icon="location-city" onPress={() => jumpTo(centre)} />
+          <Chip
+            key={id}
+            label={name}
+            icon="location-city"
+            onPress={() => jumpTo({ ...centre, kind: 'town' })}
+          />
         ))}
       </Inline>
     </Section>

@@ -29,10 +29,11 @@ export function DeviceStatus({ draft: { device, point, refused, roughM } }: { dr
 }
 
 /** Whether a mechanic can come to the pin. */
-export function Verdict({ draft: { verdict, lookup, refused, recheck } }: { draft: PinDraft }): ReactNode {
+export function Verdict({ draft }: { draft: PinDraft }): ReactNode {
+  const { verdict, lookup, refused, isTownCentre, recheck } = draft;
   const say = useSay();
   const language = useLanguage();
-  const hint = say(texts.dragHint);
+  const hint = say(isTownCentre ? texts.townCentre : texts.dragHint);
   switch (verdict) {
     case 'unset':
       return null;
@@ -41,7 +42,7 @@ export function Verdict({ draft: { verdict, lookup, refused, recheck } }: { draf
     case 'covered':
       return (
         <Banner
-          tone="green"
+          tone={isTownCentre ? 'amber' : 'green'}
           title={say(texts.covered, { region: lookup?.regionName ?? '' })}
           message={hint}
         />

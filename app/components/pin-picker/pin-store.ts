@@ -1,14 +1,19 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { AddressLookup } from '@shared/api/coverage';
+import type { AddressLookup, Place } from '@shared/api/coverage';
 import { isRough } from '@shared/rules/fix';
 import { isRealPoint, type Point } from '@shared/rules/geo';
 import { checkAddress } from '@shared/rules/request';
 import { api } from '@/lib/api';
+import { confirm as confirmWithUser } from '@/lib/confirm';
 import { locateDevice, type DeviceFix } from '@/lib/device-position';
+import { useLanguage } from '@/lib/language';
+import { texts } from './texts';
 
 interface ChosenPin extends Point {
   address: string;
 }
+
+export type Destination = Point & Partial<Pick<Place, 'kind'>>;
 
 export interface PinState {
   point: Point | null;
@@ -22,13 +27,15 @@ export interface PinState {
   device: 'idle' | 'locating' | 'denied' | 'unavailable';
   /** The accuracy of a rough fix that the pin still stands on. */
   roughM: number | null;
+  /** The pin stands where naming a town put it, which says little of where the vehicle is. */
+  isTownCentre: boolean;
   /** Rises when the pin jumps, so that the map follows. */
   jumps: number;
   touched: boolean;
   /** `confirm` has refused, so what is missing shows as an error. */
   refused: boolean;
   moveTo: (point: Point) => void;
-  jumpTo: (point: Point) => void;
+  jumpTo: (place: Destination) => void;
   typeAddress: (address: string) => void;
   takeFoundAddress: () => void;
   locate: () => void;
@@ -40,8 +47,20 @@ export interface PinState {
 /** A drag reports many points, and only the last needs an address. */
 const SETTLE_MS = 150;
 
+export type KeptPin = ChosenPin & Partial<Pick<PinState, 'addressTyped' | 'isTownCentre'>>;
+
 /** `by-hand` is for an operator, whose own position is not the caller's. */
-export type PinStart = ChosenPin | 'device' | 'by-hand';
+export type PinStart = KeptPin | 'device' | 'by-hand';
+
+function askAboutTownCentre(): Promise<boolean> {
+  const language = useLanguage.getState();
+  return confirmWithUser({
+    title: texts.isVehicleHere[language],
+    message: texts.townCentre[language],
+    confirmLabel: texts.sendHere[language],
+    cancelLabel: texts.moveIt[language],
+  });
+}
 
 export function createPinStore(from: PinStart): StoreApi<PinState> {
   const start = typeof from === 'string' ? undefined : from;
@@ -71,7 +90,15 @@ export function createPinStore(from: PinStart): StoreApi<PinState> {
       const point = { lat, lng };
       if (!isRealPoint(point)) return;
       fixes++;
-      set({ point, verdict: 'checking', device: 'idle', roughM: null, refused: false, ...change });
+      set({
+        point,
+        verdict: 'checking',
+        device: 'idle',
+        roughM: null,
+        isTownCentre: false,
+        refused: false,
+        ...change,
+      });
       void lookUp(point, delayMs);
     }
 
@@ -103,6 +130,8 @@ export function createPinStore(from: PinStart): StoreApi<PinState> {
       const { point, verdict, address, roughM } = get();
       const checked = checkAddress(address);
       if (point && verdict !== 'outside' && checked.ok && (roughM === null || roughM === warnedOf)) {
+        if (get().isTownCentre && !(await askAboutTownCentre())) return null;
+        set({ isTownCentre: false });
         return { ...point, address: checked.value };
       }
       set({ refused: true });
@@ -114,14 +143,16 @@ export function createPinStore(from: PinStart): StoreApi<PinState> {
       verdict: start ? 'checking' : 'unset',
       lookup: null,
       address: start?.address ?? '',
-      addressTyped: false,
+      addressTyped: start?.addressTyped ?? false,
+      isTownCentre: start?.isTownCentre ?? false,
       device: from === 'device' ? 'locating' : 'idle',
       roughM: null,
       jumps: 0,
       touched: false,
       refused: false,
       moveTo: (point) => place(point, { touched: true }, SETTLE_MS),
-      jumpTo: (point) => place(point, { touched: true, jumps: get().jumps + 1 }),
+      jumpTo: (point) =>
+        place(point, { touched: true, jumps: get().jumps + 1, isTownCentre: point.kind === 'town' }),
       typeAddress: (address) => set({ address, addressTyped: address.trim() !== '', touched: true }),
       takeFoundAddress: () => set(({ lookup }) => ({ address: lookup?.address ?? '', addressTyped: false })),
       locate: () => void locate(),

@@ -10,12 +10,13 @@ import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { useResource } from '@/hooks/use-resource';
 import { useSay } from '@/hooks/use-say';
+import type { Destination } from './pin-store';
 import { texts } from './texts';
 import { roughly } from './use-nearby-regions';
 
 interface PlaceSearchProps {
   near: Point | null;
-  onChoose: (point: Point) => void;
+  onChoose: (place: Destination) => void;
   /** A button at the field's side. */
   beside?: ReactNode;
 }
@@ -40,7 +41,7 @@ export function PlaceSearch({ near, onChoose, beside }: PlaceSearchProps): React
   const { data, error, refresh } = useResource('GET /geo/search', input, { cached: false });
   const places = data?.items.slice(0, SHOWN) ?? [];
 
-  function choose(point: Point | undefined): void {
+  function choose(point: Destination | undefined): void {
     if (!point) return;
     Keyboard.dismiss();
     setTyped('');

@@ -23,6 +23,18 @@ export const texts = phrases({
     mr: 'तुमचे ठिकाण {distance} चुकलेले असू शकते. पिन वाहनापर्यंत ओढा.',
     hi: 'आपकी लोकेशन {distance} तक गलत हो सकती है। पिन को वाहन तक खींचें।',
   },
+  townCentre: {
+    en: 'The pin is only at the middle of the city. Tap the exact spot, or search for the locality.',
+    mr: 'पिन फक्त शहराच्या मध्यावर आहे. नेमक्या ठिकाणी टॅप करा किंवा परिसराचे नाव शोधा.',
+    hi: 'पिन सिर्फ़ शहर के बीच में है। सही जगह पर टैप करें या इलाके का नाम खोजें।',
+  },
+  isVehicleHere: {
+    en: 'Is the vehicle at the pin?',
+    mr: 'वाहन पिनच्या ठिकाणीच आहे का?',
+    hi: 'क्या गाड़ी पिन वाली जगह पर ही है?',
+  },
+  sendHere: { en: 'Yes, it is here', mr: 'हो, इथेच आहे', hi: 'हाँ, यहीं है' },
+  moveIt: { en: 'Move the pin', mr: 'पिन हलवा', hi: 'पिन खिसकाएँ' },
   checking: { en: 'Checking this place…', mr: 'हे ठिकाण तपासत आहोत…', hi: 'यह जगह जाँच रहे हैं…' },
   covered: { en: 'Covered: {region}', mr: 'सेवा उपलब्ध: {region}', hi: 'सेवा उपलब्ध: {region}' },
   dragHint: {

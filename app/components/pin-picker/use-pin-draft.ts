@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { useOnline } from '@/lib/online';
 import { onSocket } from '@/lib/socket';
 import { createPinStore, type PinStart, type PinState } from './pin-store';
 
@@ -16,6 +17,15 @@ export function usePinDraft(start: PinStart = 'device'): PinDraft {
   // A region may open or close while the pin stands still.
   useEffect(
     () => onSocket('changed', ({ topic }) => topic === 'regions' && store.getState().recheck()),
+    [store],
+  );
+  // A look-up that failed is tried again with the connection.
+  useEffect(
+    () =>
+      useOnline.subscribe((online) => {
+        const { verdict, recheck } = store.getState();
+        if (online && verdict === 'unknown') recheck();
+      }),
     [store],
   );
   return useStore(store);

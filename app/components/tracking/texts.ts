@@ -53,6 +53,11 @@ export const trackingTexts = phrases({
   stopSharing: { en: 'Stop sharing', mr: 'शेअर करणे थांबवा', hi: 'शेयर करना बंद करें' },
   stopped: { en: 'The link no longer works', mr: 'ही लिंक आता चालणार नाही', hi: 'यह लिंक अब नहीं चलेगा' },
   cancel: { en: 'Cancel request', mr: 'विनंती रद्द करा', hi: 'अनुरोध रद्द करें' },
+  cancelTooLate: {
+    en: 'Not cancelled: the mechanic has arrived.',
+    mr: 'रद्द झाली नाही: मेकॅनिक पोहोचले आहेत.',
+    hi: 'रद्द नहीं हुआ: मैकेनिक पहुँच गए हैं।',
+  },
   cancelAsk: { en: 'Cancel this request?', mr: 'ही विनंती रद्द करायची?', hi: 'यह अनुरोध रद्द करें?' },
   cancelWhy: {
     en: 'No mechanic will come. A new request starts at the back of the queue.',

@@ -11,9 +11,13 @@ const isKnownOpen = (requestId: string): boolean =>
     .flatMap(copiesIn)
     .some(({ id, status }) => id === requestId && isOpen(status));
 
-/** Goes to what a notification is about, and marks it read. Offline it simply stays unread. */
+/** Offline it simply stays unread. */
+export const markRead = (id: string): void =>
+  void api('POST /notifications/:id/read', { params: { id } }).catch(() => undefined);
+
+/** Goes to what a notification is about, and marks it read. */
 export function openNotification({ id, requestId, callId }: PushMessage): void {
-  api('POST /notifications/:id/read', { params: { id } }).catch(() => undefined);
+  markRead(id);
   const role = useSession.getState().profile?.role;
   if (callId && role === 'customer') navigate('call-detail', { callId });
   else if (requestId && role === 'mechanic') navigate('job', { requestId });

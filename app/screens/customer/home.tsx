@@ -1,3 +1,4 @@
+import { givenName } from '@shared/rules/profile';
 import type { ReactNode } from 'react';
 import { EmergencyButton } from '@/components/emergency-button';
 import { HoursBanner } from '@/components/hours-banner';
@@ -18,7 +19,7 @@ import { tabTexts } from '@/navigation/tabs.texts';
 import { AccountSummary } from './home-parts/account-summary';
 import { FeatureButton } from './home-parts/feature-button';
 import { texts } from './home-parts/home.texts';
-import { DemoClockBanner, StaleBanner } from './home-parts/notices';
+import { DemoClockBanner, StaleBanner, StrandedBanner } from './home-parts/notices';
 import { OpenRequest } from './home-parts/open-request';
 import { QuickTiles } from './home-parts/quick-tiles';
 
@@ -40,7 +41,7 @@ function FirstVehiclePrompt(): ReactNode {
 
 export default function Home(): ReactNode {
   const say = useSay();
-  const name = useSession(({ profile }) => profile?.name.split(' ')[0] ?? '');
+  const name = useSession(({ profile }) => givenName(profile?.name ?? ''));
   // A greeting in large text would take two lines that never scroll away.
   const title = useLargeText() ? say(tabTexts.home) : say(texts.greeting, { name });
   const hours = useService();
@@ -61,6 +62,7 @@ export default function Home(): ReactNode {
       refresh={{ refreshing: pull.pending, onRefresh: pull.run }}
     >
       <HoursBanner service={service} />
+      {request.data === null && <StrandedBanner />}
       {/* Get Help waits for no reply: the server has the last word on the hours and on a second request. */}
       {request.data ? (
         <OpenRequest request={request.data} />

@@ -32,8 +32,9 @@ import { useOnline } from '@/lib/online';
 /** The queue moves when other people's requests do, and no event tells this customer of those. */
 const QUEUE_REFRESH_MS = 30 * SECOND_MS;
 
+/** For a request that has ended. */
 const isStillStranded = ({ status, outcome }: RequestDetail): boolean =>
-  status === 'expired' || (status === 'completed' && outcome !== null && outcome !== 'fixed');
+  status !== 'completed' || (outcome !== null && outcome !== 'fixed');
 
 function OpenRequest({ request }: { request: RequestDetail }): ReactNode {
   const say = useSay();
@@ -62,7 +63,7 @@ function OpenRequest({ request }: { request: RequestDetail }): ReactNode {
       <Timeline request={request} />
       <RequestActions request={request} />
       <ProblemCard request={request} />
-      {waiting && <CancelRequest requestId={id} />}
+      <CancelRequest requestId={id} allowed={waiting} />
     </>
   );
 }
@@ -85,7 +86,7 @@ function EndedRequest({ request }: { request: RequestDetail }): ReactNode {
 function WayOn({ request }: { request: RequestDetail }): ReactNode {
   const say = useSay();
   const closed = useService().data?.open === false;
-  if (closed || (request.status === 'completed' && !isStillStranded(request))) {
+  if (closed || !isStillStranded(request)) {
     return <Button variant="secondary" label={say(texts.home)} onPress={() => navigate('home')} />;
   }
   return (

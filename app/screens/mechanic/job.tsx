@@ -5,8 +5,9 @@ import { JobEta } from '@/components/jobs/job-eta';
 import { JobRoute } from '@/components/jobs/job-route';
 import { JobSteps } from '@/components/jobs/job-steps';
 import { JobSummary } from '@/components/jobs/job-summary';
-import { Refusals, SharingNotice, WaitingTaps } from '@/components/jobs/notices';
+import { JobNotices, SharingNotice, WaitingTaps } from '@/components/jobs/notices';
 import { jobTexts as texts } from '@/components/jobs/texts';
+import { useJobNotices } from '@/components/jobs/use-job-notices';
 import { NotLoaded } from '@/components/loaded';
 import { Timeline } from '@/components/timeline';
 import { Banner } from '@/components/ui/banner';
@@ -32,13 +33,14 @@ export default function JobScreen({ route }: ScreenProps<'job'>): ReactNode {
   const job = jobs.find(({ id }) => id === requestId) ?? (detail.data && withTaps(detail.data, taps));
   // Positions are not sent back to their mechanic, so the ETA is read again.
   usePolling(detail, job?.status === 'en_route' ? undefined : null);
+  const notices = useJobNotices(requestId);
   const toJobs = <Button variant="secondary" label={say(texts.toJobs)} onPress={() => navigate('jobs')} />;
 
   if (!job) {
     const isGone = detail.error?.code === 'not_found';
     return (
       <Screen title={say(texts.job)} footer={isGone && toJobs}>
-        <Refusals />
+        <JobNotices notices={notices} />
         {isGone ? (
           <EmptyState icon="assignment-return" title={say(texts.gone)} />
         ) : (
@@ -53,7 +55,7 @@ export default function JobScreen({ route }: ScreenProps<'job'>): ReactNode {
   const isAhead = inHand && isBeforeArrival(job.status);
   const footer = (
     <>
-      <Refusals />
+      <JobNotices notices={notices} />
       <WaitingTaps job={job} />
       {inHand ? <JobSteps job={job} underWay={underWay} /> : toJobs}
     </>

@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 import { DutySwitch } from '@/components/jobs/duty-switch';
 import { JobSteps } from '@/components/jobs/job-steps';
 import { JobSummary } from '@/components/jobs/job-summary';
-import { Refusals, SharingNotice, WaitingTaps } from '@/components/jobs/notices';
+import { JobNotices, SharingNotice, WaitingTaps } from '@/components/jobs/notices';
 import { jobTexts as texts } from '@/components/jobs/texts';
+import { useJobNotices } from '@/components/jobs/use-job-notices';
 import { Loaded } from '@/components/loaded';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
@@ -17,7 +18,6 @@ import { isUnderWay, useJobs } from '@/hooks/use-jobs';
 import { useSay } from '@/hooks/use-say';
 import { destinations } from '@/lib/destinations';
 import type { Job } from '@/lib/mechanic/job-view';
-import { useTaps } from '@/lib/mechanic/taps';
 import { navigate } from '@/lib/navigation';
 
 function JobCard({ job, underWay }: { job: Job; underWay: Job | undefined }): ReactNode {
@@ -35,7 +35,7 @@ function JobCard({ job, underWay }: { job: Job; underWay: Job | undefined }): Re
 export default function Jobs(): ReactNode {
   const say = useSay();
   const jobs = useJobs();
-  const hasRefusals = useTaps(({ refusals }) => refusals.length > 0);
+  const notices = useJobNotices();
   const pull = useAction(jobs.refresh);
   const underWay = jobs.items.find(isUnderWay);
   const finished = destinations['finished-jobs'];
@@ -43,7 +43,7 @@ export default function Jobs(): ReactNode {
     <Screen
       // A job that is started moves to the top, and the list follows it there.
       key={underWay?.id}
-      footer={hasRefusals && <Refusals />}
+      footer={notices.length > 0 && <JobNotices notices={notices} />}
       title={say(texts.jobs)}
       action={
         <IconButton icon="history" label={say(finished.title)} onPress={() => navigate('finished-jobs')} />

@@ -17,6 +17,7 @@ export const texts = phrases({
     mr: 'आत्ता बंद आहे. तरीही कॉलची विनंती करता येते.',
     hi: 'अभी बंद है। फिर भी कॉल का अनुरोध कर सकते हैं।',
   },
+  whatNow: { en: 'What to do now', mr: 'आता काय करावे', hi: 'अब क्या करें' },
   yourRequest: { en: 'Your open request', mr: 'तुमची चालू विनंती', hi: 'आपका चालू अनुरोध' },
   stale: { en: 'Home may be out of date', mr: 'ही माहिती जुनी असू शकते', hi: 'यह जानकारी पुरानी हो सकती है' },
   track: { en: 'Track live', mr: 'थेट प्रगती पाहा', hi: 'लाइव ट्रैक करें' },
