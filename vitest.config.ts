@@ -16,7 +16,8 @@ const project = (name: string, { folder, database = 'pglite', needs = [] }: Proj
       name,
       include: [`tests/${folder}/**/*.test.ts`],
       // Loading the server takes longer than most files' tests, so the files of one worker share it.
-      isolate: folder === 'system' || folder === 'browser',
+      isolate: folder === 'system',
+      setupFiles: folder === 'browser' ? ['tests/browser/support/after-each-file.ts'] : [],
       env: { TEST_DATABASE: database },
       globalSetup: needs.map((need) => `tests/support/set-up/${need}.ts`),
     },

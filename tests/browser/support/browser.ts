@@ -1,6 +1,6 @@
 import type { Point } from '@shared/rules/geo';
 import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
-import { afterAll, expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { chromium as systemChromium, locate } from '../../../scripts/lib/tools';
 import { screenshot } from './accessible';
 import { startSignedIn, type SignedIn } from './signed-in';
@@ -21,7 +21,12 @@ export interface Visit extends BrowserContextOptions {
 }
 
 let launching: Promise<Browser> | undefined;
-afterAll(async () => (await launching)?.close());
+
+export async function closeBrowser(): Promise<void> {
+  const browser = await launching;
+  launching = undefined;
+  await browser?.close();
+}
 
 /** Opens the web app on a phone-sized device of its own, until the test ends. An uncaught error fails the test. */
 export async function openApp(
