@@ -27,6 +27,7 @@ describe('trouble codes', () => {
     ['पी ०४२०, P0 171 and p0300p0301', ['P0420', 'P0171', 'P0300', 'P0301']],
     ['Fault No: P1644, battery flat P0562', ['P1644', 'P0562']],
     ['Plot C1234, Flat B1203. Invoice No: P2027/114, Job card C0231', []],
+    ['RO No: C1045, Customer ID: C1029. Body (B0000-B3FFF): no DTC found', []],
     ['RJ 14 P 0301, UP-32-P-0420', []],
     ['my bike MH 12 P 0301 and car MH12C0035', []],
     ['Flat B-1203, the pigeon cooed, part P1234567', []],
@@ -57,6 +58,17 @@ describe('trouble codes', () => {
     expect(text).toMatch(/^P0524/);
     expect(findCodes(text).sort()).toEqual(codes.toSorted());
   });
+
+  test.each(['P0455 and oil light is on', 'AC not cooling and temperature needle is in red', 'P0420 P0524'])(
+    '"%s" gets one verdict, the gravest, first',
+    (text) => {
+      expect(answer(text).match(/Safe to drive on\? \w+/g)).toEqual(['Safe to drive on? No']);
+      expect(ask(text).paragraphs[0]).toContain('Safe to drive on?');
+    },
+  );
+
+  test('a mild code beside an unknown one is not called safe', () =>
+    expect(answer('P0420 P1456')).not.toContain('Usually yes'));
 
   test('a follow-up is about the last code', () => {
     expect(answer('is it safe to drive?', ask('P0217').subject)).toMatch(/P0217.*Safe to drive on\? No/s);
@@ -134,7 +146,14 @@ const emergencies = {
     'मी गाडीवरून पडले',
     'car overturned',
   ],
-  danger: ['SOS', 'वाचवा', 'heart attack', 'baby locked inside car', 'stuck on railway crossing'],
+  danger: [
+    'SOS',
+    'वाचवा',
+    'heart attack',
+    'baby locked inside car',
+    'stuck on railway crossing',
+    'गाडी पाण्यात अडकली आहे',
+  ],
 };
 
 describe('emergencies', () => {
@@ -161,6 +180,8 @@ describe('emergencies', () => {
     'hand brake not releasing',
     'clutch pedal is soft',
     'chot nahi lagi',
+    'I accidentally left the headlights on',
+    'pickup gir gaya hai',
   ])('%s is not one', (text) => expect(ask(text).urgent).toEqual([]));
 
   test('no words around an emergency hide it', () => {

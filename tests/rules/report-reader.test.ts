@@ -50,6 +50,15 @@ test.each([1, 6])('reads a scan under a letterhead of %i lines of text', async (
   expect(await codesIn(await pdf.save())).toEqual(REPORT_CODES);
 });
 
+test('a written report with many photos and no code is not taken for too many scans', async () => {
+  const pdf = await PDFDocument.load(await pdfOf(Array(20).fill('Inspected and found in order.')));
+  const photo = new Uint8Array(
+    await (await printedPage(Array(4).fill('Front left wheel arch'))).jpeg().toBuffer(),
+  );
+  for (let count = 0; count <= MAX_SCANS; count++) pdf.getPage(0).drawImage(await pdf.embedJpg(photo));
+  expect(await codesIn(await pdf.save())).toEqual([]);
+});
+
 test.each([{ ColorSpace: 'DeviceGray' }, { ImageMask: true }])(
   'reads a black-and-white scan: %j',
   async (kind) => {

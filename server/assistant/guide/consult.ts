@@ -1,14 +1,14 @@
 import { say, type Language, type Phrase } from '@shared/phrase';
 import type { AttachmentType } from '@shared/rules/assistant';
-import type { Verdict } from './codes/family';
 import { cue, leak, simplify } from './cues';
 import { emergenciesIn } from './emergencies';
 import { explainCodes } from './explain-codes';
 import { findCodes } from './find-codes';
+import { describeFindings, gravestFirst } from './findings';
 import { asksMore, isSmallTalk } from './follow-up';
 import { judgeLeak, leakCluesIn, type LeakClues } from './leaks';
 import { symptoms } from './symptoms';
-import { colourAnswers, guideTexts, placeAnswers, verdictTexts } from './texts';
+import { colourAnswers, guideTexts, placeAnswers } from './texts';
 
 /** What a conversation was last about, so that "green" or "can I drive?" has a meaning. */
 export interface Subject {
@@ -84,18 +84,13 @@ export function consult(question: Question): Guidance {
   const urgent = emergenciesIn(words).map((advice) => advice[language]);
   const subject = subjectOf(question, words, urgent.length > 0);
 
-  const withVerdict = (advice: string, verdict?: Verdict): string =>
-    verdict ? `${advice}\n${verdictTexts[verdict][language]}` : advice;
-  const finding = subject.leak && judgeLeak(subject.leak);
-  const facts = [
-    ...explainCodes(subject.codes ?? [], language, urgent.length > 0),
-    ...symptoms
-      .filter(({ name }) => subject.symptoms?.includes(name))
-      .toSorted((one, other) => Number(other.verdict === 'stop') - Number(one.verdict === 'stop'))
-      .slice(0, MOST_SYMPTOMS)
-      .map(({ name, advice, verdict }) => withVerdict(`${name}. ${advice}`, verdict)),
-    ...(finding ? [withVerdict(finding.advice, finding.verdict)] : []),
-  ];
+  const codes = explainCodes(subject.codes ?? [], language);
+  const named = gravestFirst(symptoms.filter(({ name }) => subject.symptoms?.includes(name)))
+    .slice(0, MOST_SYMPTOMS)
+    .map(({ name, advice, verdict }) => ({ advice: `${name}. ${advice}`, verdict }));
+  const fluid = subject.leak && judgeLeak(subject.leak);
+  const findings = [...codes.findings, ...named, ...(fluid ? [fluid] : [])];
+  const facts = [...describeFindings(findings, language, urgent.length > 0), ...codes.more];
 
   const asked = leakQuestion(subject.leak);
   const understood = urgent.length + facts.length > 0 || asked !== undefined;

@@ -21,7 +21,7 @@ const fire = cue(
 );
 
 // The word has dozens of spellings in each script.
-const accident = '(?:[ae](?:cc?|x|ks)[ie]d[ae]n|\\S{1,3}क्स[िी]ड)\\S*';
+const accident = '(?!accidentally)(?:[ae](?:cc?|x|ks)[ie]d[ae]n|\\S{1,3}क्स[िी]ड)\\S*';
 const limb =
   anyOf(`leg, arm, hand(?! brake), head(?! light*| lamp*| gasket), foot(?! ?rest| brake), bone, haddi, pair,
   हड्डी, पैर, हाथ, सिर, पाय, हात, हाड`);
@@ -29,7 +29,7 @@ const limb =
 const injury = cue(
   accident,
   anyOf(`injur*, hurt*, bleeding, blood, unconscious, fractur*, crash*, collision, collided, not breathing, ambulance,
-    i fell, we fell, fell off, fell from, fell down, hit by, hit a, hit my, hit me, hit us, r[au]n over, overturn*,
+    i fell, we fell, skidded, (?:cant|cannot) move my ${limb}, fell off, fell from, fell down, hit by, hit a, hit my, hit me, hit us, r[au]n over, overturn*,
     flipped, chot, ghayal, khoon, khun, rakt, behosh, jakhmi, zakhmi, apgha*, takkar, thok di*, gir ga*, gir gy*,
     padlo, palat ga*, palti, चोट*, घायल, खून, बेहोश, दुर्घटना, हादसा, टक्कर, गिर ग*, पलट*, जख्मी, जखम*, दुखापत, रक्त*,
     बेशुद्ध, अपघात*, धडक*, पडलो`),
@@ -54,17 +54,21 @@ const failingBrakes = cue(
   near(brake, `(?:${failing}|${giving}|${not}|${leak})`),
   near('(?<!clutch )pedal', giving),
   anyOf(
-    'brakefail*, breakfail*, (?:cant|cannot|wont|not) stop(?:ping)?(?! \\S+ing), ruk nahi*, रुक नहीं, थांबत नाही',
+    'brakefail*, breakfail*, long(?:er)? to stop, (?:cant|cannot|wont|not) stop(?:ping)?(?! \\S+ing), ruk nahi*, रुक नहीं, थांबत नाही',
   ),
 );
 
 const child = anyOf('baby, child*, kid*, dog, bach*, bacch*, बच्च*, बाळ*, मूल, मुलग*');
 const danger = cue(
   anyOf(`emergency(?! brake| light*), sos, bachao, vachva, police, doctor, hospital, heart attack, chest pain, faint(?:ed|ing),
-    (?:cant|cannot) breathe, trapped, drowning, water(?: is)? rising, following me, attack*, robbed, rail* crossing,
+    (?:cant|cannot) breathe, trapped, drowning, water(?: is)? rising, following me, scared, banging on, middle lane, attack*, robbed, rail* crossing,
     rail* track*, level crossing, बचाओ, वाचवा, पुलिस, पोलीस, पोलिस*, डॉक्टर*, अस्पताल, हॉस्पिटल*, दवाखान*, इमरजेंसी, इमर्जन्सी,
     दिल का दौरा, हृदयविकार*, रेल* फाटक*`),
   near(child, anyOf('lock*, stuck, लॉक, अडक*, फंस*')),
+  near(
+    anyOf('flood*, water, paa?ni, पानी, पाणी, पाण्यात'),
+    anyOf('stuck, coming in*, fas*, अडक*, फंस*, वाढ*, बढ*'),
+  ),
   near(anyOf('accelerator, throttle'), anyOf('stuck, jam*')),
 );
 
@@ -83,6 +87,7 @@ const HARMLESS = new RegExp(
     anyOf(
       '(?:mis|back|wont|not|doesnt) fire, fire up, not sparking, not an emergency, hit a pothole, tea break',
     ),
+    `${anyOf('pick ?up, average, mileage, पिकअप, माइलेज')} ${anyOf('gir, गिर')}`,
     `${brake} not releas\\S+`,
     `${anyOf('चोट, आग, chot, aag')} ${not} ${anyOf('lagi, aayi, ayi, hai, लगी, आई, है')}`,
     `${brake} ${anyOf('light*, lamp*, bulb*, लाइट, लाईट')}`,

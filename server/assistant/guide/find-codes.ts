@@ -3,12 +3,14 @@ import { knownCodes } from './trouble-codes';
 
 // What a workshop's letterhead puts before a number that is no code.
 const LABEL =
-  /\b(?:PLOT|FLAT|SHOP|ROOM|WING|GAT|INVOICE|BILL|ORDER|PART|JOB|CARD|RECEIPT|SERIAL)(?: (?:NO|NUMBER))?[ .:#-]*$/;
+  /\b(?:PLOT|FLAT|SHOP|ROOM|WING|GAT|INVOICE|BILL|ORDER|PART|JOB|CARD|RECEIPT|SERIAL|RO|ESTIMATE|CUSTOMER|TOKEN|LABOUR)(?: (?:NO|NUMBER|ID|CODE))?[ .:#-]*$/;
 const LABEL_REACH = 24;
 
 // The last two signs, when present, are the failure type that some scanners append.
 const CANDIDATE =
   /(?<![A-Z\d])([PBCU])([ \p{Pd}]?)([0-3OIL०-३] ?[\dA-FOIL०-९]{3})([\dA-F]{2})?(?![A-Z\d०-९])/gu;
+/** A report's key to the families of codes, as in "Body (B0000-B3FFF)". */
+const RANGE = /([PBCU])\d000 ?\p{Pd} ?\1\d(?:FFF|999)/gu;
 const RUN_TOGETHER = /(?<=[PBCU]\d{4})(?=[PBCU]\d{4})/g;
 
 // "MH 12 P 0301" is a plate. AS and OR are left out, being words too.
@@ -27,6 +29,7 @@ export function findCodes(text: string): string[] {
     .toUpperCase()
     .replace(/(?<![\p{L}\p{M}])पी/gu, 'P')
     .replace(PLATE, ' ')
+    .replace(RANGE, ' ')
     .replace(RUN_TOGETHER, ' ');
   const codes = [...plain.matchAll(CANDIDATE)].flatMap((match) => {
     const [, system = '', gap, signs = '', failureType] = match;

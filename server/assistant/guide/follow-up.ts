@@ -7,7 +7,7 @@ const asking =
 const filler =
   anyOf(`a, an, the, i, we, me, my, you, it, its, this, that, is, are, am, be, do, does, did, can, could, should,
   may, will, would, to, of, on, in, for, with, and, or, so, but, then, now, still, keep, very, how, what, whats, far, long,
-  home, car, bike, scooter, vehicle, code, problem, ok, okay, thanks, thank, please, pls, sir, hi, hello, yes, kya, kay, ka,
+  home, car, bike, scooter, vehicle, code, problem, ok, okay, thanks, thank, much, please, pls, sir, hi, hello, yes, kya, kay, ka,
   kaise, hai, aahe, ahe, main, mai, mi, hu, hun, hoon, sak(?:ta|ti|te), shak*, ye, yeh, he, gadi, gaadi, क्या, काय, का, कैसे, है,
   आहे, मैं, मी, हूं, सकत*, शकत*, यह, ये, हे, इसका, याचा, याचे, गाडी, ठीक, धन्यवाद, पुढे, आगे`);
 

@@ -1,11 +1,9 @@
-import type { Verdict } from './codes/family';
 import { anyOf, brake, cue, engine, fuel, near, noise, not, smell, smoke } from './cues';
+import type { Finding } from './findings';
 
-interface Symptom {
+interface Symptom extends Finding {
   name: string;
   sign: RegExp;
-  advice: string;
-  verdict?: Verdict;
 }
 
 const battery = anyOf('batter*, batt?ry, बैटरी, बॅटरी*');
@@ -59,6 +57,7 @@ export const symptoms: readonly Symptom[] = [
     name: 'Overheating',
     sign: cue(
       anyOf('overheat*, over heat*, steam*, boiling, ओवरहीट, ओव्हरहीट, भाप, वाफ'),
+      near(anyOf('temperature, temp, needle, kata, काटा, कांटा'), anyOf('red, max*, rising, lal, लाल')),
       near(
         anyOf('engine*, temperature, temp, gaadi, gadi, इंजन, इंजिन*, गाडी'),
         // Romanised Marathi has a "hot" of its own: "chalu hot nahi".
@@ -199,7 +198,7 @@ export const symptoms: readonly Symptom[] = [
   },
   {
     name: 'Out of fuel',
-    sign: cue(near(fuel, anyOf('out of, empty, finished, khatam, sampl*, खत्म, खतम, संपल*'))),
+    sign: cue(near(fuel, anyOf('out of, is over, empty, finished, khatam, sampl*, खत्म, खतम, संपल*'))),
     advice:
       'Stop trying to start it, which harms the fuel pump, and move clear of traffic. A bike with a fuel tap may have a reserve. A diesel that ran dry may need its fuel lines bled.',
   },

@@ -12,9 +12,9 @@ export const verdictTexts = phrases({
     hi: 'आगे चलाना सुरक्षित है? सिर्फ़ धीरे-धीरे, और सिर्फ़ गैराज तक।',
   },
   soon: {
-    en: 'Safe to drive on? Usually yes, if it runs normally. Have it checked within a few days.',
-    mr: 'पुढे चालवणे सुरक्षित आहे का? वाहन नीट चालत असेल तर सहसा हो. काही दिवसांत तपासून घ्या.',
-    hi: 'आगे चलाना सुरक्षित है? गाड़ी ठीक चल रही हो तो आम तौर पर हाँ। कुछ दिनों में जाँच करा लें।',
+    en: 'Safe to drive on? Usually yes, if it runs normally and nothing on the dashboard is red. Have it checked within a few days.',
+    mr: 'पुढे चालवणे सुरक्षित आहे का? वाहन नीट चालत असेल आणि डॅशबोर्डवर काहीही लाल नसेल तर सहसा हो. काही दिवसांत तपासून घ्या.',
+    hi: 'आगे चलाना सुरक्षित है? गाड़ी ठीक चल रही हो और डैशबोर्ड पर कुछ लाल न हो तो आम तौर पर हाँ। कुछ दिनों में जाँच करा लें।',
   },
 });
 

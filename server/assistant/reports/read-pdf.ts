@@ -67,16 +67,24 @@ async function scansOn(pdf: Pdf, pageNumber: number): Promise<PdfImage[]> {
 
 async function takeApart(pdf: Pdf): Promise<{ codes: string[]; scans: PdfImage[] }> {
   if (pdf.numPages > MAX_PAGES) throw new UnreadableFile(refusals.tooManyPages);
-  const pages = (await extractText(pdf)).text.map((text) => ({ text, codes: findCodes(text) }));
+  const pages = (await extractText(pdf)).text.map((text, index) => ({
+    text,
+    number: index + 1,
+    codes: findCodes(text),
+  }));
   const codes = pages.flatMap((page) => page.codes);
   const scans: PdfImage[] = [];
-  for (const [index, page] of pages.entries()) {
-    // With no code in any text, a scan may lie under a long letterhead.
-    const mayBeScan = codes.length === 0 || (page.codes.length === 0 && page.text.length < TEXT_OF_A_SCAN);
-    if (mayBeScan) scans.push(...(await scansOn(pdf, index + 1)));
+  const looksScanned = ({ text, codes }: (typeof pages)[number]): boolean =>
+    codes.length === 0 && text.length < TEXT_OF_A_SCAN;
+  for (const page of pages.filter(looksScanned)) {
+    scans.push(...(await scansOn(pdf, page.number)));
     if (scans.length > MAX_SCANS) throw new UnreadableFile(refusals.tooManyPages);
   }
-  return { codes, scans };
+  // With no code in any text, a scan may lie under a long letterhead. Such pictures may be photos, so none is refused.
+  for (const page of codes.length === 0 ? pages.filter((one) => !looksScanned(one)) : []) {
+    if (scans.length < MAX_SCANS) scans.push(...(await scansOn(pdf, page.number)));
+  }
+  return { codes, scans: scans.slice(0, MAX_SCANS) };
 }
 
 function toRefusal(error: Error): never {
