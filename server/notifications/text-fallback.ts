@@ -51,7 +51,8 @@ export function sendFallbackTexts(needs: Core & { sms: SmsSender }): void {
   async function wasSent(due: DueText): Promise<boolean> {
     const { kind, phone, language } = due;
     try {
-      const { title, body } = render(language, due);
+      // A registered template has one wording, so a text leaves out the ETA.
+      const { title, body } = render(language, { ...due, params: { ...due.params, etaMin: null } });
       await sms.send({ to: phone, template: `${kind}.${language}`, text: `Roadside: ${title}. ${body}` });
       return true;
     } catch (err) {

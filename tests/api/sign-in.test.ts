@@ -94,6 +94,30 @@ describe('codes', () => {
     expect((await from('203.0.113.8')).status).toBe(200);
   });
 
+  test('sends that the gateway refuses count for nothing, and leave the last code good', async () => {
+    const gateway = { failure: undefined as Error | undefined, code: '' };
+    async function send({ text }: { text: string }) {
+      if (gateway.failure?.name !== 'Error') gateway.code = text.slice(0, 6);
+      if (gateway.failure) throw gateway.failure;
+    }
+    const { nobody } = await serverForTest({
+      parts: { fixedCode: undefined, sms: { send } },
+      config: { rateLimits: true, dailyTexts: { codes: 2, alerts: 0 }, logLevel: 'silent' },
+    });
+    const phone = newPhone();
+    const request = async () => (await nobody.attempt('POST /auth/otp/request', { body: { phone } })).status;
+    const signInWithLast = () =>
+      nobody.call('POST /auth/otp/verify', { body: { phone, code: gateway.code } });
+    await request();
+    gateway.failure = new Error('refused');
+    for (let count = 0; count < 6; count++) expect(await request()).toBe(503);
+    await signInWithLast();
+
+    gateway.failure = new DOMException('slow', 'TimeoutError');
+    expect([await request(), await request()]).toEqual([503, 429]);
+    await signInWithLast();
+  });
+
   test('a daily cap bounds the bill', async () => {
     const capped = await serverForTest({
       ...realCodes,
