@@ -36,6 +36,7 @@ const soundsOf = (letters: string): string =>
     .replace(/(\D)\1+/g, '$1');
 
 const FEWEST_SOUNDS = 3;
+const TOWN_REACH_M = 50_000;
 const MOST_WORDS_IN_A_NAME = 4;
 
 const keyOf = (text: string): Key => ({ letters: lettersOf(text), sounds: soundsOf(lettersOf(text)) });
@@ -125,9 +126,16 @@ export class Gazetteer {
     const spellings = new Set(runs.map((run) => run.letters).filter((letters) => /\p{L}/u.test(letters)));
     const sounds = new Set(runs.map((run) => run.sounds).filter(({ length }) => length > FEWEST_SOUNDS));
     const awayM = (locality: Locality): number => (near ? distanceM(near, locality) : 0);
-    return this.entries
+    const named = this.entries
       .filter(({ names }) => names.some((name) => spellings.has(name.letters) || sounds.has(name.sounds)))
-      .map(({ locality }) => locality)
+      .map(({ locality }) => locality);
+    // "Shivaji Nagar, Nagpur" is not Pune's.
+    const namedTowns = named.filter(({ source }) => source === 'town');
+    return named
+      .filter(
+        (place) =>
+          namedTowns.length === 0 || namedTowns.some((town) => distanceM(town, place) < TOWN_REACH_M),
+      )
       .sort((a, b) => Number(a.source === 'town') - Number(b.source === 'town') || awayM(a) - awayM(b));
   }
 }

@@ -29,7 +29,7 @@ export function lookUp({ coverage, roads }: Needs, point: Point, language: Langu
   };
 }
 
-/** Localities spelt as typed, then streets, then localities that only sound like it or are named within it. */
+/** Localities spelt as typed, then streets, then localities that are named within it or only sound like it. */
 export function searchPlaces({ coverage, roads }: Needs, typed: string, near: Point | undefined): Place[] {
   const { gazetteer } = coverage.atlas();
   const { spelt, alike } = gazetteer.search(typed, near, MAX_PLACES);
@@ -46,7 +46,7 @@ export function searchPlaces({ coverage, roads }: Needs, typed: string, near: Po
     area: gazetteer.nearest(point, STREET_NEIGHBOURHOOD_M, ['known', 'ward'])?.name ?? null,
     kind: 'street' as const,
   }));
-  const looser = [...new Set([...alike, ...gazetteer.mentionedIn(typed, near)])].filter(
+  const looser = [...new Set([...gazetteer.mentionedIn(typed, near), ...alike])].filter(
     (place) => !spelt.includes(place),
   );
   return [...spelt.map(fromLocality), ...streets, ...looser.map(fromLocality)]

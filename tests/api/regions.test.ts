@@ -100,6 +100,8 @@ describe('addresses', () => {
     ['andheri east', 'Andheri'],
     ['Hinjawadi phase 1', 'Hinjewadi'],
     ['near swargate bus stand, Pune', 'Swargate'],
+    ['Dadar (W)', 'Dadar'],
+    ['Shivaji Nagar, Nagpur', 'Nagpur'],
     ['near the bus stand', undefined],
     ['%_\\', undefined],
   ])('searching %j finds %s', async (q, name) => {
