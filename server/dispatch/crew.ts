@@ -58,12 +58,26 @@ export async function loadCrew(
   }));
 }
 
+/** Those who declined each request, or from whom it was taken. */
+export async function formerHolders(
+  { driver }: Core,
+  requests: readonly { id: string }[],
+): Promise<Map<string, string[]>> {
+  const rows = await rowsOf<{ id: string; holders: string[] }>(
+    driver,
+    sql`select request_id as id, json_agg(released_mechanic_id) as holders from status_events
+        where request_id = any(${sql.param(requests.map(({ id }) => id))}::uuid[]) and released_mechanic_id is not null
+        group by request_id`,
+  );
+  return new Map(rows.map(({ id, holders }) => [id, holders]));
+}
+
 export function describeRanked({
   worker,
   etaMin,
   etaSource,
   busyMin,
-}: Ranked<Member>): Omit<Candidate, 'suggested'> {
+}: Ranked<Member>): Omit<Candidate, 'suggested' | 'hadIt'> {
   const { id: mechanicId, name, jobs, onDuty, seen } = worker;
   const isVisible = onDuty || jobs[0]?.status === 'en_route';
   const position = seen && isVisible ? positionOf(seen) : null;

@@ -14,7 +14,7 @@ import type { RequestReader } from '../requests/reader';
 import { alreadyAssigned, badTransition } from '../requests/refusals';
 import type { Travel } from '../routing/travel';
 import { routerIn } from './arrival';
-import { describeRanked, eligibleFor, loadCrew } from './crew';
+import { describeRanked, eligibleFor, formerHolders, loadCrew } from './crew';
 import { rankMechanics } from './rank';
 
 const texts = phrases({
@@ -22,6 +22,11 @@ const texts = phrases({
     en: 'No eligible mechanic is on duty. Choose one who is off duty, and ring them.',
     mr: 'पात्र मेकॅनिक ड्युटीवर नाही. ड्युटीवर नसलेला मेकॅनिक निवडून त्यांना कॉल करा.',
     hi: 'कोई योग्य मैकेनिक ड्यूटी पर नहीं है। ड्यूटी से बाहर वाला मैकेनिक चुनकर उन्हें कॉल करें।',
+  },
+  allHadIt: {
+    en: 'Everyone on duty has had this job and left it. Ring a mechanic, then choose them.',
+    mr: 'ड्युटीवरील सर्वांकडून हे काम परत आले आहे. मेकॅनिकला कॉल करा, मग त्यांना निवडा.',
+    hi: 'ड्यूटी वाले सभी मैकेनिकों से यह काम लौट चुका है। किसी मैकेनिक को कॉल करें, फिर उन्हें चुनें।',
   },
 });
 
@@ -48,19 +53,29 @@ export function createDispatcher(needs: DispatchNeeds): Dispatcher {
   const load = async (id: string): Promise<ServiceRequest> => found(await reader.load(id));
 
   async function rank(request: ServiceRequest, count: number, among = sql`true`): Promise<Candidate[]> {
-    const crew = await loadCrew(needs, sql`${eligibleFor(request)} and ${among}`);
-    const others = crew.filter(({ id }) => id !== request.mechanicId);
-    const ranked = await rankMechanics(
-      others,
-      request,
-      clock.now(),
-      routerIn(travel, request.regionId),
-      count,
-    );
-    return ranked.map((entry, place) => ({
-      ...describeRanked(entry),
-      suggested: place === 0 && entry.worker.onDuty,
-    }));
+    const [crew, holders] = await Promise.all([
+      loadCrew(needs, sql`${eligibleFor(request)} and ${among}`),
+      formerHolders(needs, [request]),
+    ]);
+    async function rankThose(hadIt: boolean): Promise<Candidate[]> {
+      const those = crew.filter(
+        ({ id }) => id !== request.mechanicId && Boolean(holders.get(request.id)?.includes(id)) === hadIt,
+      );
+      if (those.length === 0) return [];
+      const ranked = await rankMechanics(
+        those,
+        request,
+        clock.now(),
+        routerIn(travel, request.regionId),
+        count,
+      );
+      return ranked.map((entry, place) => ({
+        ...describeRanked(entry),
+        hadIt,
+        suggested: !hadIt && place === 0 && entry.worker.onDuty,
+      }));
+    }
+    return [...(await rankThose(false)), ...(await rankThose(true))].slice(0, count);
   }
 
   // One at a time, so that each quick tap counts the job that the last one gave out.
@@ -72,6 +87,7 @@ export function createDispatcher(needs: DispatchNeeds): Dispatcher {
     if (request.status !== 'requested') throw badTransition(request.status);
     const [best] = await rank(request, 1, isOnDutySql(clock.now()));
     if (!best) throw conflict('nobody_on_duty', texts.nobodyOnDuty);
+    if (best.hadIt) throw conflict('nobody_on_duty', texts.allHadIt);
     return lifecycle.assign(id, operator, { mechanicId: best.mechanicId, etaMin: best.etaMin });
   }
 

@@ -37,10 +37,15 @@ export function dispatchFeature(needs: DispatchNeeds & { hub: Hub }): Handlers<t
     'GET /operator/queue/plan': ({ query }) => proposePlan(needs, query.regionId),
 
     async 'POST /operator/queue/plan'({ caller, body: { assignments }, language }) {
-      const refused = (await confirmPlan(needs, dispatcher, assignments, caller)).map(
-        ({ requestId, refusal: { code, phrase } }) => ({ requestId, code, message: phrase[language] }),
-      );
-      return { assigned: assignments.length - refused.length, refused };
+      const { assigned, refused } = await confirmPlan(needs, dispatcher, assignments, caller);
+      return {
+        assigned,
+        refused: refused.map(({ requestId, refusal: { code, phrase } }) => ({
+          requestId,
+          code,
+          message: phrase[language],
+        })),
+      };
     },
 
     'POST /operator/callers/find': ({ body }) => findCaller(db, body.phone),

@@ -18,6 +18,8 @@ import type { Ranked } from './rank';
 
 export interface Waiting extends Point {
   vehicle: { type: VehicleType };
+  /** Mechanics who are not to be given it again. */
+  formerHolders?: readonly string[];
 }
 
 /** A mechanic as the plan so far leaves them. */
@@ -30,8 +32,8 @@ interface Hand<W> extends Outlook {
 /** For each request, this many of the nearest are timed by road, beside a pairing that is known to work. */
 const NEAREST = 4;
 
-const suits = ({ worker }: Hand<Worker>, { vehicle }: Waiting): boolean =>
-  worker.vehicleTypes.includes(vehicle.type);
+const suits = ({ worker }: Hand<Worker>, { vehicle, formerHolders }: Waiting): boolean =>
+  worker.vehicleTypes.includes(vehicle.type) && !formerHolders?.includes(worker.id);
 
 /** As `[request][mechanic]`. */
 const costsOf = (

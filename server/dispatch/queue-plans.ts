@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Proposal, QueuePlan } from '@shared/api/dispatch';
 import type { Profile } from '@shared/api/profiles';
-import type { ServiceRequest } from '@shared/api/requests';
 import { PLAN_LIMIT } from '@shared/rules/dispatch';
 import { asRefusal, Refusal } from '../core/errors';
 import { isOnDutySql } from '../mechanics/duty';
@@ -10,26 +9,28 @@ import type { Pairing } from '../requests/eligibility';
 import type { StoredRequest } from '../requests/reader';
 import { routerIn } from './arrival';
 import { countWaiting, listRequests } from './board';
-import { describeRanked, loadCrew } from './crew';
+import { describeRanked, formerHolders, loadCrew } from './crew';
 import type { Dispatcher, DispatchNeeds } from './dispatcher';
 import { planQueue } from './plan';
 import { rankMechanics } from './rank';
 
 export async function proposePlan(needs: DispatchNeeds, regionId: string | undefined): Promise<QueuePlan> {
   const now = needs.clock.now();
-  const { items: queue } = await listRequests(needs, 'plannable', { regionId, limit: PLAN_LIMIT });
+  const { items } = await listRequests(needs, 'plannable', { regionId, limit: PLAN_LIMIT });
+  const holders = await formerHolders(needs, items);
+  const queue = items.map((request) => ({ ...request, formerHolders: holders.get(request.id) }));
   const regionIds = [...new Set(queue.map((request) => request.regionId))];
   const crew =
     queue.length > 0 ? await loadCrew(needs, sql`region_id in ${regionIds} and ${isOnDutySql(now)}`) : [];
 
-  const chosen = new Map<ServiceRequest, Proposal['mechanic']>();
+  const chosen = new Map<string, Proposal['mechanic']>();
   for (const id of regionIds) {
     const isHere = (one: { regionId: string }): boolean => one.regionId === id;
     const plan = await planQueue(queue.filter(isHere), crew.filter(isHere), now, routerIn(needs.travel, id));
-    for (const [request, ranked] of plan) chosen.set(request, describeRanked(ranked));
+    for (const [request, ranked] of plan) chosen.set(request.id, describeRanked(ranked));
   }
-  const proposals = queue.flatMap((request) => {
-    const mechanic = chosen.get(request);
+  const proposals = items.flatMap((request) => {
+    const mechanic = chosen.get(request.id);
     return mechanic ? [{ request, mechanic }] : [];
   });
   return { proposals, unplanned: Math.max(0, (await countWaiting(needs, regionId)) - proposals.length) };
@@ -68,9 +69,10 @@ export async function confirmPlan(
   dispatcher: Dispatcher,
   lines: readonly Pairing[],
   operator: Profile,
-): Promise<{ requestId: string; refusal: Refusal }[]> {
-  if (lines.length === 0) return [];
+): Promise<{ assigned: number; refused: { requestId: string; refusal: Refusal }[] }> {
+  if (lines.length === 0) return { assigned: 0, refused: [] };
   const results = await needs.lifecycle.assignTogether(await timedLines(needs, lines), operator);
+  const assigned = new Set<string>();
   const refused = [];
   for (const { requestId, mechanicId } of lines) {
     const result =
@@ -78,6 +80,7 @@ export async function confirmPlan(
       (await dispatcher.assign(requestId, operator, { mechanicId }).catch(asRefusal));
     results.delete(requestId);
     if (result instanceof Refusal) refused.push({ requestId, refusal: result });
+    else assigned.add(requestId);
   }
-  return refused;
+  return { assigned: assigned.size, refused };
 }

@@ -36,7 +36,8 @@ const candidate = z.object({
   busyMin: z.int().describe('The part of `etaMin` that is work in hand'),
   jobs: z.int(),
   onDuty: z.boolean(),
-  suggested: z.boolean().describe('The best one on duty'),
+  hadIt: z.boolean().describe('They declined this request, or it was taken from them'),
+  suggested: z.boolean().describe('The best one on duty who has not had it'),
   position: position.nullable().describe('Only while on duty or en route'),
 });
 export type Candidate = z.output<typeof candidate>;
@@ -44,7 +45,10 @@ export type Candidate = z.output<typeof candidate>;
 const excluded = z.object({ mechanicId: id, name: z.string(), obstacles: z.array(z.enum(obstacles)) });
 export type Excluded = z.output<typeof excluded>;
 
-const proposal = z.object({ request: serviceRequest, mechanic: candidate.omit({ suggested: true }) });
+const proposal = z.object({
+  request: serviceRequest,
+  mechanic: candidate.omit({ suggested: true, hadIt: true }),
+});
 export type Proposal = z.output<typeof proposal>;
 
 const plan = z.object({

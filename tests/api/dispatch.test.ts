@@ -144,6 +144,7 @@ test('a confirmed plan tells everyone once, and a line that is repeated or not a
     line(second, mechanic),
     line(third, carsOnly),
     line(first, carsOnly),
+    line(second, mechanic),
   ];
   expect(await operator.call('POST /operator/queue/plan', { body: { assignments } })).toMatchObject({
     assigned: 2,
@@ -167,6 +168,33 @@ test('a confirmed plan tells everyone once, and a line that is repeated or not a
     { status: 'requested' },
     { status: 'assigned', actorName: operator.profile.name },
   ]);
+});
+
+test('whoever declines a job is not given it again by one tap or a plan, but can be chosen', async () => {
+  const [near, far] = [await onDutyAt(1), await onDutyAt(5)];
+  const params = await ask();
+  const assignBest = () => operator.attempt('POST /operator/requests/:id/assign-best', { params });
+  const planned = async () =>
+    (await operator.call('GET /operator/queue/plan')).proposals.map(({ mechanic }) => mechanic.mechanicId);
+  const decline = (mechanic: Person) =>
+    mechanic.call('POST /requests/:id/status', {
+      params,
+      body: { status: 'requested', reason: 'No spare tube' },
+    });
+
+  await assignBest();
+  await decline(near);
+  expect((await operator.call('GET /operator/requests/:id/candidates', { params })).items).toMatchObject([
+    { mechanicId: far.id, suggested: true, hadIt: false },
+    { mechanicId: near.id, suggested: false, hadIt: true },
+  ]);
+  expect(await planned()).toEqual([far.id]);
+  expect((await assignBest()).body).toMatchObject({ mechanicId: far.id });
+
+  await decline(far);
+  expect(await planned()).toEqual([]);
+  expect(await assignBest()).toMatchObject(refusal('nobody_on_duty'));
+  expect(await server.assign(params, near)).toMatchObject({ status: 'assigned', etaMin: expect.any(Number) });
 });
 
 test('two operators who confirm crossing plans at once give each request one mechanic', async () => {

@@ -27,7 +27,7 @@ export function CandidateCard({ candidate, pending, onAssign }: CandidateCardPro
   const language = useLanguage();
   const hasLargeText = useLargeText();
   const now = useNow(10 * SECOND_MS);
-  const { name, jobs, busyMin, etaMin, onDuty, suggested, position } = candidate;
+  const { name, jobs, busyMin, etaMin, onDuty, hadIt, suggested, position } = candidate;
   const seenAt = position && Date.parse(position.at);
   const load = [
     describeLoad(language, jobs),
@@ -41,6 +41,7 @@ export function CandidateCard({ candidate, pending, onAssign }: CandidateCardPro
           <Inline wrap gap="xs">
             <Text variant="cardTitle">{name}</Text>
             {suggested && <Badge label={say(texts.best)} tone="orange" icon="bolt" />}
+            {hadIt && <Badge label={say(texts.hadIt)} tone="amber" />}
             {!onDuty && <Badge label={say(texts.offDuty)} />}
           </Inline>
           <Text bold={etaMin !== null} color={etaMin === null ? 'muted' : 'text'}>

@@ -15,6 +15,7 @@ export const dispatchTexts = phrases({
   best: { en: 'Best', mr: 'सर्वोत्तम', hi: 'सबसे सही' },
   onDuty: { en: 'On duty', mr: 'ड्युटीवर', hi: 'ड्यूटी पर' },
   offDuty: { en: 'Off duty', mr: 'ड्युटीवर नाही', hi: 'ड्यूटी पर नहीं' },
+  hadIt: { en: 'Left this job', mr: 'हे काम सोडले होते', hi: 'यह काम छोड़ा था' },
   free: { en: 'No jobs', mr: 'काम नाही', hi: 'कोई काम नहीं' },
   oneJob: { en: '1 job', mr: '1 काम', hi: '1 काम' },
   jobs: { en: '{count} jobs', mr: '{count} कामे', hi: '{count} काम' },
