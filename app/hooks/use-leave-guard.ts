@@ -3,6 +3,7 @@ import { phrases, say } from '@shared/phrase';
 import { useRef } from 'react';
 import { confirm } from '@/lib/confirm';
 import { useLanguage } from '@/lib/language';
+import { useUnloadGuard } from './use-unload-guard';
 
 const texts = phrases({
   title: { en: 'Discard your changes?', mr: 'बदल टाकून द्यायचे?', hi: 'बदलाव छोड़ दें?' },
@@ -22,10 +23,11 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
-/** Asks before Back loses what was typed. Call the function that it returns before leaving after a save. */
+/** Asks before Back or a reload loses what was typed. Call the function that it returns before leaving after a save. */
 export function useLeaveGuard(unsaved: boolean): () => void {
   const navigation = useNavigation();
   const saved = useRef(false);
+  useUnloadGuard(unsaved);
   usePreventRemove(unsaved, async ({ data }) => {
     if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });

@@ -11,6 +11,8 @@ const LASTS_MS = 12 * HOUR_MS;
 interface Setbacks {
   /** Newest first. */
   items: InboxItem[];
+  /** The request that the inbox last spoke of. */
+  lastRequestId: string | null | undefined;
   dismiss: (item: InboxItem) => void;
 }
 
@@ -29,6 +31,7 @@ export function useSetbacks(): Setbacks {
         now - Date.parse(createdAt) < LASTS_MS &&
         inbox.find((item) => item.requestId === requestId)?.id === id,
     ),
+    lastRequestId: inbox.find(({ requestId }) => requestId)?.requestId,
     dismiss({ id }) {
       setDismissed((held) => [...held, id]);
       markRead(id);

@@ -2,6 +2,7 @@ import type { Profile } from '@shared/api/profiles';
 import type { RouteInput } from '@shared/api/routes';
 import { wipeAbandonedAccounts, wipeAccount } from './account-storage';
 import { api } from './api';
+import { keepVerifyingPurchases } from './billing/verify-purchase';
 import { useQuestion } from './confirm';
 import { useLanguage } from './language';
 import { followPositions } from './live-positions';
@@ -73,7 +74,7 @@ function followProfile(): () => void {
 }
 
 const runAccount = (): (() => void) =>
-  stopAll(keepCacheWritten(), followPositions(), followProfile(), keepSocketOpen());
+  stopAll(keepCacheWritten(), followPositions(), followProfile(), keepVerifyingPurchases(), keepSocketOpen());
 
 /** Runs the socket and cache of whoever is signed in. A new role starts afresh, as a new account does. */
 function followAccount(): () => void {

@@ -136,6 +136,6 @@ export function authFeature(needs: Needs): Handlers<typeof authRoutes> {
     },
 
     'POST /auth/refresh': ({ body }) => sessions.refresh(body.refreshToken),
-    'POST /auth/sign-out': ({ body }) => sessions.signOut(body.refreshToken),
+    'POST /auth/sign-out': ({ body }) => sessions.signOut(body.refreshToken, body.secondsAgo),
   };
 }

@@ -1,6 +1,6 @@
-import { and, eq, lt, or } from 'drizzle-orm';
+import { and, eq, gt, lt, or } from 'drizzle-orm';
 import type { Tokens } from '@shared/api/auth';
-import { DAY_MS, HOUR_MS } from '@shared/rules/india-time';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@shared/rules/india-time';
 import type { Core } from '../core/core';
 import { found, unauthorised } from '../core/errors';
 import type { Identify } from '../core/http/route-handler';
@@ -14,8 +14,8 @@ export interface Sessions {
   identify: Identify;
   start: (phone: string) => Promise<Tokens>;
   refresh: (refreshToken: string) => Promise<Tokens>;
-  signOut: (refreshToken: string) => Promise<void>;
-  /** `listener` runs on the instance that handled the sign-out, before it replies. */
+  signOut: (refreshToken: string, secondsAgo: number) => Promise<void>;
+  /** `listener` runs on the instance that handled the sign-out, before it replies; not for one that a newer sign-in has overtaken. */
   onSignOut: (listener: (phone: string) => Promise<void>) => void;
 }
 
@@ -24,10 +24,11 @@ export async function createSessions(core: Core): Promise<Sessions> {
   const mint = await createTokenMint(config);
   const signOutListeners: ((phone: string) => Promise<void>)[] = [];
 
-  async function end(sessionId: string): Promise<void> {
+  async function end(sessionId: string, at = new Date()): Promise<void> {
     const [ended] = await db.delete(sessions).where(eq(sessions.id, sessionId)).returning();
     if (!ended) return;
     bus.publish(sessionEnded, sessionId);
+    if (await db.$count(sessions, and(eq(sessions.phone, ended.phone), gt(sessions.refreshedAt, at)))) return;
     for (const listener of signOutListeners) await listener(ended.phone);
   }
 
@@ -64,9 +65,9 @@ export async function createSessions(core: Core): Promise<Sessions> {
       throw unauthorised();
     },
 
-    async signOut(refreshToken) {
+    async signOut(refreshToken, secondsAgo) {
       const claims = mint.readRefresh(refreshToken);
-      if (claims) await end(claims.sessionId);
+      if (claims) await end(claims.sessionId, new Date(Date.now() - secondsAgo * SECOND_MS));
     },
 
     onSignOut: (listener) => void signOutListeners.push(listener),

@@ -11,6 +11,8 @@ import { profiles } from '../profiles/tables';
 import { isOpenSql, serviceRequests } from '../requests/tables';
 import { countWaitingIn } from './waitlist';
 
+const MOST_LEFT_OUT = 20;
+
 type Drawn = Pick<LoadedRegion, 'outline' | 'areaKm2' | 'simplified' | 'wards'>;
 
 const factsOf = ({ outline, areaKm2, simplified, wards }: Drawn) => ({
@@ -63,12 +65,21 @@ export const toPreview = async (
   { columns, counts }: Drawing,
 ): Promise<BoundaryPreview> => {
   const area = new Area(columns.outline);
+  const { all, gazetteer } = needs.coverage.atlas();
+  const outside = gazetteer.localities.filter((place) => !area.contains(place));
+  const leftOutOf = (region: LoadedRegion): string[] =>
+    [...new Set(outside.filter((place) => region.area.contains(place)).map(({ name }) => name))].slice(
+      0,
+      MOST_LEFT_OUT,
+    );
   return {
     ...factsOf(columns),
     ...counts,
     waiting: await countWaitingIn(needs, area),
-    overlaps: overlapsOf(columns.outline, needs.coverage.atlas().all.touching(area.box)).map(
-      ({ region, ...shares }) => ({ ...toRegion(region), ...shares }),
-    ),
+    overlaps: overlapsOf(columns.outline, all.touching(area.box)).map(({ region, ...shares }) => ({
+      ...toRegion(region),
+      ...shares,
+      leftOut: leftOutOf(region),
+    })),
   };
 };

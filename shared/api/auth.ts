@@ -28,5 +28,17 @@ export const authRoutes = routeTable({
     body: refreshToken,
     reply: tokens,
   },
-  'POST /auth/sign-out': { summary: 'End a sign-in', access: 'public', body: refreshToken },
+  'POST /auth/sign-out': {
+    summary: 'End a sign-in',
+    access: 'public',
+    body: refreshToken.extend({
+      secondsAgo: z
+        .int32()
+        .min(0)
+        .default(0)
+        .describe(
+          'For a sign-out made offline. Duty goes on if another device has signed in or renewed since',
+        ),
+    }),
+  },
 });

@@ -45,6 +45,7 @@ const boundaryPreview = z.object({
       region.extend({
         share: z.number().describe('Of the smaller of the two, 0 to 1'),
         likeness: z.number().describe('The same, of the larger'),
+        leftOut: z.array(z.string()).describe('Up to 20 places in it that the boundary does not hold'),
       }),
     )
     .describe('The likest first'),

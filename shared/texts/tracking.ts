@@ -24,6 +24,7 @@ const texts = phrases({
     hi: 'मैकेनिक की लोकेशन का इंतज़ार है',
   },
   minutes: { en: 'ETA {minutes} min', mr: '{minutes} मिनिटांत पोहोचतील', hi: '{minutes} मिनट में पहुँचेंगे' },
+  hours: { en: 'ETA about {hours} hours', mr: 'सुमारे {hours} तासांत पोहोचतील', hi: 'लगभग {hours} घंटे में पहुँचेंगे' },
   road: { en: 'By road, around {time}', mr: 'रस्त्याने, सुमारे {time}', hi: 'सड़क से, लगभग {time}' },
   fallback: {
     en: 'Rough estimate, around {time}',
@@ -37,6 +38,8 @@ const texts = phrases({
     hi: 'लोकेशन {minutes} मिनट पुरानी है। मैकेनिक के पास सिग्नल नहीं होगा, या वे मैप ऐप चला रहे होंगे।',
   },
 });
+
+const MOST_MINUTES = 180;
 
 export interface Sighting {
   at: string;
@@ -61,7 +64,10 @@ export function describeEta(
     };
   }
   return {
-    eta: say(language, texts.minutes, { minutes }),
+    eta:
+      minutes < MOST_MINUTES
+        ? say(language, texts.minutes, { minutes })
+        : say(language, texts.hours, { hours: Math.round(minutes / 60) }),
     note: say(language, texts[sighting.etaSource ?? 'fallback'], { time }),
   };
 }

@@ -186,6 +186,10 @@ describe('an operator’s regions', () => {
       body: { polygon: polygon(squareAround(PUNE, 0.01)) },
     });
     expect(zone.overlaps).toMatchObject([{ name: 'Pune', share: 1, likeness: expect.closeTo(0.01, 2) }]);
+    expect([overlaps[0].leftOut, zone.overlaps[0].leftOut]).toEqual([
+      [],
+      expect.arrayContaining(['Kothrud']),
+    ]);
     expect(await stored()).toEqual(before);
   });
 

@@ -105,3 +105,15 @@ test('only a mechanic can be removed here', async () => {
   for (const other of [operator, await server.customer(), { id: randomUUID() }])
     expect((await remove(other)).status).toBe(404);
 });
+
+test('a sign-out that arrives late leaves a newer sign-in on duty', async () => {
+  const mechanic = await server.mechanic();
+  const [second, third] = [await server.signIn(mechanic.phone), await server.signIn(mechanic.phone)];
+  await third.call('POST /duty', { body: { onDuty: true } });
+  await server.nobody.call('POST /auth/sign-out', {
+    body: { refreshToken: mechanic.refreshToken, secondsAgo: 600 },
+  });
+  expect(await third.call('GET /duty')).toMatchObject({ onDuty: true });
+  await server.nobody.call('POST /auth/sign-out', { body: { refreshToken: second.refreshToken } });
+  expect(await third.call('GET /duty')).toMatchObject({ onDuty: false });
+});

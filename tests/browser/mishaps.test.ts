@@ -86,6 +86,41 @@ test('the question about cancelling closes, saying why, when the mechanic arrive
   expect(await page.getByRole('dialog').count()).toBe(0);
 });
 
+test('it closes too when the request ends', async () => {
+  const { customer, request } = await server.job();
+  const page = await openApp(server, { as: customer, path: `tracking/${request.id}` });
+  await tap(page, 'Cancel request');
+  await page.getByRole('dialog').waitFor();
+  await operator.call('POST /requests/:id/status', { params: request, body: { status: 'cancelled' } });
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await see(page, 'This request was cancelled');
+});
+
+test('a reload asks before it loses what was typed', async () => {
+  const page = await openApp(server, { as: await server.customer(), path: 'vehicle-form' });
+  await control(page, 'Make', 'textbox').click();
+  await page.keyboard.type('Honda');
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate('setTimeout(() => location.reload())');
+  await (await asked).dismiss();
+  expect(await control(page, 'Make', 'textbox').inputValue()).toBe('Honda');
+});
+
+test('a later request retires the news that nobody is coming', async () => {
+  const customer = await server.customer();
+  for (const canceller of [operator, customer])
+    await canceller.call('POST /requests/:id/status', {
+      params: await customer.ask(),
+      body: { status: 'cancelled' },
+    });
+  const page = await openApp(server, { as: customer, path: 'inbox' });
+  await see(page, 'Request cancelled by our team');
+  await tap(page, /Home/, 'tab');
+  await control(page, /^Get Help/).waitFor();
+  await page.waitForLoadState('networkidle');
+  expect(await control(page, 'What to do now').count()).toBe(0);
+});
+
 test('a cancellation by an operator stays on Home, and leads to other help', async () => {
   const customer = await server.customer({ name: 'Smt. Sample Rider' });
   const params = await customer.ask();

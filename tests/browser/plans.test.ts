@@ -58,6 +58,18 @@ test('acceptance 9: a friend subscribes and renews, and the wallet shows +₹50 
   expect(await wallet.evaluate('navigator.clipboard.readText()')).toBe(referrer.profile.referralCode);
 });
 
+test('a purchase that cannot reach the server is sent after a restart, with no second payment', async () => {
+  const buyer = await server.signIn(newPhone());
+  const page = await openApp(server, { as: buyer, path: 'plans' });
+  await page.route('**/subscriptions/verify', (route) => route.abort());
+  await tap(page, 'Subscribe: Priority Monthly');
+  await see(page, /^Paid\./);
+  await page.goto('about:blank');
+  await page.unrouteAll();
+  await page.goto(`${server.url}/app/plans`);
+  await see(page, /^Renews on/);
+});
+
 test('an operator edits a plan', async () => {
   const page = await openApp(server, { as: await server.operator(), path: 'plan-editor' });
   await control(page, 'Add plan').waitFor();

@@ -29,7 +29,7 @@ function problemFault({ category, description }: Draft): Phrase | undefined {
 }
 
 function placeFault(
-  { refused, point, verdict, address, roughM }: PinDraft,
+  { refused, point, verdict, address, roughM, isTownCentre }: PinDraft,
   landmark: string,
 ): Phrase | undefined {
   if (!checkLandmark(landmark).ok) return texts.checkLandmark;
@@ -37,7 +37,7 @@ function placeFault(
   if (!point) return texts.needsPin;
   if (verdict === 'outside') return texts.movePin;
   if (!checkAddress(address).ok) return texts.checkAddress;
-  return roughM === null ? undefined : texts.checkPin;
+  return roughM === null && !isTownCentre ? undefined : texts.checkPin;
 }
 
 function Fault({ fault }: { fault: Phrase | undefined }): ReactNode {

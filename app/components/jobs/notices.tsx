@@ -10,6 +10,7 @@ import { useSay } from '@/hooks/use-say';
 import type { Job } from '@/lib/mechanic/job-view';
 import { useOwnPosition } from '@/lib/mechanic/own-position';
 import { useOnline } from '@/lib/online';
+import { rest, useResting } from '@/lib/resting';
 import { useSocketReady } from '@/lib/socket';
 import { dutyTexts, tapTexts } from './texts';
 import type { JobNotice } from './use-job-notices';
@@ -35,18 +36,18 @@ function WaitingNotice({ waiting }: Pick<Job, 'waiting'>): ReactNode {
   return <Banner tone="amber" icon="cloud-upload" message={say(tapTexts.waiting, { steps })} />;
 }
 
-/** Each stays until it is dismissed, since the mechanic may be riding when it comes. */
-export function JobNotices({ notices }: { notices: readonly JobNotice[] }): ReactNode {
+/** Each stays until it is dismissed, since the mechanic may be riding when it comes. They take turns, to leave room. */
+export function JobNotices({ notices: [notice] }: { notices: readonly JobNotice[] }): ReactNode {
   const say = useSay();
-  return notices.map(({ requestId, title, message, dismiss }) => (
-    <Banner
-      key={requestId}
-      tone="red"
-      title={title}
-      message={message}
-      action={{ label: say(tapTexts.dismiss), onPress: dismiss }}
-    />
-  ));
+  const resting = useResting();
+  if (!notice) return null;
+  const { title, message, dismiss } = notice;
+  function onPress(): void {
+    rest();
+    dismiss();
+  }
+  const action = { label: say(tapTexts.dismiss), onPress, disabled: resting };
+  return <Banner tone="red" title={title} message={message} action={action} />;
 }
 
 /** Says whether the position that should be shared really is. */

@@ -4,7 +4,6 @@ import { dismissRefusal, useTaps } from '@/lib/mechanic/taps';
 import { tapTexts as texts } from './texts';
 
 export interface JobNotice {
-  requestId: string | null;
   title: string;
   message: string;
   dismiss: () => void;
@@ -16,7 +15,6 @@ export function useJobNotices(inViewId?: string): JobNotice[] {
   const refusals = useTaps((taps) => taps.refusals);
   const setbacks = useSetbacks();
   const refused = refusals.map(({ requestId, ref, cause, message }) => ({
-    requestId,
     title: say(texts[cause], { ref }),
     message: cause === 'other' ? message : say(texts.tooLate),
     dismiss() {
@@ -29,6 +27,6 @@ export function useJobNotices(inViewId?: string): JobNotice[] {
       (item) =>
         item.requestId !== inViewId && !refusals.some(({ requestId }) => requestId === item.requestId),
     )
-    .map((item) => ({ ...item, message: item.body, dismiss: () => setbacks.dismiss(item) }));
+    .map((item) => ({ title: item.title, message: item.body, dismiss: () => setbacks.dismiss(item) }));
   return [...refused, ...told];
 }

@@ -129,8 +129,8 @@ export function createPinStore(from: PinStart): StoreApi<PinState> {
       if (isBusy()) await settled();
       const { point, verdict, address, roughM } = get();
       const checked = checkAddress(address);
-      if (point && verdict !== 'outside' && checked.ok && (roughM === null || roughM === warnedOf)) {
-        if (get().isTownCentre && !(await askAboutTownCentre())) return null;
+      const isSendable = verdict !== 'outside' && (roughM === null || roughM === warnedOf);
+      if (point && checked.ok && isSendable && (!get().isTownCentre || (await askAboutTownCentre()))) {
         set({ isTownCentre: false });
         return { ...point, address: checked.value };
       }

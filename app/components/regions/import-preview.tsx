@@ -4,6 +4,7 @@ import type { BoundaryPreview } from '@shared/api/coverage';
 import { checkRegionName } from '@shared/rules/region';
 import type { MapArea } from '@/components/map/map-types';
 import { Badge } from '@/components/ui/badge';
+import { Banner } from '@/components/ui/banner';
 import { FailureBanner } from '@/components/ui/failure-banner';
 import { FormField } from '@/components/ui/form-field';
 import { Inline, Section, Stack } from '@/components/ui/layout';
@@ -98,6 +99,12 @@ export function ImportPreview({ file, children }: { file: BoundaryFile; children
       }
     >
       <Facts preview={preview} />
+      {replaced && replaced.leftOut.length > 0 && (
+        <Banner
+          tone="amber"
+          message={say(importTexts.leftOut, { name: replaced.name, places: replaced.leftOut.join(', ') })}
+        />
+      )}
       {overlaps.length > 0 && (
         <Section title={say(importTexts.overlaps)}>
           <Stack gap="sm" role="radiogroup" aria-label={say(importTexts.overlaps)}>

@@ -105,6 +105,11 @@ export const importTexts = phrases({
     mr: '{percent}% भाग सामाईक. तेथील मेकॅनिक आणि चालू विनंत्या तशाच राहतील.',
     hi: '{percent}% हिस्सा साझा। वहाँ के मैकेनिक और खुले अनुरोध बने रहेंगे।',
   },
+  leftOut: {
+    en: '{name} would no longer cover places such as {places}.',
+    mr: '{name} मध्ये यांसारखी ठिकाणे राहणार नाहीत: {places}.',
+    hi: '{name} में ऐसी जगहें नहीं रहेंगी: {places}।',
+  },
   addNew: { en: 'Add as a new region', mr: 'नवे क्षेत्र म्हणून जोडा', hi: 'नए क्षेत्र के रूप में जोड़ें' },
   addNewHint: {
     en: 'Where two overlap, the smaller one takes the request.',

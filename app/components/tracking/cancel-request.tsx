@@ -26,6 +26,8 @@ export function CancelRequest({
     useQuestion.getState()?.answer(false);
     toast(say(texts.cancelTooLate));
   }, [allowed, say]);
+  // The request ended by itself, which the screen shows.
+  useEffect(() => () => void (isAsking.current && useQuestion.getState()?.answer(false)), []);
 
   async function ask(): Promise<void> {
     isAsking.current = true;

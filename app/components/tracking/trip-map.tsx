@@ -16,6 +16,9 @@ import { useLanguage } from '@/lib/language';
 import { AGE_TICK_MS } from './eta';
 import { trackingTexts as texts } from './texts';
 
+/** The map cannot show a longer trip whole, and its middle would show neither end. */
+const WIDEST_VIEW_M = 300_000;
+
 interface TripMapProps {
   breakdown: Point;
   breakdownLabel: string;
@@ -51,7 +54,7 @@ export function TripMap({
     <View>
       <MapView
         accessibilityLabel={say(texts.map)}
-        frame={markers.map(({ point }) => point)}
+        frame={metres && metres > WIDEST_VIEW_M ? [{ lat, lng }] : markers.map(({ point }) => point)}
         frameKey={`${lat},${lng},${closeness}`}
         markers={markers}
         route={useRouteLine(mechanic, { lat, lng })}

@@ -15,7 +15,7 @@ interface BannerProps {
   /** A red banner is an alert, which a screen reader says at once. */
   tone?: Tone;
   icon?: IconName;
-  action?: { label: string; onPress: () => void; loading?: boolean };
+  action?: { label: string; onPress: () => void; loading?: boolean; disabled?: boolean };
   style?: StyleProp<ViewStyle>;
 }
 

@@ -30,9 +30,9 @@ export function StaleBanner({ error, retry }: { error: ApiError | undefined; ret
 /** The last request ended with nobody coming, and the customer may not have seen it. */
 export function StrandedBanner(): ReactNode {
   const say = useSay();
-  const { items, dismiss } = useSetbacks();
+  const { items, lastRequestId, dismiss } = useSetbacks();
   const [latest] = items;
-  if (!latest?.requestId) return null;
+  if (!latest?.requestId || latest.requestId !== lastRequestId) return null;
   const { requestId, title, body } = latest;
   function open(): void {
     items.forEach(dismiss);

@@ -4,6 +4,11 @@ export const plansTexts = phrases({
   subscribe: { en: 'Subscribe', mr: 'सदस्य व्हा', hi: 'सदस्यता लें' },
   renew: { en: 'Renew', mr: 'नूतनीकरण करा', hi: 'रिन्यू करें' },
   subscribed: { en: 'Your plan is active', mr: 'तुमचा प्लॅन सुरू झाला', hi: 'आपका प्लान चालू हो गया' },
+  confirming: {
+    en: 'Paid. Your plan starts as soon as we can be reached.',
+    mr: 'पेमेंट झाले. संपर्क होताच तुमचा प्लॅन सुरू होईल.',
+    hi: 'भुगतान हो गया। संपर्क होते ही आपका प्लान शुरू हो जाएगा।',
+  },
   cancelled: { en: 'Purchase cancelled', mr: 'खरेदी रद्द केली', hi: 'खरीद रद्द की गई' },
   restore: { en: 'Restore purchase', mr: 'आधीची खरेदी परत मिळवा', hi: 'पिछली खरीद बहाल करें' },
   restored: { en: 'Purchase restored', mr: 'खरेदी परत मिळाली', hi: 'खरीद बहाल हो गई' },
