@@ -35,7 +35,7 @@ export default defineConfig({
       project('api-pglite', { folder: 'api' }),
       project('api-postgres', { folder: 'api', database: 'postgres', needs: ['postgres'] }),
       project('system', { folder: 'system', database: 'postgres', needs: ['postgres', 'server'] }),
-      project('browser', { folder: 'browser', needs: ['server', 'web'] }),
+      project('browser', { folder: 'browser', database: 'postgres', needs: ['postgres', 'server', 'web'] }),
     ],
   },
 });

@@ -2,11 +2,11 @@ import { availableParallelism } from 'node:os';
 import concurrently, { type CloseEvent } from 'concurrently';
 import { buildServer } from './lib/build-server';
 import { inProject } from './lib/project';
-import { chromium, fonts, installMissing, postgres, remedyFor, type Tool } from './lib/tools';
+import { fonts, installMissing, postgres, remedyFor, testBrowser, type Tool } from './lib/tools';
 
 const projectsNeeding = new Map([
-  [postgres, ['api-postgres', 'system']],
-  ...[chromium, ...fonts].map((tool): [Tool, string[]] => [tool, ['browser']]),
+  [postgres, ['api-postgres', 'system', 'browser']],
+  ...[testBrowser, ...fonts].map((tool): [Tool, string[]] => [tool, ['browser']]),
 ]);
 
 const missing = installMissing([...projectsNeeding.keys()]);

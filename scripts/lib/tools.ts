@@ -33,6 +33,14 @@ export const chromium: Tool = {
     ].find(existsSync),
 };
 
+/** Chromium without its own windows and menus, which take much of the browser tests' time. A whole one will do. */
+export const testBrowser: Tool = {
+  ...chromium,
+  debianPackage: 'chromium-headless-shell',
+  find: () =>
+    process.env.CHROMIUM_PATH ?? onPath('chromium-headless-shell').find(existsSync) ?? chromium.find(),
+};
+
 /** `find` gives the folder of its programs. */
 export const postgres: Tool = {
   name: 'PostgreSQL',

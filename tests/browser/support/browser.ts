@@ -1,7 +1,7 @@
 import type { Point } from '@shared/rules/geo';
 import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
 import { expect, onTestFinished } from 'vitest';
-import { chromium as systemChromium, locate } from '../../../scripts/lib/tools';
+import { locate, testBrowser } from '../../../scripts/lib/tools';
 import { screenshot } from './accessible';
 import { startSignedIn, type SignedIn } from './signed-in';
 
@@ -33,7 +33,7 @@ export async function openApp(
   server: { url: string },
   { as, path = '', at, prepare, ...device }: Visit = {},
 ): Promise<Page> {
-  launching ??= chromium.launch({ executablePath: locate(systemChromium) });
+  launching ??= chromium.launch({ executablePath: locate(testBrowser) });
   const context = await (
     await launching
   ).newContext({
@@ -48,6 +48,10 @@ export async function openApp(
     ...device,
   });
   context.setDefaultTimeout(WAIT_MS);
+  // The headless shell always says "denied", where a real browser has not yet been asked.
+  await context.addInitScript(
+    `Object.defineProperty(Notification, 'permission', { value: 'default', configurable: true })`,
+  );
   const page = await context.newPage();
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
