@@ -70,6 +70,13 @@ test('a purchase that cannot reach the server is sent after a restart, with no s
   await see(page, /^Renews on/);
 });
 
+test('a purchase whose one call fails is sent again by itself', async () => {
+  const page = await openApp(server, { as: await server.signIn(newPhone()), path: 'plans' });
+  await page.route('**/subscriptions/verify', (route) => route.abort(), { times: 1 });
+  await tap(page, 'Subscribe: Priority Monthly');
+  await see(page, /^Renews on/);
+});
+
 test('an operator edits a plan', async () => {
   const page = await openApp(server, { as: await server.operator(), path: 'plan-editor' });
   await control(page, 'Add plan').waitFor();

@@ -2,6 +2,8 @@ import type { Purchase } from '@shared/api/billing';
 import { readForAccount, writeForAccount } from '../account-storage';
 import { api } from '../api';
 import { toApiError } from '../api-error';
+import { useOnline } from '../online';
+import { stopAll } from '../signal';
 import { eventsMissed } from '../socket';
 
 const UNVERIFIED = 'unverified-purchase';
@@ -19,10 +21,14 @@ export async function verifyPurchase(body: Purchase): Promise<boolean> {
   return true;
 }
 
-export const keepVerifyingPurchases = (): (() => void) =>
-  eventsMissed.listen(
-    () =>
-      void unverifiedPurchase()
-        .then((purchase) => purchase && verifyPurchase(purchase))
-        .catch(() => undefined),
+/** Resends on each connect, and when a failed call's spell offline ends with the socket still open. */
+export function keepVerifyingPurchases(): () => void {
+  const resend = (): void =>
+    void unverifiedPurchase()
+      .then((purchase) => purchase && verifyPurchase(purchase))
+      .catch(() => undefined);
+  return stopAll(
+    eventsMissed.listen(resend),
+    useOnline.subscribe((online) => online && resend()),
   );
+}
